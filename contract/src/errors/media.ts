@@ -1,0 +1,15 @@
+export const mediaErrors = {
+  media_empty: 400,
+  media_unsupported: 400,
+  media_wrong_kind: 400,
+  image_too_many_pixels: 400,
+  video_too_long: 400,
+  audio_too_long: 400,
+  upload_expired: 404,
+  media_in_use: 409,
+  media_not_ready: 409,
+  processing_failed: 409,
+  processing_timeout: 409,
+  media_too_large: 413,
+  storage_quota_exceeded: 413,
+} as const;

@@ -1,0 +1,3 @@
+export const peopleErrors = {
+  blocked: 403,
+} as const;
