@@ -1,0 +1,152 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_name" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"address_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"attempts_reset_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"geoname_id" integer,
+	"name_en" text NOT NULL,
+	"name_az" text NOT NULL,
+	"name_ru" text NOT NULL,
+	"search_text" text NOT NULL,
+	"country_code" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"time_zone" text NOT NULL,
+	"member_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "groups_geoname_id_unique" UNIQUE("geoname_id")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text DEFAULT 'member' NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "memberships_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"key" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"parent_type" text,
+	"parent_id" uuid,
+	"status" text NOT NULL,
+	"status_changed_at" timestamp (3) with time zone NOT NULL,
+	"failure_code" text,
+	"upload_bytes" bigint NOT NULL,
+	"stored_bytes" bigint NOT NULL,
+	"file_sizes" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"kind" text,
+	"width" integer,
+	"height" integer,
+	"placeholder" text,
+	"duration_sec" double precision,
+	"has_audio" boolean DEFAULT false NOT NULL,
+	"waveform" smallint[]
+);
+--> statement-breakpoint
+CREATE TABLE "inbox_entries" (
+	"notification_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"is_read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "inbox_entries_notification_id_user_id_pk" PRIMARY KEY("notification_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"category" text NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"target_id" uuid,
+	"path" text NOT NULL,
+	"texts" jsonb NOT NULL,
+	"deduplication_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notifications_deduplication_key_unique" UNIQUE("deduplication_key")
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"followee_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
+	"avatar_key" text,
+	"bio" text DEFAULT '' NOT NULL,
+	"home_city_id" uuid,
+	"country_code" text,
+	"role" text DEFAULT 'member' NOT NULL,
+	"skills" text[] DEFAULT '{}' NOT NULL,
+	"cv_url" text,
+	"language" text DEFAULT 'az' NOT NULL,
+	"shows_presence" boolean DEFAULT true NOT NULL,
+	"banned" boolean DEFAULT false NOT NULL,
+	"is_onboarded" boolean GENERATED ALWAYS AS (display_name <> '' and home_city_id is not null and country_code is not null) STORED NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"hit_count" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_home_city_id_groups_id_fk" FOREIGN KEY ("home_city_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_group_id_index" ON "memberships" USING btree ("user_id","group_id");--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_parent_id_index" ON "media" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "media_unsettled_index" ON "media" USING btree ("status_changed_at") WHERE status <> 'ready' or parent_id is null;--> statement-breakpoint
+CREATE INDEX "inbox_entries_user_id_created_at_notification_id_index" ON "inbox_entries" USING btree ("user_id","created_at","notification_id");--> statement-breakpoint
+CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "follows_followee_id_created_at_follower_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "users_home_city_id_created_at_id_index" ON "users" USING btree ("home_city_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "users_search_index" ON "users" USING gin ("search_text" gin_trgm_ops);

@@ -1,0 +1,107 @@
+import { MINUTE_MS } from '@eloba/contract/durations';
+import { mediaParamsSchema, mediaStatusSchema } from '@eloba/contract/media';
+import { Server as TusServer, Upload } from '@tus/server';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { ServerContext } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
+import type { HttpApp } from '../../platform/http/app';
+import { convertToApiError } from '../../platform/http/error-handler';
+import type { RateLimit } from '../../platform/rate-limit';
+import { deleteMedia } from './media.cleanup';
+import { completeUpload, getOwnMedia, reserveUpload } from './media.service';
+import { media } from './media.tables';
+
+const TUS_HEADERS = { 'Tus-Resumable': '1.0.0', 'Cache-Control': 'no-store' };
+const CHUNKS_PER_ACCOUNT: RateLimit = { name: 'upload_chunks', max: 3000, windowMs: MINUTE_MS };
+
+const creationHeadersSchema = z.looseObject({ 'upload-length': z.string().regex(/^\d+$/) });
+
+function convertTusError(
+  context: ServerContext,
+  error: Error | { status_code: number; body: string },
+) {
+  if (error instanceof Error || error.status_code >= 500) {
+    return convertToApiError(error, context.logger);
+  }
+  if (error.status_code === 404) return new ApiError('upload_expired', error.body.trim());
+  return new ApiError(
+    error.status_code === 409 ? 'conflict' : 'invalid_request',
+    error.body.trim(),
+  );
+}
+
+/** The tus 1.0 protocol. GET is left unrouted, because a raw upload must never be served. */
+export function registerUploadRoutes(app: HttpApp, context: ServerContext): void {
+  const { uploadStore } = context.storage;
+  const tusServer = new TusServer({
+    path: '/media',
+    datastore: uploadStore,
+    allowedOrigins: context.config.CORS_ORIGINS,
+    async onUploadFinish(_request, upload) {
+      await completeUpload(context, upload.id);
+      return {};
+    },
+    onResponseError(_request, error) {
+      const apiError = convertTusError(context, error);
+      return { status_code: apiError.status, body: JSON.stringify(apiError.toBody()) };
+    },
+  });
+
+  // tus reads the body from the raw request stream.
+  app.addContentTypeParser('application/offset+octet-stream', (_request, _body, done) =>
+    done(null),
+  );
+
+  app.post(
+    '/media',
+    { schema: { headers: creationHeadersSchema, response: { 201: mediaParamsSchema } } },
+    async (request, reply) => {
+      const size = Number(request.headers['upload-length']);
+      const key = await reserveUpload(context, request.viewer.id, size);
+      await uploadStore.create(new Upload({ id: key, size, offset: 0 }));
+      reply.headers({ ...TUS_HEADERS, Location: `${context.config.PUBLIC_URL}/media/${key}` });
+      return reply.status(201).send({ key });
+    },
+  );
+
+  app.head('/media/:key', { schema: { params: mediaParamsSchema } }, async (request, reply) => {
+    const { key, status, uploadBytes, failureCode } = await getOwnMedia(
+      context,
+      request.viewer.id,
+      request.params.key,
+    );
+    if (failureCode === 'upload_expired') throw new ApiError(failureCode, `Upload ${key} expired.`);
+    // The raw upload is deleted after processing, and a resuming client must still see it complete.
+    const offset = status === 'uploading' ? (await uploadStore.getUpload(key)).offset : uploadBytes;
+    // A crash can come between storing the last chunk and recording the completion.
+    if (status === 'uploading' && offset === uploadBytes) await completeUpload(context, key);
+    return reply
+      .headers({ ...TUS_HEADERS, 'Upload-Offset': offset, 'Upload-Length': uploadBytes })
+      .send();
+  });
+
+  app.patch(
+    '/media/:key',
+    { config: { rateLimit: CHUNKS_PER_ACCOUNT }, schema: { params: mediaParamsSchema } },
+    async (request, reply) => {
+      const { key, status } = await getOwnMedia(context, request.viewer.id, request.params.key);
+      if (status !== 'uploading') throw new ApiError('conflict', `Upload ${key} is ${status}.`);
+      reply.hijack();
+      await tusServer.handle(request.raw, reply.raw);
+    },
+  );
+
+  app.delete('/media/:key', { schema: { params: mediaParamsSchema } }, async (request, reply) => {
+    const { key, parentId } = await getOwnMedia(context, request.viewer.id, request.params.key);
+    if (parentId) throw new ApiError('media_in_use', `Media ${key} is attached to a record.`);
+    await deleteMedia(context, eq(media.key, key));
+    return reply.status(204).headers(TUS_HEADERS).send();
+  });
+
+  app.get(
+    '/media/:key/status',
+    { schema: { params: mediaParamsSchema, response: { 200: mediaStatusSchema } } },
+    (request) => getOwnMedia(context, request.viewer.id, request.params.key),
+  );
+}

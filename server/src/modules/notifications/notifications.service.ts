@@ -1,0 +1,83 @@
+import { type Language, LANGUAGES } from '@eloba/contract/common';
+import {
+  type Notification,
+  type NotificationCategory,
+  notificationNewEvent,
+} from '@eloba/contract/notifications';
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { runInTransaction, type ServerContext } from '../../platform/context';
+import { publishEvent } from '../../platform/realtime/publisher';
+import { users } from '../people/people.tables';
+import { buildNotBlockedFilter } from '../people/people.visibility';
+import { inboxEntries, notifications, type NotificationTexts } from './notifications.tables';
+
+// Keeps the live event within the payload limit of publishEvent. The inbox has the full text.
+const MAX_LIVE_TEXT_CODE_POINTS = 250;
+
+export interface NotificationInput {
+  /** User ids, or a subquery that selects them. */
+  recipients: string[] | SQL;
+  category: NotificationCategory;
+  kind: string;
+  /** The member who caused it. They and anyone with a block against them are skipped. */
+  actorId?: string;
+  targetId?: string;
+  /** The app route that it opens. */
+  path: string;
+  /** Can appear on a lock screen. */
+  texts: NotificationTexts;
+  /** A second notification with the same key is dropped. */
+  deduplicationKey?: string;
+}
+
+export function toNotification(
+  row: typeof notifications.$inferSelect,
+  language: Language,
+  isRead: boolean,
+): Notification {
+  const { id, category, kind, path, targetId } = row;
+  const createdAt = row.createdAt.toISOString();
+  return { id, category, kind, path, targetId, isRead, createdAt, ...row.texts[language] };
+}
+
+function truncateLiveText(text: string): string {
+  return [...text].slice(0, MAX_LIVE_TEXT_CODE_POINTS).join('');
+}
+
+/** Stores a notification and, on commit, delivers it to each recipient in their language. */
+export async function sendNotification(context: ServerContext, input: NotificationInput) {
+  const { recipients, ...content } = input;
+  const isRecipient = and(
+    Array.isArray(recipients)
+      ? sql`${users.id} = any(${sql.param(recipients)}::uuid[])`
+      : sql`${users.id} in (${recipients})`,
+    content.actorId ? not(eq(users.id, content.actorId)) : undefined,
+    content.actorId ? buildNotBlockedFilter(content.actorId, users.id) : undefined,
+  );
+
+  await runInTransaction(context, async (transaction) => {
+    const [row] = await transaction.db
+      .insert(notifications)
+      .values({ ...content, createdAt: context.clock.now() })
+      .onConflictDoNothing()
+      .returning();
+    if (!row) return;
+
+    const { rows: members } = await transaction.db.execute<{ id: string; language: Language }>(sql`
+      with recipient as (select id, language from ${users} where ${isRecipient}),
+      inserted as (
+        insert into ${inboxEntries} (notification_id, user_id, created_at)
+        select ${row.id}, id, ${row.createdAt} from recipient)
+      select id, language from recipient`);
+
+    for (const language of LANGUAGES) {
+      const userIds = members.filter((member) => member.language === language).map(({ id }) => id);
+      const notification = toNotification(row, language, false);
+      await publishEvent(transaction, userIds, notificationNewEvent, {
+        ...notification,
+        title: truncateLiveText(notification.title),
+        body: truncateLiveText(notification.body),
+      });
+    }
+  });
+}

@@ -1,0 +1,6 @@
+import type { ServerModule } from '../../platform/module';
+import { registerPeopleRoutes } from './people.routes';
+
+export const peopleModule: ServerModule = {
+  registerRoutes: registerPeopleRoutes,
+};

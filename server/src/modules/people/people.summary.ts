@@ -1,0 +1,28 @@
+import type { UserSummary } from '@eloba/contract/people';
+import { eq } from 'drizzle-orm';
+import type { ServerContext } from '../../platform/context';
+import { requireRow } from '../../platform/errors';
+import { buildMediaUrl } from '../media/media.urls';
+import { type UserRow, users } from './people.tables';
+
+export const userSummaryColumns = {
+  id: users.id,
+  displayName: users.displayName,
+  avatarKey: users.avatarKey,
+};
+
+export function toUserSummary(
+  context: ServerContext,
+  row: Pick<UserRow, 'id' | 'displayName' | 'avatarKey'>,
+): UserSummary {
+  return {
+    id: row.id,
+    displayName: row.displayName,
+    avatarUrl: row.avatarKey && buildMediaUrl(context, row.avatarKey, 'thumbnail'),
+  };
+}
+
+export async function getUserSummary(context: ServerContext, userId: string): Promise<UserSummary> {
+  const rows = await context.db.select(userSummaryColumns).from(users).where(eq(users.id, userId));
+  return toUserSummary(context, requireRow(rows, 'User'));
+}

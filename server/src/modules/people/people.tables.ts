@@ -1,0 +1,71 @@
+import { LANGUAGES } from '@eloba/contract/common';
+import { ROLES } from '@eloba/contract/people';
+import { sql } from 'drizzle-orm';
+import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { createIdColumn, createTimeColumn } from '../../platform/columns';
+import { groups } from '../groups/cities.tables';
+
+export const users = pgTable(
+  'users',
+  {
+    id: createIdColumn(),
+    authSubject: text().notNull().unique('users_auth_subject_unique'),
+    displayName: text().notNull().default(''),
+    searchText: text().notNull().default(''),
+    avatarKey: text(),
+    bio: text().notNull().default(''),
+    homeCityId: uuid().references(() => groups.id),
+    countryCode: text(),
+    role: text({ enum: ROLES }).notNull().default('member'),
+    skills: text().array().notNull().default([]),
+    cvUrl: text(),
+    language: text({ enum: LANGUAGES }).notNull().default('az'),
+    showsPresence: boolean().notNull().default(true),
+    banned: boolean().notNull().default(false),
+    isOnboarded: boolean()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`display_name <> '' and home_city_id is not null and country_code is not null`,
+      ),
+    createdAt: createTimeColumn().notNull(),
+  },
+  (table) => [
+    index().on(table.homeCityId, table.createdAt, table.id),
+    index('users_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
+  ],
+);
+
+export type UserRow = typeof users.$inferSelect;
+
+/** A required reference to a user. The row is deleted with the account. */
+export function createUserIdColumn() {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+}
+
+export const follows = pgTable(
+  'follows',
+  {
+    followerId: createUserIdColumn(),
+    followeeId: createUserIdColumn(),
+    createdAt: createTimeColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.followerId, table.followeeId] }),
+    index().on(table.followeeId, table.createdAt, table.followerId),
+  ],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: createUserIdColumn(),
+    blockedId: createUserIdColumn(),
+    createdAt: createTimeColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index().on(table.blockedId, table.blockerId),
+  ],
+);

@@ -1,0 +1,31 @@
+import { and, type AnyColumn, eq, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../platform/context';
+import { ApiError } from '../../platform/errors';
+import { blocks, users } from './people.tables';
+
+type UserIdOperand = string | AnyColumn | Placeholder | SQL;
+
+/** True when neither member has blocked the other. */
+export function buildNotBlockedFilter(viewerId: UserIdOperand, userId: UserIdOperand): SQL {
+  return sql`${userId} not in (
+    select blocked_id from ${blocks} where blocker_id = ${viewerId}
+    union all
+    select blocker_id from ${blocks} where blocked_id = ${viewerId})`;
+}
+
+/** True when the viewer may see the joined `users` row and what that member created. */
+export function buildVisibleUserFilter(viewerId: UserIdOperand): SQL {
+  return sql`(not ${users.banned} and ${buildNotBlockedFilter(viewerId, users.id)})`;
+}
+
+/** Throws `blocked` when either member has blocked the other. */
+export async function assertNotBlocked(context: ServerContext, userId: string, otherId: string) {
+  const blockCount = await context.db.$count(
+    blocks,
+    or(
+      and(eq(blocks.blockerId, userId), eq(blocks.blockedId, otherId)),
+      and(eq(blocks.blockerId, otherId), eq(blocks.blockedId, userId)),
+    ),
+  );
+  if (blockCount > 0) throw new ApiError('blocked', 'A block exists between the two members.');
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { StartupError } from './errors';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const portSchema = z.coerce.number().int().min(0).max(65535);
+const listSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+
+const configSchema = z
+  .object({
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+    SECRET_KEY: z.string().min(32, 'must have at least 32 characters'),
+    PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().includes('@'),
+    SMS_GATEWAY_URL: httpUrlSchema.optional(),
+    SMS_GATEWAY_TOKEN: z.string().optional(),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: portSchema.default(4000),
+    TRUSTED_PROXIES: listSchema.optional(),
+    CORS_ORIGINS: listSchema.default([]),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    METRICS_PORT: portSchema.optional(),
+    SOCKET_ADAPTER: z.enum(['memory', 'postgres']).default('memory'),
+    WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(4),
+    MEDIA_DIR: z.string().default('.data/media'),
+    S3_BUCKET: z.string().optional(),
+    S3_ENDPOINT: httpUrlSchema.optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
+    RATES_SOURCE_URL: z
+      .string()
+      .regex(/^https?:\/\/.+/, 'must be an http(s) URL')
+      .optional(),
+    TURN_URLS: listSchema.default([]),
+    TURN_SECRET: z.string().optional(),
+  })
+  .refine((config) => config.TURN_URLS.length === 0 || config.TURN_SECRET, {
+    path: ['TURN_SECRET'],
+    message: 'is required when TURN_URLS is set',
+  });
+
+export type Config = z.infer<typeof configSchema>;
+
+export function loadConfig(environment: Record<string, string | undefined> = process.env): Config {
+  const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configSchema.safeParse(settings, {
+    error: (issue) => (issue.input === undefined ? 'is required' : 'is invalid'),
+  });
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+  throw new StartupError(`Invalid settings: ${problems.join('; ')}.`);
+}

@@ -1,0 +1,30 @@
+import { ERROR_STATUSES, type ErrorBody, type ErrorCode } from '@eloba/contract/errors';
+
+/** A refusal that is sent to the client. The app translates `code`; `message` is for developers. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly fields?: Record<string, string>,
+  ) {
+    super(message);
+  }
+
+  get status(): number {
+    return ERROR_STATUSES[this.code];
+  }
+
+  toBody(): ErrorBody {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+/** A failure that the operator can fix. Entries print its message without a stack trace. */
+export class StartupError extends Error {}
+
+/** Returns the first row of a query result, or throws `not_found` naming the entity. */
+export function requireRow<Row>(rows: Row[], entityName: string): Row {
+  const [row] = rows;
+  if (row === undefined) throw new ApiError('not_found', `${entityName} not found.`);
+  return row;
+}

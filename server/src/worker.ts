@@ -1,0 +1,16 @@
+import { openProductionContext } from './bootstrap';
+import { StartupError } from './platform/errors';
+import { handleShutdownSignals, runEntry } from './platform/process';
+import { startWorker } from './platform/queue/runner';
+import { isFfmpegInstalled } from './platform/transcoder/ffmpeg';
+
+runEntry(async () => {
+  if (!isFfmpegInstalled()) throw new StartupError('The worker needs ffmpeg and ffprobe on PATH.');
+  const context = await openProductionContext();
+  const worker = await startWorker(context);
+  context.logger.info('Worker started');
+  handleShutdownSignals(async () => {
+    await worker.stop();
+    await context.pool.end();
+  });
+});

@@ -1,0 +1,60 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import sharp from 'sharp';
+import { isFfmpegInstalled } from '../src/platform/transcoder/ffmpeg';
+
+/** Tests that need ffmpeg are skipped without it, except in CI, where they must run. */
+export const skipsFfmpegTests = !process.env.CI && !isFfmpegInstalled();
+
+export function createPhoto({ width = 400, height = 300, color = '#166534' } = {}) {
+  return sharp({ create: { width, height, channels: 3, background: color } })
+    .jpeg()
+    .toBuffer();
+}
+
+/** Runs ffmpeg with space-separated `options` and returns the file that it writes. */
+export async function renderWithFfmpeg(options: string, extension: string): Promise<Buffer> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'eloba-fixture-'));
+  try {
+    const outputPath = path.join(directory, `output.${extension}`);
+    await promisify(execFile)('ffmpeg', [
+      '-v',
+      'error',
+      ...options.trim().split(/\s+/),
+      outputPath,
+    ]);
+    return await readFile(outputPath);
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+export function createVideo({
+  durationSec = 2,
+  hasAudio = true,
+  size = '180x320',
+  frameRate = 10,
+  options = '',
+} = {}) {
+  const audioInput = hasAudio ? '-f lavfi -i sine=frequency=440' : '';
+  const videoInput = `-f lavfi -i testsrc2=size=${size}:rate=${frameRate}`;
+  return renderWithFfmpeg(
+    `${videoInput} ${audioInput} -t ${durationSec} -preset ultrafast -pix_fmt yuv420p ${options}`,
+    'mp4',
+  );
+}
+
+export function createAudio({
+  durationSec = 2,
+  frequency = 440,
+  extension = 'mp3',
+  options = '',
+} = {}) {
+  return renderWithFfmpeg(
+    `-f lavfi -i sine=frequency=${frequency} -t ${durationSec} ${options}`,
+    extension,
+  );
+}
