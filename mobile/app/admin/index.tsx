@@ -1,0 +1,1 @@
+export { DirectoryAdminScreen as default } from '@/components/app/directory-admin-screen';

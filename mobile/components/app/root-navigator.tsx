@@ -1,0 +1,49 @@
+import { Stack } from 'expo-router';
+import { useAccountStage } from '@/hooks/auth/use-account-stage';
+
+const MEMBER_ROUTES = [
+  '(tabs)',
+  'posts',
+  'sounds',
+  'people',
+  'search',
+  'notifications',
+  'settings',
+  'chats',
+  'groups',
+  'events',
+  'listings',
+  'money',
+  'help',
+  'admin',
+];
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+/** A route that is not listed here, such as the emergency card, is open to everyone. */
+export function RootNavigator() {
+  const stage = useAccountStage();
+  return (
+    <Stack screenOptions={SCREEN_OPTIONS}>
+      <Stack.Protected guard={stage === 'member'}>
+        {MEMBER_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'signedOut'}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'onboarding'}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'banned'}>
+        <Stack.Screen name="banned" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+/** The layout of an area's directory. Screens draw their own headers. */
+export function AreaStack() {
+  return <Stack screenOptions={SCREEN_OPTIONS} />;
+}

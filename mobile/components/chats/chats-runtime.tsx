@@ -1,0 +1,3 @@
+export function ChatsRuntime() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HelpRuntime() {
+  return null;
+}

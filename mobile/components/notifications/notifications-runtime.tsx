@@ -1,0 +1,3 @@
+export function NotificationsRuntime() {
+  return null;
+}

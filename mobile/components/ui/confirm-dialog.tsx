@@ -1,0 +1,52 @@
+import { Dialog } from 'heroui-native/dialog';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { type PendingConfirmation, setConfirmationPresenter } from '@/lib/confirmation';
+import { Button } from './button';
+
+const FADE_ANIMATION = { entering: FadeIn.duration(150), exiting: FadeOut.duration(100) };
+
+/** Mounted once, at the app's root. */
+export function ConfirmDialogHost() {
+  const { t } = useTranslation();
+  const [pending, setPending] = useState<PendingConfirmation>();
+  useEffect(() => setConfirmationPresenter(setPending), []);
+  if (!pending) return null;
+
+  const submitAnswer = (isConfirmed: boolean) => {
+    setPending(undefined);
+    pending.resolve(isConfirmed);
+  };
+
+  return (
+    <Dialog isOpen onOpenChange={(isOpen) => !isOpen && submitAnswer(false)}>
+      <Dialog.Portal>
+        <Dialog.Overlay />
+        <Dialog.Content
+          animation={FADE_ANIMATION}
+          isSwipeable={false}
+          className="gap-3 rounded-sheet"
+        >
+          <Dialog.Title className="font-bold text-[20px]">{pending.title}</Dialog.Title>
+          {pending.message ? (
+            <Dialog.Description className="font-normal text-[14px]">
+              {pending.message}
+            </Dialog.Description>
+          ) : null}
+          <Button
+            label={pending.confirmLabel}
+            variant={pending.isDestructive ? 'danger' : 'primary'}
+            className="mt-2"
+            onPress={() => submitAnswer(true)}
+          />
+          <Button
+            label={t('common.cancel')}
+            variant="outline"
+            onPress={() => submitAnswer(false)}
+          />
+        </Dialog.Content>
+      </Dialog.Portal>
+    </Dialog>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { Icon, IconCircle, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Replaces the icon circle, for example with an avatar. */
+  leading?: ReactNode;
+  /** Replaces the chevron. It sits outside the pressable area, so it can be a button. */
+  trailing?: ReactNode;
+  value?: string;
+  isDestructive?: boolean;
+  onPress?(): void;
+  className?: string;
+}
+
+/** An icon in a tinted circle beside a bold title and a muted line. */
+export function Row({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  value,
+  onPress,
+  ...props
+}: RowProps) {
+  const contentClasses = 'min-h-[62px] flex-1 flex-row items-center gap-3 py-2';
+  const content = (
+    <>
+      {leading ??
+        (icon && <IconCircle name={icon} tone={props.isDestructive ? 'danger' : 'accent'} />)}
+      <View className="flex-1">
+        <Text variant="label" tone={props.isDestructive ? 'danger' : 'default'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="caption" tone="accent" className="max-w-[40%] text-right font-semibold">
+          {value}
+        </Text>
+      ) : null}
+      {onPress && trailing === undefined && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </>
+  );
+  return (
+    <View className={twMerge('flex-row items-center gap-2', props.className)}>
+      {onPress ? (
+        <Touchable className={contentClasses} onPress={() => onPress()}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={contentClasses}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}

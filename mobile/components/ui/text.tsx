@@ -1,0 +1,42 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { tv, type VariantProps } from 'tailwind-variants';
+
+export const TONE_CLASSES = {
+  default: 'text-foreground',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  onAccent: 'text-accent-foreground',
+  warning: 'text-warning-text',
+  danger: 'text-danger',
+  onDanger: 'text-danger-foreground',
+  onMedia: 'text-white',
+};
+
+export type Tone = keyof typeof TONE_CLASSES;
+
+const buildTextClasses = tv({
+  variants: {
+    variant: {
+      display: 'font-bold text-[28px] leading-[34px]',
+      title: 'font-bold text-[20px] leading-[26px]',
+      rowTitle: 'font-semibold text-[16px] leading-[22px]',
+      body: 'font-normal text-[14px] leading-[21px]',
+      label: 'font-semibold text-[14px] leading-[20px]',
+      caption: 'font-medium text-[12px] leading-[17px]',
+    },
+    tone: TONE_CLASSES,
+  },
+  defaultVariants: { variant: 'body', tone: 'default' },
+});
+
+export type TextProps = NativeTextProps & VariantProps<typeof buildTextClasses>;
+
+export function Text({ variant, tone, className, ...props }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={buildTextClasses({ variant, tone, className })}
+      {...props}
+    />
+  );
+}

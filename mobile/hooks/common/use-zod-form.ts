@@ -1,0 +1,46 @@
+import { getFieldErrorCode } from '@eloba/contract/validation';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { type AppError, toAppError } from '@/lib/api/app-error';
+
+z.config({ customError: getFieldErrorCode });
+
+/**
+ * A react-hook-form form validated by `schema`. When `onSubmit` rejects, the values stay, the
+ * server's field errors appear beside their fields, and `submitError` holds the failure.
+ */
+export function useZodForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+  onSubmit: (values: Output) => Promise<unknown>,
+) {
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const [submitError, setSubmitError] = useState<AppError>();
+
+  async function submitValues(values: Output) {
+    try {
+      await onSubmit(values);
+    } catch (cause) {
+      const error = toAppError(cause);
+      for (const [name, message] of Object.entries(error.fields ?? {})) {
+        form.setError(name as Path<Input>, { message });
+      }
+      setSubmitError(error);
+    }
+  }
+
+  function submit(): Promise<void> {
+    setSubmitError(undefined);
+    return form.handleSubmit(submitValues)();
+  }
+
+  return {
+    form,
+    control: form.control,
+    submit,
+    submitError,
+    isSubmitting: form.formState.isSubmitting,
+  };
+}

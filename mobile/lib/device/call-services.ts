@@ -1,0 +1,3 @@
+import type { CallServices } from '../calls/call-services';
+
+export const deviceCallServices: CallServices = {};

@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File, Paths } from 'expo-file-system';
+import { openSettings } from 'expo-linking';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { connectSocket } from '../realtime/socket-connection';
+import type { AppServices, SharedFile } from '../services';
+import { deviceCallServices } from './call-services';
+import { startCrashReporter } from './crash-reporter';
+import { DeviceDateTimePicker } from './date-time-picker';
+import { deviceFileStore } from './file-store';
+import { deviceMapServices } from './map-services';
+
+async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType });
+}
+
+export function createDeviceServices(): AppServices {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was built.');
+
+  return {
+    ...deviceCallServices,
+    ...deviceMapServices,
+    apiUrl,
+    storage: AsyncStorage,
+    secureStorage: {
+      getItem: SecureStore.getItemAsync,
+      setItem: SecureStore.setItemAsync,
+      removeItem: SecureStore.deleteItemAsync,
+    },
+    files: deviceFileStore,
+    push: null,
+    connectRealtime: connectSocket,
+    createMediaSource: (uri, token) => ({ uri, headers: { Authorization: `Bearer ${token}` } }),
+    DateTimePicker: DeviceDateTimePicker,
+    openSettings,
+    async shareText(message) {
+      await Share.share({ message });
+    },
+    shareFile,
+    reportError: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  };
+}

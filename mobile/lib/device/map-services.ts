@@ -1,0 +1,3 @@
+import type { MapServices } from '../help/map-services';
+
+export const deviceMapServices: MapServices = {};

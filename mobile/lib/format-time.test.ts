@@ -1,0 +1,18 @@
+import { formatDuration, formatLongDate } from './format-time';
+import { i18n } from './i18n';
+
+it.each([
+  ['az', '20 mart 2027'],
+  ['en', '20 March 2027'],
+  ['ru', '20 марта 2027'],
+])('formats a long date in %s', async (language, expectedText) => {
+  await i18n.changeLanguage(language);
+  expect(formatLongDate('2027-03-20')).toBe(expectedText);
+});
+
+it.each([
+  [5.02, '0:05'],
+  [59.6, '1:00'],
+])('formats %d seconds as %s', (durationSec, expectedText) => {
+  expect(formatDuration(durationSec)).toBe(expectedText);
+});

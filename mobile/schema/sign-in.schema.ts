@@ -1,0 +1,4 @@
+import { createSessionSchema } from '@eloba/contract/auth';
+
+export const addressFormSchema = createSessionSchema.pick({ address: true });
+export const codeFormSchema = createSessionSchema.pick({ code: true });

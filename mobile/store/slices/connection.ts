@@ -1,0 +1,17 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: { isOffline: false },
+  reducers: {
+    reachabilityChanged(state, action: PayloadAction<{ isOffline: boolean }>) {
+      state.isOffline = action.payload.isOffline;
+    },
+  },
+  selectors: {
+    selectIsOffline: (state) => state.isOffline,
+  },
+});
+
+export const { reachabilityChanged } = connectionSlice.actions;
+export const { selectIsOffline } = connectionSlice.selectors;
