@@ -1,0 +1,3 @@
+import type { CallServices } from '@/lib/calls/call-services';
+
+export const browserCallServices: CallServices = {};

@@ -1,0 +1,3 @@
+import type { MapServices } from '@/lib/help/map-services';
+
+export const browserMapServices: MapServices = {};

@@ -1,0 +1,49 @@
+import { expect, test } from '../support/fixtures';
+import { completeOnboarding, requestCode, signIn } from '../support/sign-in';
+
+test('a new member signs in, onboards and stays signed in after a restart', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp(null);
+  await signIn(page, server, ' New.Member@Example.com ');
+  await completeOnboarding(page, 'Nərgiz', 'Berlin');
+  await page.getByRole('tab', { name: 'More' }).tap();
+  await page.reload();
+  await expect(page.getByRole('button', { name: /Nərgiz/ })).toBeVisible();
+});
+
+test('a wrong code shows its reason, and the right one then works', async ({ openApp, server }) => {
+  const page = await openApp(null);
+  await requestCode(page, 'member@example.com');
+  const code = server.getLatestCode();
+  await page.getByLabel('Six-digit code').fill(code === '000000' ? '000001' : '000000');
+  await expect(page.getByText('That code is not right')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeEnabled();
+  await page.getByLabel('Six-digit code').fill(code);
+  await expect(page.getByText('Choose your language')).toBeVisible();
+});
+
+test('the language can be switched on the first screen', async ({ openApp }) => {
+  const page = await openApp(null);
+  await page.getByRole('tab', { name: 'Русский' }).tap();
+  await expect(page.getByRole('button', { name: 'Получить код' })).toBeVisible();
+});
+
+test('an onboarding draft survives a restart', async ({ openApp, server }) => {
+  const page = await openApp(null);
+  await signIn(page, server, 'member@example.com');
+  await page.getByRole('button', { name: 'Continue' }).tap();
+  await page.getByLabel('Display name').fill('Nərgiz');
+  await page.reload();
+  await page.getByRole('button', { name: 'Continue' }).tap();
+  await expect(page.getByLabel('Display name')).toHaveValue('Nərgiz');
+});
+
+test('a revoked session returns to sign-in with the reason', async ({ openApp, server }) => {
+  const member = await server.createMember();
+  const page = await openApp(member, '/more');
+  await page.getByText('View your profile').waitFor();
+  await member.delete('/auth/session');
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+});

@@ -1,0 +1,65 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { createInstance } from 'i18next';
+import { test as baseTest, expect } from './fixtures';
+import { REPOSITORY_ROOT, SCREENSHOT_DIRECTORY } from './paths';
+import { TOUR_VARIANTS } from './tour-variants';
+
+export { expect };
+
+// Sheets and dialogs are animated from JavaScript, which gives no event to wait for.
+const ANIMATION_MS = 600;
+
+function createTranslator(language: string) {
+  const directory = path.join(REPOSITORY_ROOT, 'mobile/locales', language);
+  const translation = {};
+  for (const fileName of readdirSync(directory).filter((name) => name.endsWith('.json'))) {
+    translation[path.parse(fileName).name] = JSON.parse(
+      readFileSync(path.join(directory, fileName), 'utf8'),
+    );
+  }
+  return createInstance().init({
+    lng: language,
+    resources: { [language]: { translation } },
+    interpolation: { escapeValue: false },
+  });
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  // A phone's scroll views need no keyboard focus.
+  const axe = new AxeBuilder({ page }).setLegacyMode().disableRules('scrollable-region-focusable');
+  const { violations } = await axe.analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+}
+
+interface TourFixtures {
+  /** Translates a key into the language of this run. */
+  t(key: string, values?: object): string;
+  /** Saves a screenshot in each selected variant, and fails on accessibility violations. */
+  captureScreen(page: Page, name: string): Promise<void>;
+}
+
+export const test = baseTest.extend<TourFixtures>({
+  async t({ language }, provide) {
+    await provide(await createTranslator(language));
+  },
+
+  async captureScreen({ language }, provide) {
+    const variants = TOUR_VARIANTS.filter((variant) => variant.language === language);
+    await provide(async (page, name) => {
+      for (const { name: variantName, colorScheme, viewport } of variants) {
+        await page.emulateMedia({ colorScheme });
+        await page.setViewportSize(viewport);
+        await page.waitForTimeout(ANIMATION_MS);
+        await page.screenshot({
+          path: path.join(SCREENSHOT_DIRECTORY, variantName, `${name}.png`),
+        });
+        expect.soft(await listSeriousViolations(page), `${name} in ${variantName}`).toEqual([]);
+      }
+    });
+  },
+});
