@@ -114,6 +114,40 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "saved_sounds" (
+	"user_id" uuid NOT NULL,
+	"sound_id" uuid NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_sounds_sound_id_user_id_pk" PRIMARY KEY("sound_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sound_uses" (
+	"post_id" uuid PRIMARY KEY NOT NULL,
+	"sound_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"is_public" boolean NOT NULL,
+	"used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sounds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"title" text NOT NULL,
+	"artist" text,
+	"search_text" text DEFAULT '' NOT NULL,
+	"source_post_id" uuid,
+	"audio_key" text NOT NULL,
+	"duration_sec" integer DEFAULT 0 NOT NULL,
+	"waveform" smallint[] DEFAULT '{}' NOT NULL,
+	"use_count" integer DEFAULT 0 NOT NULL,
+	"trend_score" double precision DEFAULT 0 NOT NULL,
+	"status" text NOT NULL,
+	"failure_code" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sounds_source_post_id_unique" UNIQUE("source_post_id"),
+	CONSTRAINT "sounds_audio_key_unique" UNIQUE("audio_key")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"hit_count" integer NOT NULL,
@@ -138,6 +172,11 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_home_city_id_groups_id_fk" FOREIGN KEY ("home_city_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_sounds" ADD CONSTRAINT "saved_sounds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_sounds" ADD CONSTRAINT "saved_sounds_sound_id_sounds_id_fk" FOREIGN KEY ("sound_id") REFERENCES "public"."sounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sound_uses" ADD CONSTRAINT "sound_uses_sound_id_sounds_id_fk" FOREIGN KEY ("sound_id") REFERENCES "public"."sounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sound_uses" ADD CONSTRAINT "sound_uses_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sounds" ADD CONSTRAINT "sounds_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_group_id_index" ON "memberships" USING btree ("user_id","group_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
@@ -149,4 +188,10 @@ CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("ta
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_created_at_follower_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "users_home_city_id_created_at_id_index" ON "users" USING btree ("home_city_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "users_search_index" ON "users" USING gin ("search_text" gin_trgm_ops);
+CREATE INDEX "users_search_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "saved_sounds_user_id_saved_at_sound_id_index" ON "saved_sounds" USING btree ("user_id","saved_at","sound_id");--> statement-breakpoint
+CREATE INDEX "sound_uses_sound_id_used_at_index" ON "sound_uses" USING btree ("sound_id","used_at");--> statement-breakpoint
+CREATE INDEX "sound_uses_author_id_index" ON "sound_uses" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "sounds_owner_id_created_at_id_index" ON "sounds" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "sounds_trending_index" ON "sounds" USING btree ("trend_score","created_at","id") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "sounds_search_index" ON "sounds" USING gin ("search_text" gin_trgm_ops);

@@ -1,1 +1,3 @@
-export const soundsErrors = {} as const;
+export const soundsErrors = {
+  sound_unavailable: 404,
+} as const;
