@@ -39,6 +39,63 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"applicant_id" uuid NOT NULL,
+	"client_id" text,
+	"job_title" text NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listing_quota_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"poster_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"poster_id" uuid NOT NULL,
+	"client_id" text,
+	"kind" text NOT NULL,
+	"category" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"search_text" text NOT NULL,
+	"city_id" uuid NOT NULL,
+	"price" numeric(15, 2),
+	"currency" text NOT NULL,
+	"price_period" text,
+	"business_name" text,
+	"employment_type" text,
+	"is_remote" boolean,
+	"rooms" integer,
+	"deposit" numeric(15, 2),
+	"available_from" text,
+	"allows_registration" boolean,
+	"condition" text,
+	"photos" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"scam_signs" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"review_status" text NOT NULL,
+	"reject_reason" text,
+	"held_revision" integer,
+	"queued_at" timestamp (3) with time zone,
+	"closed_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "saved_listings" (
+	"listing_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_listings_listing_id_user_id_pk" PRIMARY KEY("listing_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"key" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
@@ -57,6 +114,28 @@ CREATE TABLE "media" (
 	"duration_sec" double precision,
 	"has_audio" boolean DEFAULT false NOT NULL,
 	"waveform" smallint[]
+);
+--> statement-breakpoint
+CREATE TABLE "report_cases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"state" text DEFAULT 'open' NOT NULL,
+	"report_count" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"reporter_id" uuid,
+	"client_id" text,
+	"category" text NOT NULL,
+	"reason" text NOT NULL,
+	"snapshot_text" text NOT NULL,
+	"snapshot_media_keys" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "inbox_entries" (
@@ -163,7 +242,17 @@ CREATE TABLE "socket_io_attachments" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_applicant_id_users_id_fk" FOREIGN KEY ("applicant_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_quota_entries" ADD CONSTRAINT "listing_quota_entries_poster_id_users_id_fk" FOREIGN KEY ("poster_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_poster_id_users_id_fk" FOREIGN KEY ("poster_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_city_id_groups_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_cases" ADD CONSTRAINT "report_cases_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_report_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."report_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -179,9 +268,27 @@ ALTER TABLE "sound_uses" ADD CONSTRAINT "sound_uses_author_id_users_id_fk" FOREI
 ALTER TABLE "sounds" ADD CONSTRAINT "sounds_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_group_id_index" ON "memberships" USING btree ("user_id","group_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "applications_listing_id_applicant_id_index" ON "applications" USING btree ("listing_id","applicant_id");--> statement-breakpoint
+CREATE INDEX "applications_listing_id_created_at_id_index" ON "applications" USING btree ("listing_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_applicant_id_created_at_id_index" ON "applications" USING btree ("applicant_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listing_quota_entries_poster_id_created_at_index" ON "listing_quota_entries" USING btree ("poster_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "listings_poster_id_client_id_index" ON "listings" USING btree ("poster_id","client_id");--> statement-breakpoint
+CREATE INDEX "listings_poster_id_created_at_id_index" ON "listings" USING btree ("poster_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_browse_index" ON "listings" USING btree ("published_at","id") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
+CREATE INDEX "listings_kind_index" ON "listings" USING btree ("kind","published_at","id") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
+CREATE INDEX "listings_city_index" ON "listings" USING btree ("city_id","kind","published_at","id") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
+CREATE INDEX "listings_search_index" ON "listings" USING gin ("search_text" gin_trgm_ops) WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
+CREATE INDEX "listings_queue_index" ON "listings" USING btree ("queued_at","id") WHERE queued_at is not null and closed_reason is null;--> statement-breakpoint
+CREATE INDEX "listings_expiry_index" ON "listings" USING btree ("expires_at") WHERE closed_reason is null;--> statement-breakpoint
+CREATE INDEX "saved_listings_user_id_saved_at_listing_id_index" ON "saved_listings" USING btree ("user_id","saved_at","listing_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_parent_id_index" ON "media" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "media_unsettled_index" ON "media" USING btree ("status_changed_at") WHERE status <> 'ready' or parent_id is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "report_cases_open_target_index" ON "report_cases" USING btree ("target_type","target_id") WHERE state = 'open';--> statement-breakpoint
+CREATE INDEX "report_cases_queue_index" ON "report_cases" USING btree ("created_at","id") WHERE state = 'open';--> statement-breakpoint
+CREATE INDEX "report_cases_owner_id_index" ON "report_cases" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_reporter_id_case_id_index" ON "reports" USING btree ("reporter_id","case_id");--> statement-breakpoint
+CREATE INDEX "reports_case_id_created_at_id_index" ON "reports" USING btree ("case_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "inbox_entries_user_id_created_at_notification_id_index" ON "inbox_entries" USING btree ("user_id","created_at","notification_id");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id");--> statement-breakpoint

@@ -1,3 +1,6 @@
 import type { ServerModule } from '../../platform/module';
+import { registerReportRoutes } from './reports.routes';
 
-export const moderationModule: ServerModule = {};
+export const moderationModule: ServerModule = {
+  registerRoutes: registerReportRoutes,
+};
