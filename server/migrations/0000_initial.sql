@@ -18,6 +18,7 @@ CREATE TABLE "sign_in_codes" (
 CREATE TABLE "groups" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"geoname_id" integer,
+	"client_id" text,
 	"name_en" text NOT NULL,
 	"name_az" text NOT NULL,
 	"name_ru" text NOT NULL,
@@ -27,7 +28,8 @@ CREATE TABLE "groups" (
 	"lng" double precision NOT NULL,
 	"time_zone" text NOT NULL,
 	"member_count" integer DEFAULT 0 NOT NULL,
-	CONSTRAINT "groups_geoname_id_unique" UNIQUE("geoname_id")
+	CONSTRAINT "groups_geoname_id_unique" UNIQUE("geoname_id"),
+	CONSTRAINT "groups_client_id_unique" UNIQUE("client_id")
 );
 --> statement-breakpoint
 CREATE TABLE "memberships" (
@@ -268,6 +270,8 @@ ALTER TABLE "sound_uses" ADD CONSTRAINT "sound_uses_author_id_users_id_fk" FOREI
 ALTER TABLE "sounds" ADD CONSTRAINT "sounds_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_group_id_index" ON "memberships" USING btree ("user_id","group_id");--> statement-breakpoint
+CREATE INDEX "memberships_group_id_joined_at_user_id_index" ON "memberships" USING btree ("group_id","joined_at","user_id");--> statement-breakpoint
+CREATE INDEX "memberships_admins_index" ON "memberships" USING btree ("group_id","joined_at","user_id") WHERE role = 'admin';--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_listing_id_applicant_id_index" ON "applications" USING btree ("listing_id","applicant_id");--> statement-breakpoint
 CREATE INDEX "applications_listing_id_created_at_id_index" ON "applications" USING btree ("listing_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_applicant_id_created_at_id_index" ON "applications" USING btree ("applicant_id","created_at","id");--> statement-breakpoint

@@ -1,18 +1,97 @@
 import type { Page } from '@eloba/contract/common';
-import type { Group } from '@eloba/contract/groups';
+import type {
+  CityInput,
+  CreateCityInput,
+  Group,
+  GroupMember,
+  GroupRole,
+} from '@eloba/contract/groups';
 import { baseApi, CURSOR_PAGING } from './base-api';
 
-export const groupsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Group'] }).injectEndpoints({
-  endpoints: (build) => ({
-    listGroups: build.infiniteQuery<Page<Group>, { q?: string }, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/groups',
-        params: { ...queryArg, cursor: pageParam },
-      }),
-      providesTags: ['Group'],
-    }),
-  }),
-});
+interface GroupFilter {
+  q?: string;
+  joined?: boolean;
+}
 
-export const { useListGroupsInfiniteQuery } = groupsApi;
+interface MemberFilter {
+  groupId: string;
+  q?: string;
+  role?: GroupRole;
+}
+
+const MEMBERSHIP_TAGS = ['Group', 'GroupMember', 'Event', 'Post', 'Thread'] as const;
+
+export const groupsApi = baseApi
+  .enhanceEndpoints({ addTagTypes: MEMBERSHIP_TAGS })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listGroups: build.infiniteQuery<Page<Group>, GroupFilter, string | null>({
+        infiniteQueryOptions: CURSOR_PAGING,
+        query: ({ queryArg, pageParam }) => ({
+          url: '/groups',
+          params: { ...queryArg, cursor: pageParam },
+        }),
+        providesTags: ['Group'],
+      }),
+      getGroup: build.query<Group, string>({
+        query: (groupId) => ({ url: `/groups/${groupId}` }),
+        providesTags: ['Group'],
+      }),
+      listGroupMembers: build.infiniteQuery<Page<GroupMember>, MemberFilter, string | null>({
+        infiniteQueryOptions: CURSOR_PAGING,
+        query: ({ queryArg: { groupId, ...filter }, pageParam }) => ({
+          url: `/groups/${groupId}/members`,
+          params: { ...filter, cursor: pageParam },
+        }),
+        providesTags: ['GroupMember'],
+      }),
+      joinGroup: build.mutation<Group, string>({
+        query: (groupId) => ({ url: `/groups/${groupId}/membership`, method: 'PUT' }),
+        invalidatesTags: MEMBERSHIP_TAGS,
+      }),
+      leaveGroup: build.mutation<Group, string>({
+        query: (groupId) => ({ url: `/groups/${groupId}/membership`, method: 'DELETE' }),
+        invalidatesTags: MEMBERSHIP_TAGS,
+      }),
+      setMembershipHidden: build.mutation<Group, { groupId: string; isHidden: boolean }>({
+        query: ({ groupId, ...data }) => ({
+          url: `/groups/${groupId}/membership`,
+          method: 'PATCH',
+          data,
+        }),
+        invalidatesTags: ['Group'],
+      }),
+      setGroupCover: build.mutation<Group, { groupId: string; coverKey: string | null }>({
+        query: ({ groupId, ...data }) => ({ url: `/groups/${groupId}/cover`, method: 'PUT', data }),
+        invalidatesTags: ['Group'],
+      }),
+      setGroupAdmin: build.mutation<void, { groupId: string; userId: string; isAdmin: boolean }>({
+        query: ({ groupId, userId, isAdmin }) => ({
+          url: `/groups/${groupId}/admins/${userId}`,
+          method: isAdmin ? 'PUT' : 'DELETE',
+        }),
+        invalidatesTags: ['Group', 'GroupMember'],
+      }),
+      createCity: build.mutation<Group, CreateCityInput>({
+        query: (data) => ({ url: '/groups', method: 'POST', data }),
+        invalidatesTags: ['Group'],
+      }),
+      updateCity: build.mutation<Group, CityInput & { id: string }>({
+        query: ({ id, ...data }) => ({ url: `/groups/${id}`, method: 'PUT', data }),
+        invalidatesTags: ['Group'],
+      }),
+    }),
+  });
+
+export const {
+  useListGroupsInfiniteQuery,
+  useGetGroupQuery,
+  useListGroupMembersInfiniteQuery,
+  useJoinGroupMutation,
+  useLeaveGroupMutation,
+  useSetMembershipHiddenMutation,
+  useSetGroupCoverMutation,
+  useSetGroupAdminMutation,
+  useCreateCityMutation,
+  useUpdateCityMutation,
+} = groupsApi;

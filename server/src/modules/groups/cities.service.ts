@@ -41,6 +41,10 @@ export async function requireCity(
   throw new ApiError('invalid_request', `${fieldName} is not a city.`, { [fieldName]: 'invalid' });
 }
 
+export function buildCitySearchText(row: Pick<GroupRow, 'nameEn' | 'nameAz' | 'nameRu'>): string {
+  return foldSearchText(`${row.nameEn} ${row.nameAz} ${row.nameRu}`);
+}
+
 export async function loadCities(context: ServerContext): Promise<void> {
   const rows = await readReferenceRows('cities.csv', cityRowSchema);
   await context.db
@@ -48,7 +52,7 @@ export async function loadCities(context: ServerContext): Promise<void> {
     .values(
       rows.map((row) => ({
         ...row,
-        searchText: foldSearchText(`${row.nameEn} ${row.nameAz} ${row.nameRu}`),
+        searchText: buildCitySearchText(row),
       })),
     )
     .onConflictDoNothing();

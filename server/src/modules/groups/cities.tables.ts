@@ -5,6 +5,7 @@ import { createIdColumn } from '../../platform/columns';
 export const groups = pgTable('groups', {
   id: createIdColumn(),
   geonameId: integer().unique('groups_geoname_id_unique'),
+  clientId: text().unique('groups_client_id_unique'),
   nameEn: text().notNull(),
   nameAz: text().notNull(),
   nameRu: text().notNull(),
