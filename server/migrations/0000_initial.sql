@@ -15,6 +15,55 @@ CREATE TABLE "sign_in_codes" (
 	"attempts_reset_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"sender_id" uuid,
+	"client_id" text NOT NULL,
+	"type" text NOT NULL,
+	"body" text NOT NULL,
+	"details" jsonb,
+	"reply_to_seq" integer,
+	"deletion_seq" integer,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "presences" (
+	"user_id" uuid NOT NULL,
+	"process_id" uuid NOT NULL,
+	"is_online" boolean NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "presences_user_id_process_id_pk" PRIMARY KEY("user_id","process_id")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_members" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text DEFAULT 'member' NOT NULL,
+	"read_seq" integer NOT NULL,
+	"is_muted" boolean NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "thread_members_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"direct_key" text,
+	"creator_id" uuid,
+	"client_id" text,
+	"is_accepted" boolean DEFAULT true NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
+	"photo_key" text,
+	"member_count" integer DEFAULT 0 NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"last_deletion_seq" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "threads_direct_key_unique" UNIQUE("direct_key")
+);
+--> statement-breakpoint
 CREATE TABLE "groups" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"geoname_id" integer,
@@ -242,6 +291,13 @@ CREATE TABLE "socket_io_attachments" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presences" ADD CONSTRAINT "presences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_photo_key_media_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."media"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -269,6 +325,13 @@ ALTER TABLE "sound_uses" ADD CONSTRAINT "sound_uses_sound_id_sounds_id_fk" FOREI
 ALTER TABLE "sound_uses" ADD CONSTRAINT "sound_uses_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sounds" ADD CONSTRAINT "sounds_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread_id_seq_index" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sender_id_thread_id_client_id_index" ON "messages" USING btree ("sender_id","thread_id","client_id");--> statement-breakpoint
+CREATE INDEX "messages_thread_id_deletion_seq_index" ON "messages" USING btree ("thread_id","deletion_seq") WHERE deletion_seq is not null;--> statement-breakpoint
+CREATE INDEX "presences_process_id_index" ON "presences" USING btree ("process_id") WHERE is_online;--> statement-breakpoint
+CREATE INDEX "thread_members_user_id_index" ON "thread_members" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "threads_creator_id_client_id_index" ON "threads" USING btree ("creator_id","client_id");--> statement-breakpoint
+CREATE INDEX "threads_photo_key_index" ON "threads" USING btree ("photo_key");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_group_id_index" ON "memberships" USING btree ("user_id","group_id");--> statement-breakpoint
 CREATE INDEX "memberships_group_id_joined_at_user_id_index" ON "memberships" USING btree ("group_id","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_admins_index" ON "memberships" USING btree ("group_id","joined_at","user_id") WHERE role = 'admin';--> statement-breakpoint
