@@ -1,3 +1,6 @@
+import { useStopClipOnNavigation } from '@/hooks/sounds/use-stop-clip-on-navigation';
+
 export function ComposerRuntime() {
+  useStopClipOnNavigation();
   return null;
 }
