@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from './common';
 import type { ServerEvent } from './socket-events';
 
 export const NOTIFICATION_CATEGORIES = [
@@ -25,4 +26,14 @@ export const notificationSchema = z.object({
 });
 export type Notification = z.infer<typeof notificationSchema>;
 
+export const unreadCountSchema = z.object({ unreadCount: z.number() });
+export type UnreadCount = z.infer<typeof unreadCountSchema>;
+
+/** Without `id`, the whole inbox is marked as read. */
+export const markReadSchema = z.object({ id: idSchema.optional() });
+export type MarkReadInput = z.infer<typeof markReadSchema>;
+
+export const pushTokenSchema = z.object({ token: z.string().regex(/^[\x21-\x7e]{1,1024}$/) });
+
 export const notificationNewEvent: ServerEvent<Notification> = { name: 'notification:new' };
+export const notificationReadEvent: ServerEvent<MarkReadInput> = { name: 'notification:read' };

@@ -5,6 +5,7 @@ import { browserCallServices } from './call-services';
 import { BrowserDateTimePicker } from './date-time-picker';
 import { browserFileStore } from './file-store';
 import { browserMapServices } from './map-services';
+import { createBrowserPushService } from './push-service';
 
 // sessionStorage survives a reload but belongs to one tab, so each tab is its own device.
 const tabStorage: KeyValueStorage = {
@@ -29,7 +30,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     storage: tabStorage,
     secureStorage: tabStorage,
     files: browserFileStore,
-    push: null,
+    push: createBrowserPushService(),
     connectRealtime: connectSocket,
     createMediaSource: (url, token) => ({ uri: `${url}?access_token=${token}` }),
     DateTimePicker: BrowserDateTimePicker,

@@ -1,4 +1,5 @@
 import { mountApp } from '@/components/app/mount-app';
 import { createDeviceServices } from '@/lib/device/device-services';
+import { createLocalPushService } from './push-service';
 
-mountApp(createDeviceServices());
+mountApp({ ...createDeviceServices(), push: createLocalPushService() });

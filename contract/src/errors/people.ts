@@ -1,3 +1,4 @@
 export const peopleErrors = {
+  own_account: 400,
   blocked: 403,
 } as const;

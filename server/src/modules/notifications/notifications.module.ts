@@ -1,3 +1,24 @@
 import type { ServerModule } from '../../platform/module';
+import { createJobHandler } from '../../platform/queue/jobs';
+import {
+  deleteExpiredNotifications,
+  deleteInboxEntries,
+  deleteNotificationsByActor,
+} from './inbox.service';
+import { registerNotificationRoutes } from './notifications.routes';
+import { deliverPush, deliverPushJob } from './push.service';
 
-export const notificationsModule: ServerModule = {};
+export const notificationsModule: ServerModule = {
+  registerRoutes: registerNotificationRoutes,
+  jobs: [
+    createJobHandler(deliverPushJob, deliverPush),
+    { name: 'notifications_delete_expired', schedule: '41 * * * *', run: deleteExpiredNotifications },
+  ],
+  listeners: {
+    async userBlocked(transaction, { blockerId, blockedId }) {
+      await deleteInboxEntries(transaction, blockerId, blockedId);
+      await deleteInboxEntries(transaction, blockedId, blockerId);
+    },
+    userBanned: (transaction, { userId }) => deleteNotificationsByActor(transaction, userId),
+  },
+};

@@ -4,28 +4,20 @@ import {
   type NotificationCategory,
   notificationNewEvent,
 } from '@eloba/contract/notifications';
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { publishEvent } from '../../platform/realtime/publisher';
 import { users } from '../people/people.tables';
-import { buildNotBlockedFilter } from '../people/people.visibility';
-import { inboxEntries, notifications, type NotificationTexts } from './notifications.tables';
+import { buildAudienceFilter } from './notifications.audience';
+import { inboxEntries, notifications } from './notifications.tables';
+import { type PushInput, sendPush } from './push.service';
 
 // Keeps the live event within the payload limit of publishEvent. The inbox has the full text.
 const MAX_LIVE_TEXT_CODE_POINTS = 250;
 
-export interface NotificationInput {
-  /** User ids, or a subquery that selects them. */
-  recipients: string[] | SQL;
-  category: NotificationCategory;
+export interface NotificationInput extends PushInput {
   kind: string;
-  /** The member who caused it. They and anyone with a block against them are skipped. */
-  actorId?: string;
   targetId?: string;
-  /** The app route that it opens. */
-  path: string;
-  /** Can appear on a lock screen. */
-  texts: NotificationTexts;
   /** A second notification with the same key is dropped. */
   deduplicationKey?: string;
 }
@@ -47,13 +39,7 @@ function truncateLiveText(text: string): string {
 /** Stores a notification and, on commit, delivers it to each recipient in their language. */
 export async function sendNotification(context: ServerContext, input: NotificationInput) {
   const { recipients, ...content } = input;
-  const isRecipient = and(
-    Array.isArray(recipients)
-      ? sql`${users.id} = any(${sql.param(recipients)}::uuid[])`
-      : sql`${users.id} in (${recipients})`,
-    content.actorId ? not(eq(users.id, content.actorId)) : undefined,
-    content.actorId ? buildNotBlockedFilter(content.actorId, users.id) : undefined,
-  );
+  const isRecipient = buildAudienceFilter({ recipients, actorId: content.actorId });
 
   await runInTransaction(context, async (transaction) => {
     const [row] = await transaction.db
@@ -79,5 +65,11 @@ export async function sendNotification(context: ServerContext, input: Notificati
         body: truncateLiveText(notification.body),
       });
     }
+    await sendPush(transaction, input);
   });
+}
+
+/** Deletes the notifications about a removed record, because their text can quote it. */
+export async function deleteNotifications(context: ServerContext, targetId: string) {
+  await context.db.delete(notifications).where(eq(notifications.targetId, targetId));
 }

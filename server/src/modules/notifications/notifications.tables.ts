@@ -1,7 +1,10 @@
 import type { Language } from '@eloba/contract/common';
 import { NOTIFICATION_CATEGORIES } from '@eloba/contract/notifications';
+import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimeColumn } from '../../platform/columns';
+import { sessions } from '../auth/auth.tables';
+import { groups } from '../groups/cities.tables';
 import { createUserIdColumn, users } from '../people/people.tables';
 
 export type NotificationTexts = Record<Language, { title: string; body: string }>;
@@ -20,7 +23,7 @@ export const notifications = pgTable(
     deduplicationKey: text().unique('notifications_deduplication_key_unique'),
     createdAt: createTimeColumn().notNull(),
   },
-  (table) => [index().on(table.actorId), index().on(table.targetId)],
+  (table) => [index().on(table.actorId), index().on(table.targetId), index().on(table.createdAt)],
 );
 
 export const inboxEntries = pgTable(
@@ -36,5 +39,18 @@ export const inboxEntries = pgTable(
   (table) => [
     primaryKey({ columns: [table.notificationId, table.userId] }),
     index().on(table.userId, table.createdAt, table.notificationId),
+    index('inbox_entries_unread_index').on(table.userId).where(sql`not is_read`),
   ],
+);
+
+/** One token per signed-in device. Ending the session deletes it. */
+export const pushTokens = pgTable(
+  'push_tokens',
+  {
+    sessionId: uuid().primaryKey().references(() => sessions.id, { onDelete: 'cascade' }),
+    token: text().notNull().unique('push_tokens_token_unique'),
+    userId: createUserIdColumn(),
+    cityId: uuid().references(() => groups.id),
+  },
+  (table) => [index().on(table.userId), index().on(table.cityId)],
 );

@@ -1,4 +1,4 @@
-import type { UserSummary } from '@eloba/contract/people';
+import type { ApplicantProfile, UserSummary } from '@eloba/contract/people';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { requireRow } from '../../platform/errors';
@@ -25,4 +25,12 @@ export function toUserSummary(
 export async function getUserSummary(context: ServerContext, userId: string): Promise<UserSummary> {
   const rows = await context.db.select(userSummaryColumns).from(users).where(eq(users.id, userId));
   return toUserSummary(context, requireRow(rows, 'User'));
+}
+
+/** The result includes the CV, so the caller must first check that the viewer may see it. */
+export function toApplicantProfile(context: ServerContext, row: UserRow): ApplicantProfile {
+  const profile = { ...toUserSummary(context, row), bio: row.bio, skills: row.skills };
+  return row.cvKey
+    ? { ...profile, cvKind: 'file', cvUrl: buildMediaUrl(context, row.cvKey, 'document') }
+    : { ...profile, cvKind: row.cvUrl ? 'link' : null, cvUrl: row.cvUrl };
 }

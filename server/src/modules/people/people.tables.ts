@@ -1,7 +1,8 @@
 import { LANGUAGES } from '@eloba/contract/common';
+import { NOTIFICATION_CATEGORIES } from '@eloba/contract/notifications';
 import { ROLES } from '@eloba/contract/people';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimeColumn } from '../../platform/columns';
 import { groups } from '../groups/cities.tables';
 
@@ -19,9 +20,16 @@ export const users = pgTable(
     role: text({ enum: ROLES }).notNull().default('member'),
     skills: text().array().notNull().default([]),
     cvUrl: text(),
+    cvKey: text(),
+    isCvPublic: boolean().notNull().default(false),
     language: text({ enum: LANGUAGES }).notNull().default('az'),
     showsPresence: boolean().notNull().default(true),
+    showsCity: boolean().notNull().default(true),
+    mutedCategories: text({ enum: NOTIFICATION_CATEGORIES }).array().notNull().default([]),
+    followerCount: integer().notNull().default(0),
+    followingCount: integer().notNull().default(0),
     banned: boolean().notNull().default(false),
+    banReason: text(),
     isOnboarded: boolean()
       .notNull()
       .generatedAlwaysAs(
@@ -31,6 +39,7 @@ export const users = pgTable(
   },
   (table) => [
     index().on(table.homeCityId, table.createdAt, table.id),
+    index().on(table.createdAt, table.id),
     index('users_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
@@ -54,6 +63,7 @@ export const follows = pgTable(
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
     index().on(table.followeeId, table.createdAt, table.followerId),
+    index().on(table.followerId, table.createdAt, table.followeeId),
   ],
 );
 
@@ -67,5 +77,6 @@ export const blocks = pgTable(
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),
     index().on(table.blockedId, table.blockerId),
+    index().on(table.blockerId, table.createdAt, table.blockedId),
   ],
 );

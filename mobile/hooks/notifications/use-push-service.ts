@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { alerts, banners } from '@/lib/notifications/alerts';
+import { openNotificationPath } from '@/lib/notifications/open-notification-path';
+import { connectedEvent, realtime } from '@/lib/realtime/realtime';
+import { getServices } from '@/lib/services';
+import { notificationsApi, useRegisterPushTokenMutation } from '@/store/api/notifications-api';
+import { useAppDispatch } from '@/store/hooks';
+
+/** Connects the entry's PushService. Without one, alerts appear as banners while the app is open. */
+export function usePushService(): void {
+  const dispatch = useAppDispatch();
+  const [registerToken] = useRegisterPushTokenMutation();
+  const [token, setToken] = useState<string | null>(null);
+
+  useEffect(() => {
+    const { push, reportError } = getServices();
+    if (!push) {
+      return alerts.subscribe((alert) =>
+        banners.emit({ ...alert, onOpen: () => openNotificationPath(alert.path) }),
+      );
+    }
+    push.register().then(setToken, reportError);
+    const stopOpenListener = push.onOpen(({ path }) => openNotificationPath(path));
+    const stopReceiveListener = push.onReceive(() => {
+      // While the socket is connected, its own event refreshes the inbox.
+      if (!realtime.isConnected()) dispatch(notificationsApi.util.invalidateTags(['Notification']));
+    });
+    return () => {
+      stopOpenListener();
+      stopReceiveListener();
+    };
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (!token) return;
+    const sendToken = async () => {
+      const { error } = await registerToken(token);
+      if (!error) stopRetrying();
+    };
+    const stopRetrying = realtime.subscribe(connectedEvent, sendToken);
+    void sendToken();
+    return stopRetrying;
+  }, [token, registerToken]);
+}
