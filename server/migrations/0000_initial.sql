@@ -210,6 +210,14 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_deduplication_key_unique" UNIQUE("deduplication_key")
 );
 --> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"city_id" uuid,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -236,9 +244,16 @@ CREATE TABLE "users" (
 	"role" text DEFAULT 'member' NOT NULL,
 	"skills" text[] DEFAULT '{}' NOT NULL,
 	"cv_url" text,
+	"cv_key" text,
+	"is_cv_public" boolean DEFAULT false NOT NULL,
 	"language" text DEFAULT 'az' NOT NULL,
 	"shows_presence" boolean DEFAULT true NOT NULL,
+	"shows_city" boolean DEFAULT true NOT NULL,
+	"muted_categories" text[] DEFAULT '{}' NOT NULL,
+	"follower_count" integer DEFAULT 0 NOT NULL,
+	"following_count" integer DEFAULT 0 NOT NULL,
 	"banned" boolean DEFAULT false NOT NULL,
+	"ban_reason" text,
 	"is_onboarded" boolean GENERATED ALWAYS AS (display_name <> '' and home_city_id is not null and country_code is not null) STORED NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
@@ -314,6 +329,9 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_city_id_groups_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -357,11 +375,19 @@ CREATE INDEX "report_cases_owner_id_index" ON "report_cases" USING btree ("owner
 CREATE UNIQUE INDEX "reports_reporter_id_case_id_index" ON "reports" USING btree ("reporter_id","case_id");--> statement-breakpoint
 CREATE INDEX "reports_case_id_created_at_id_index" ON "reports" USING btree ("case_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "inbox_entries_user_id_created_at_notification_id_index" ON "inbox_entries" USING btree ("user_id","created_at","notification_id");--> statement-breakpoint
+CREATE INDEX "inbox_entries_unread_index" ON "inbox_entries" USING btree ("user_id") WHERE not is_read;--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "push_tokens_city_id_index" ON "push_tokens" USING btree ("city_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocker_id_created_at_blocked_id_index" ON "blocks" USING btree ("blocker_id","created_at","blocked_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_created_at_follower_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "follows_follower_id_created_at_followee_id_index" ON "follows" USING btree ("follower_id","created_at","followee_id");--> statement-breakpoint
 CREATE INDEX "users_home_city_id_created_at_id_index" ON "users" USING btree ("home_city_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_banned_index" ON "users" USING btree ("created_at","id") WHERE banned;--> statement-breakpoint
 CREATE INDEX "users_search_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "saved_sounds_user_id_saved_at_sound_id_index" ON "saved_sounds" USING btree ("user_id","saved_at","sound_id");--> statement-breakpoint
 CREATE INDEX "sound_uses_sound_id_used_at_index" ON "sound_uses" USING btree ("sound_id","used_at");--> statement-breakpoint

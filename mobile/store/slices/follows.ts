@@ -33,9 +33,8 @@ const followsSlice = createSlice({
         const change = state[payload.id];
         if (change && !change.isPending) change.isFollowing = payload.isFollowing;
       }),
-  selectors: {
-    selectFollowChange: (state, userId: string) => state[userId],
-  },
 });
 
-export const { selectFollowChange } = followsSlice.injectInto(rootReducer).selectors;
+export const selectFollowChange = rootReducer
+  .inject(followsSlice)
+  .selector((state, userId: string) => state.follows[userId]);

@@ -71,7 +71,9 @@ export async function deleteInboxEntries({ db }: ServerContext, userId: string, 
 /** Keeps event changes and moderation decisions, which still concern their recipients. */
 export async function deleteNotificationsByActor(context: ServerContext, actorId: string) {
   const isRemovable = notInArray(notifications.category, ['events', 'moderation']);
-  await context.db.delete(notifications).where(and(eq(notifications.actorId, actorId), isRemovable));
+  await context.db
+    .delete(notifications)
+    .where(and(eq(notifications.actorId, actorId), isRemovable));
 }
 
 export async function deleteExpiredNotifications(context: ServerContext): Promise<void> {

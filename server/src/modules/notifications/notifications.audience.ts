@@ -1,4 +1,4 @@
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, not, type SQL, sql } from 'drizzle-orm';
 import { users } from '../people/people.tables';
 import { buildNotBlockedFilter } from '../people/people.visibility';
 
@@ -9,12 +9,17 @@ export interface Audience {
   actorId?: string;
 }
 
+/** Binds a list as one array parameter, because a statement takes at most 65,535 parameters. */
+export function buildIdFilter(column: Column, ids: string[] | SQL): SQL {
+  return Array.isArray(ids)
+    ? sql`${column} = any(${sql.param(ids)}::uuid[])`
+    : sql`${column} in (${ids})`;
+}
+
 /** True for the `users` rows that belong to the audience. */
 export function buildAudienceFilter({ recipients, actorId }: Audience): SQL | undefined {
   return and(
-    Array.isArray(recipients)
-      ? sql`${users.id} = any(${sql.param(recipients)}::uuid[])`
-      : sql`${users.id} in (${recipients})`,
+    buildIdFilter(users.id, recipients),
     actorId ? not(eq(users.id, actorId)) : undefined,
     actorId ? buildNotBlockedFilter(actorId, users.id) : undefined,
   );

@@ -12,7 +12,11 @@ export const notificationsModule: ServerModule = {
   registerRoutes: registerNotificationRoutes,
   jobs: [
     createJobHandler(deliverPushJob, deliverPush),
-    { name: 'notifications_delete_expired', schedule: '41 * * * *', run: deleteExpiredNotifications },
+    {
+      name: 'notifications_delete_expired',
+      schedule: '41 * * * *',
+      run: deleteExpiredNotifications,
+    },
   ],
   listeners: {
     async userBlocked(transaction, { blockerId, blockedId }) {

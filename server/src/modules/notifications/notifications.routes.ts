@@ -7,7 +7,11 @@ import {
 } from '@eloba/contract/notifications';
 import type { ServerContext } from '../../platform/context';
 import type { HttpApp } from '../../platform/http/app';
-import { countUnreadNotifications, listNotifications, markNotificationsRead } from './inbox.service';
+import {
+  countUnreadNotifications,
+  listNotifications,
+  markNotificationsRead,
+} from './inbox.service';
 import { registerPushToken } from './push-tokens.service';
 
 export function registerNotificationRoutes(app: HttpApp, context: ServerContext): void {
@@ -22,8 +26,10 @@ export function registerNotificationRoutes(app: HttpApp, context: ServerContext)
     (request) => listNotifications(context, request.viewer, request.query),
   );
 
-  app.get('/notifications/unread', { schema: { response: { 200: unreadCountSchema } } }, (request) =>
-    countUnreadNotifications(context, request.viewer),
+  app.get(
+    '/notifications/unread',
+    { schema: { response: { 200: unreadCountSchema } } },
+    (request) => countUnreadNotifications(context, request.viewer),
   );
 
   app.post('/notifications/read', { schema: { body: markReadSchema } }, async (request, reply) => {

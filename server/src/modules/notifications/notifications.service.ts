@@ -1,14 +1,10 @@
 import { type Language, LANGUAGES } from '@eloba/contract/common';
-import {
-  type Notification,
-  type NotificationCategory,
-  notificationNewEvent,
-} from '@eloba/contract/notifications';
-import { eq, sql } from 'drizzle-orm';
+import { type Notification, notificationNewEvent } from '@eloba/contract/notifications';
+import { type SQL, sql } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { publishEvent } from '../../platform/realtime/publisher';
 import { users } from '../people/people.tables';
-import { buildAudienceFilter } from './notifications.audience';
+import { buildAudienceFilter, buildIdFilter } from './notifications.audience';
 import { inboxEntries, notifications } from './notifications.tables';
 import { type PushInput, sendPush } from './push.service';
 
@@ -69,7 +65,7 @@ export async function sendNotification(context: ServerContext, input: Notificati
   });
 }
 
-/** Deletes the notifications about a removed record, because their text can quote it. */
-export async function deleteNotifications(context: ServerContext, targetId: string) {
-  await context.db.delete(notifications).where(eq(notifications.targetId, targetId));
+/** Deletes the notifications about removed records, because their text can quote them. */
+export async function deleteNotifications(context: ServerContext, targetIds: string[] | SQL) {
+  await context.db.delete(notifications).where(buildIdFilter(notifications.targetId, targetIds));
 }

@@ -39,7 +39,9 @@ export const inboxEntries = pgTable(
   (table) => [
     primaryKey({ columns: [table.notificationId, table.userId] }),
     index().on(table.userId, table.createdAt, table.notificationId),
-    index('inbox_entries_unread_index').on(table.userId).where(sql`not is_read`),
+    index('inbox_entries_unread_index')
+      .on(table.userId)
+      .where(sql`not is_read`),
   ],
 );
 
@@ -47,7 +49,9 @@ export const inboxEntries = pgTable(
 export const pushTokens = pgTable(
   'push_tokens',
   {
-    sessionId: uuid().primaryKey().references(() => sessions.id, { onDelete: 'cascade' }),
+    sessionId: uuid()
+      .primaryKey()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
     token: text().notNull().unique('push_tokens_token_unique'),
     userId: createUserIdColumn(),
     cityId: uuid().references(() => groups.id),

@@ -16,7 +16,10 @@ export const grantModeratorCommand: AdminCommand = {
   argumentNames: ['ADDRESS'],
   async run(context, input) {
     // Creating the account lets an operator appoint the first moderator before anyone signs in.
-    const { id, authSubject, isOnboarded } = await findOrCreateAccount(context, parseAddress(input));
+    const { id, authSubject, isOnboarded } = await findOrCreateAccount(
+      context,
+      parseAddress(input),
+    );
     await setUserRole(context, id, 'moderator');
     const warning = isOnboarded ? '' : ' The account has no profile yet: check the spelling.';
     return `${authSubject} is now a moderator.${warning}`;

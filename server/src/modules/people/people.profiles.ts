@@ -38,7 +38,10 @@ export async function getProfile(
   userId: string,
 ): Promise<Profile> {
   const rows = await context.db
-    .select({ ...buildPersonColumns(viewer), followsViewer: buildFollowExists(users.id, viewer.id) })
+    .select({
+      ...buildPersonColumns(viewer),
+      followsViewer: buildFollowExists(users.id, viewer.id),
+    })
     .from(users)
     .leftJoin(groups, isShownCity)
     .where(and(eq(users.id, userId), users.isOnboarded, buildVisibleUserFilter(viewer.id)));

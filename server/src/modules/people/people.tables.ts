@@ -40,6 +40,9 @@ export const users = pgTable(
   (table) => [
     index().on(table.homeCityId, table.createdAt, table.id),
     index().on(table.createdAt, table.id),
+    index('users_banned_index')
+      .on(table.createdAt, table.id)
+      .where(sql`banned`),
     index('users_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
