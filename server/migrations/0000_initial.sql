@@ -259,6 +259,72 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"client_id" text,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "post_likes" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "post_likes_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "post_tags" (
+	"post_id" uuid NOT NULL,
+	"tag_key" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "post_tags_post_id_tag_key_pk" PRIMARY KEY("post_id","tag_key")
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"client_id" text,
+	"status" text NOT NULL,
+	"failure_code" text,
+	"kind" text,
+	"media_keys" text[] NOT NULL,
+	"media" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"duration_sec" integer,
+	"has_audio" boolean DEFAULT false NOT NULL,
+	"caption" text DEFAULT '' NOT NULL,
+	"sound_id" uuid,
+	"sound_start_sec" double precision DEFAULT 0 NOT NULL,
+	"allows_original_sound" boolean DEFAULT true NOT NULL,
+	"group_id" uuid,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"engager_count" integer DEFAULT 0 NOT NULL,
+	"trend_score" double precision GENERATED ALWAYS AS (ln(1 + engager_count) / ln(2) + date_part('epoch', created_at at time zone 'UTC') / (12 * 3600)) STORED NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_posts" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_posts_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tags" (
+	"key" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"search_text" text NOT NULL,
+	"post_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trending_snapshots" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"post_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "saved_sounds" (
 	"user_id" uuid NOT NULL,
 	"sound_id" uuid NOT NULL,
@@ -337,6 +403,16 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_home_city_id_groups_id_fk" FOREIGN KEY ("home_city_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_likes" ADD CONSTRAINT "post_likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_likes" ADD CONSTRAINT "post_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_tags" ADD CONSTRAINT "post_tags_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_sound_id_sounds_id_fk" FOREIGN KEY ("sound_id") REFERENCES "public"."sounds"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_posts" ADD CONSTRAINT "saved_posts_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_posts" ADD CONSTRAINT "saved_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_sounds" ADD CONSTRAINT "saved_sounds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_sounds" ADD CONSTRAINT "saved_sounds_sound_id_sounds_id_fk" FOREIGN KEY ("sound_id") REFERENCES "public"."sounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sound_uses" ADD CONSTRAINT "sound_uses_sound_id_sounds_id_fk" FOREIGN KEY ("sound_id") REFERENCES "public"."sounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -389,6 +465,20 @@ CREATE INDEX "users_home_city_id_created_at_id_index" ON "users" USING btree ("h
 CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "users_banned_index" ON "users" USING btree ("created_at","id") WHERE banned;--> statement-breakpoint
 CREATE INDEX "users_search_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE UNIQUE INDEX "comments_client_id_index" ON "comments" USING btree ("author_id","post_id","client_id");--> statement-breakpoint
+CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "post_likes_user_id_created_at_post_id_index" ON "post_likes" USING btree ("user_id","created_at","post_id");--> statement-breakpoint
+CREATE INDEX "post_tags_tag_key_created_at_post_id_index" ON "post_tags" USING btree ("tag_key","created_at","post_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "posts_client_id_index" ON "posts" USING btree ("author_id","client_id");--> statement-breakpoint
+CREATE INDEX "posts_newest_index" ON "posts" USING btree ("created_at","id","author_id") WHERE status = 'live' and group_id is null;--> statement-breakpoint
+CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","created_at","id","group_id") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "posts_group_index" ON "posts" USING btree ("group_id","created_at","id","author_id") WHERE status = 'live' and group_id is not null;--> statement-breakpoint
+CREATE INDEX "posts_sound_index" ON "posts" USING btree ("sound_id","created_at","id") WHERE sound_id is not null;--> statement-breakpoint
+CREATE INDEX "posts_trending_index" ON "posts" USING btree ("trend_score","id") WHERE status = 'live' and group_id is null;--> statement-breakpoint
+CREATE INDEX "posts_failed_index" ON "posts" USING btree ("created_at") WHERE status = 'failed';--> statement-breakpoint
+CREATE INDEX "saved_posts_user_id_created_at_post_id_index" ON "saved_posts" USING btree ("user_id","created_at","post_id");--> statement-breakpoint
+CREATE INDEX "tags_post_count_key_index" ON "tags" USING btree ("post_count","key");--> statement-breakpoint
+CREATE INDEX "tags_search_index" ON "tags" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "saved_sounds_user_id_saved_at_sound_id_index" ON "saved_sounds" USING btree ("user_id","saved_at","sound_id");--> statement-breakpoint
 CREATE INDEX "sound_uses_sound_id_used_at_index" ON "sound_uses" USING btree ("sound_id","used_at");--> statement-breakpoint
 CREATE INDEX "sound_uses_author_id_index" ON "sound_uses" USING btree ("author_id");--> statement-breakpoint

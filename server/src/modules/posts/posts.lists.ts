@@ -1,0 +1,82 @@
+import type { Page } from '@eloba/contract/common';
+import { getTagKey } from '@eloba/contract/hashtags';
+import type { Post, PostListQuery } from '@eloba/contract/posts';
+import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
+import type { ServerContext } from '../../platform/context';
+import { buildCursorFilter, buildPage } from '../../platform/pagination';
+import { findGroupRole } from '../groups/groups.access';
+import { users } from '../people/people.tables';
+import { selectPosts, toPost } from './posts.select';
+import { posts, postTags, savedPosts } from './posts.tables';
+import { buildVisiblePostFilter } from './posts.visibility';
+
+/** Returns those of `ids` that the viewer may see, in the same order. */
+export async function listPostsByIds(
+  context: ServerContext,
+  viewerId: string,
+  ids: string[],
+): Promise<Post[]> {
+  const rows = await selectPosts(context.db, viewerId).where(inArray(posts.id, ids));
+  const postsById = new Map(rows.map((row) => [row.fields.id, toPost(context, row)]));
+  return ids.flatMap((id) => postsById.get(id) ?? []);
+}
+
+/** Picks the columns of the index that drives the list. Saved posts are ordered by save time. */
+function getSortColumns({ saved, tag }: PostListQuery) {
+  if (saved) return { time: savedPosts.createdAt, id: savedPosts.postId };
+  if (tag) return { time: postTags.createdAt, id: postTags.postId };
+  return { time: posts.createdAt, id: posts.id };
+}
+
+/** Lists the visible posts that match every filter. Without a filter, it lists public posts. */
+export async function listPosts(
+  context: ServerContext,
+  viewerId: string,
+  query: PostListQuery,
+): Promise<Page<Post>> {
+  const { authorId, groupId, soundId, tag, saved, cursor, limit } = query;
+  // Spares a non-member a scan of all the group's posts.
+  if (groupId && !(await findGroupRole(context, viewerId, groupId))) {
+    return { items: [], nextCursor: null };
+  }
+
+  const sortColumns = getSortColumns(query);
+  const idQuery = context.db
+    .select(sortColumns)
+    .from(posts)
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .$dynamic();
+  if (saved) {
+    idQuery.innerJoin(
+      savedPosts,
+      and(eq(savedPosts.postId, posts.id), eq(savedPosts.userId, viewerId)),
+    );
+  }
+  if (tag) {
+    idQuery.innerJoin(
+      postTags,
+      and(eq(postTags.postId, posts.id), eq(postTags.tagKey, getTagKey(tag))),
+    );
+  }
+  const rows = await idQuery
+    .where(
+      and(
+        buildVisiblePostFilter(viewerId),
+        authorId ? eq(posts.authorId, authorId) : undefined,
+        groupId ? eq(posts.groupId, groupId) : undefined,
+        soundId ? eq(posts.soundId, soundId) : undefined,
+        authorId || groupId || soundId || tag || saved ? undefined : isNull(posts.groupId),
+        buildCursorFilter(cursor, sortColumns.time, sortColumns.id),
+      ),
+    )
+    .orderBy(desc(sortColumns.time), desc(sortColumns.id))
+    .limit(limit + 1);
+
+  const { items: ids, nextCursor } = buildPage(
+    rows,
+    limit,
+    (row) => [row.time, row.id],
+    (row) => row.id,
+  );
+  return { items: await listPostsByIds(context, viewerId, ids), nextCursor };
+}

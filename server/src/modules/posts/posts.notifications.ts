@@ -1,0 +1,82 @@
+import { HOUR_MS } from '@eloba/contract/durations';
+import type { Comment } from '@eloba/contract/posts';
+import type { ServerContext } from '../../platform/context';
+import { sendNotification } from '../notifications/notifications.service';
+import { getUserSummary } from '../people/people.summary';
+import type { PostRow } from './posts.tables';
+
+export const MAX_INDIVIDUAL_NOTIFICATIONS = 5;
+const EXCERPT_CODE_POINTS = 120;
+
+export function getExcerpt(text: string): string {
+  const codePoints = [...text];
+  if (codePoints.length <= EXCERPT_CODE_POINTS) return text;
+  return `${codePoints.slice(0, EXCERPT_CODE_POINTS).join('')}…`;
+}
+
+/** True for 10, 25, 50, 100, 250, 500 and so on. */
+function isMilestone(likeCount: number): boolean {
+  return /^(10|25|50)0*$/.test(String(likeCount));
+}
+
+/** Names each of a post's first likers once, and after them reports only milestones. */
+export async function notifyPostLiked(transaction: ServerContext, post: PostRow, likerId: string) {
+  const { id, authorId, likeCount } = post;
+  const isIndividual = likeCount <= MAX_INDIVIDUAL_NOTIFICATIONS;
+  if (likerId === authorId || !(isIndividual || isMilestone(likeCount))) return;
+
+  const { displayName } = await getUserSummary(transaction, likerId);
+  const titles = isIndividual
+    ? {
+        az: `${displayName} paylaşımınızı bəyəndi`,
+        en: `${displayName} liked your post`,
+        ru: `${displayName} оценил(а) вашу публикацию`,
+      }
+    : {
+        az: `Paylaşımınız ${likeCount} bəyənmə topladı`,
+        en: `Your post has ${likeCount} likes`,
+        ru: `Ваша публикация набрала ${likeCount} лайков`,
+      };
+  const body = getExcerpt(post.caption);
+  await sendNotification(transaction, {
+    recipients: [authorId],
+    category: 'social',
+    kind: 'post_liked',
+    actorId: isIndividual ? likerId : undefined,
+    targetId: id,
+    path: `/posts/${id}`,
+    texts: {
+      az: { title: titles.az, body },
+      en: { title: titles.en, body },
+      ru: { title: titles.ru, body },
+    },
+    deduplicationKey: `post_liked:${id}:${isIndividual ? likerId : likeCount}`,
+  });
+}
+
+/** Notifies once an hour per commenter, and once an hour in all when the post is busy. */
+export async function notifyPostCommented(
+  transaction: ServerContext,
+  post: PostRow,
+  comment: Comment,
+) {
+  if (comment.authorId === post.authorId) return;
+  const hour = Math.floor(transaction.clock.now().getTime() / HOUR_MS);
+  const source = post.commentCount <= MAX_INDIVIDUAL_NOTIFICATIONS ? comment.authorId : 'all';
+  const { displayName } = comment.author;
+  const body = getExcerpt(comment.text);
+  await sendNotification(transaction, {
+    recipients: [post.authorId],
+    category: 'social',
+    kind: 'post_commented',
+    actorId: comment.authorId,
+    targetId: comment.id,
+    path: `/posts/${post.id}?sheet=comments`,
+    texts: {
+      az: { title: `${displayName} paylaşımınıza şərh yazdı`, body },
+      en: { title: `${displayName} commented on your post`, body },
+      ru: { title: `${displayName} прокомментировал(а) вашу публикацию`, body },
+    },
+    deduplicationKey: `post_commented:${post.id}:${source}:${hour}`,
+  });
+}
