@@ -189,6 +189,28 @@ CREATE TABLE "reports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "provider_quotes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"client_id" text,
+	"provider" text NOT NULL,
+	"source_currency" text NOT NULL,
+	"fee_fixed" numeric NOT NULL,
+	"fee_percent" numeric NOT NULL,
+	"fx_margin_percent" numeric NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "provider_quotes_client_id_unique" UNIQUE("client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rates" (
+	"currency" text NOT NULL,
+	"date" date NOT NULL,
+	"azn_value" numeric NOT NULL,
+	"origin" text NOT NULL,
+	"source_name" text,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "rates_currency_date_pk" PRIMARY KEY("currency","date")
+);
+--> statement-breakpoint
 CREATE TABLE "inbox_entries" (
 	"notification_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -450,6 +472,7 @@ CREATE INDEX "report_cases_queue_index" ON "report_cases" USING btree ("created_
 CREATE INDEX "report_cases_owner_id_index" ON "report_cases" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_reporter_id_case_id_index" ON "reports" USING btree ("reporter_id","case_id");--> statement-breakpoint
 CREATE INDEX "reports_case_id_created_at_id_index" ON "reports" USING btree ("case_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "provider_quotes_name_index" ON "provider_quotes" USING btree (lower(provider),"source_currency");--> statement-breakpoint
 CREATE INDEX "inbox_entries_user_id_created_at_notification_id_index" ON "inbox_entries" USING btree ("user_id","created_at","notification_id");--> statement-breakpoint
 CREATE INDEX "inbox_entries_unread_index" ON "inbox_entries" USING btree ("user_id") WHERE not is_read;--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint

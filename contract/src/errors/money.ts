@@ -1,1 +1,4 @@
-export const moneyErrors = {} as const;
+export const moneyErrors = {
+  invalid_rates_file: 400,
+  provider_exists: 409,
+} as const;

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { z } from 'zod';
 import { StartupError } from './errors';
 
@@ -42,6 +43,11 @@ const configSchema = z
   });
 
 export type Config = z.infer<typeof configSchema>;
+
+/** Resolves a path from the directory where npm was started, which `npm run -w` leaves. */
+export function resolveCommandLinePath(filePath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', filePath);
+}
 
 export function loadConfig(environment: Record<string, string | undefined> = process.env): Config {
   const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));

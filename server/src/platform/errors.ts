@@ -1,4 +1,9 @@
 import { ERROR_STATUSES, type ErrorBody, type ErrorCode } from '@eloba/contract/errors';
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+export const FOREIGN_KEY_VIOLATION = '23503';
+export const UNIQUE_VIOLATION = '23505';
 
 /** A refusal that is sent to the client. The app translates `code`; `message` is for developers. */
 export class ApiError extends Error {
@@ -21,6 +26,12 @@ export class ApiError extends Error {
 
 /** A failure that the operator can fix. Entries print its message without a stack trace. */
 export class StartupError extends Error {}
+
+/** Returns the SQLSTATE of a failed query, or undefined for any other error. */
+export function getDatabaseErrorCode(error: unknown): string | undefined {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof pg.DatabaseError ? cause.code : undefined;
+}
 
 /** Returns the first row of a query result, or throws `not_found` naming the entity. */
 export function requireRow<Row>(rows: Row[], entityName: string): Row {

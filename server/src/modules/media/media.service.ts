@@ -145,3 +145,8 @@ export function deleteAttachedMedia(
 ) {
   return deleteMedia(context, and(buildParentFilter(parent), notInArray(media.key, keptKeys)));
 }
+
+/** Releases the media of `parent` from their uploader's account and quota. */
+export async function disownAttachedMedia(context: ServerContext, parent: MediaParent) {
+  await context.db.update(media).set({ ownerId: null }).where(buildParentFilter(parent));
+}
