@@ -57,8 +57,11 @@ async function deleteThread(transaction: ServerContext, threadId: string): Promi
   await transaction.db.delete(threads).where(eq(threads.id, threadId));
 }
 
-/** Promotes the longest-standing member when a group has no admin left. */
-async function ensureGroupAdmin(transaction: ServerContext, threadId: string): Promise<void> {
+/** Promotes the longest-standing member when a group has no admin. */
+export async function ensureGroupAdmin(
+  transaction: ServerContext,
+  threadId: string,
+): Promise<void> {
   const [member] = await transaction.db
     .select()
     .from(threadMembers)

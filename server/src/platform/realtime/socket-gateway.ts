@@ -28,6 +28,7 @@ export class SocketGateway {
   private readonly eventHandlers = new Map<string, EventHandler>();
   private readonly connectListeners: ConnectionListener[] = [];
   private readonly disconnectListeners: ConnectionListener[] = [];
+  private readonly closeListeners: (() => void)[] = [];
 
   constructor(
     httpServer: HttpServer,
@@ -76,10 +77,20 @@ export class SocketGateway {
     this.disconnectListeners.push(listener);
   }
 
-  /** Emits at once to every device of `userIds`. Call it after the commit. */
-  emitToUsers<Payload>(userIds: string[], event: ServerEvent<Payload>, payload: Payload): void {
+  onClose(listener: () => void): void {
+    this.closeListeners.push(listener);
+  }
+
+  /** Emits at once to every device of `userIds` but `excludedSocket`. Call it after the commit. */
+  emitToUsers<Payload>(
+    userIds: string[],
+    event: ServerEvent<Payload>,
+    payload: Payload,
+    excludedSocket?: MemberSocket,
+  ): void {
     // Socket.IO broadcasts to everyone when the room list is empty.
-    if (userIds.length > 0) this.io.to(userIds.map(getUserRoom)).emit(event.name, payload);
+    if (userIds.length === 0) return;
+    (excludedSocket ?? this.io).to(userIds.map(getUserRoom)).emit(event.name, payload);
   }
 
   applyCommand(command: RealtimeCommand): void {
@@ -98,6 +109,10 @@ export class SocketGateway {
     return [...socketIds].flatMap((socketId) => this.io.sockets.sockets.get(socketId) ?? []);
   }
 
+  listLocalUserIds(): Set<string> {
+    return new Set(Array.from(this.io.sockets.sockets.values(), ({ data }) => data.viewer.id));
+  }
+
   /** Closes every transport. Clients reconnect by themselves. */
   resetConnections(): void {
     for (const socket of this.io.sockets.sockets.values()) socket.conn.close();
@@ -105,6 +120,7 @@ export class SocketGateway {
 
   close(): void {
     this.disconnectListeners.length = 0;
+    for (const listener of this.closeListeners) listener();
     this.io.engine.close();
   }
 
