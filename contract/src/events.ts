@@ -54,14 +54,15 @@ export const eventSchema = z.object({
 });
 export type CommunityEvent = z.infer<typeof eventSchema>;
 
-export const localTimeSchema = z.string().regex(/^\d{4}-\d\d-\d\dT[\d:.]+$/);
+const SUPPORTED_YEAR = /^[12]\d{3}-/;
 
 /** An ISO 8601 instant, or a wall-clock time without an offset, which is read in `tz`. */
-const eventTimeSchema = z.iso
-  .datetime({ offset: true, local: true })
-  .max(40)
-  .regex(/^(19|20)\d\d-/)
-  .or(z.iso.datetime({ offset: true, precision: -1 }).regex(/^(19|20)\d\d-/));
+const eventTimeSchema = z
+  .union([
+    z.iso.datetime({ offset: true, local: true }),
+    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+  ])
+  .refine((time) => SUPPORTED_YEAR.test(time));
 
 export const eventFieldsSchema = z.object({
   title: createTextSchema({ min: 1, max: MAX_EVENT_TITLE_LENGTH }),
@@ -102,6 +103,9 @@ export type RsvpResult = z.infer<typeof rsvpResultSchema>;
 
 export const rsvpPromotedEvent: ServerEvent<{ eventId: string }> = { name: 'rsvp:promoted' };
 
-export function getEventEnd(event: { startsAt: string | Date; endsAt: string | Date | null }): Date {
+export function getEventEnd(event: {
+  startsAt: string | Date;
+  endsAt: string | Date | null;
+}): Date {
   return new Date(event.endsAt ?? new Date(event.startsAt).getTime() + DEFAULT_EVENT_DURATION_MS);
 }

@@ -19,7 +19,7 @@ interface MemberFilter {
   role?: GroupRole;
 }
 
-const MEMBERSHIP_TAGS = ['Group', 'GroupMember', 'Event', 'Post', 'Thread'] as const;
+const MEMBERSHIP_TAGS = ['Group', 'GroupMember', 'Event', 'Post', 'ThreadList'] as const;
 
 export const groupsApi = baseApi
   .enhanceEndpoints({ addTagTypes: MEMBERSHIP_TAGS })

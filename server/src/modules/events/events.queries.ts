@@ -86,7 +86,10 @@ export function buildNotEndedFilter(now: Date): SQL | undefined {
     gt(events.startsAt, addMilliseconds(now, -MAX_EVENT_DURATION_DAYS * DAY_MS)),
     or(
       gt(events.endsAt, now),
-      and(isNull(events.endsAt), gt(events.startsAt, addMilliseconds(now, -DEFAULT_EVENT_DURATION_MS))),
+      and(
+        isNull(events.endsAt),
+        gt(events.startsAt, addMilliseconds(now, -DEFAULT_EVENT_DURATION_MS)),
+      ),
     ),
   );
 }

@@ -3,6 +3,7 @@ import { runInTransaction, type ServerContext } from '../../platform/context';
 import type { Viewer } from '../../platform/viewer';
 import { assertGroupAdmin } from '../groups/groups.access';
 import { deleteAttachedMedia } from '../media/media.service';
+import { deleteNotifications } from '../notifications/notifications.service';
 import { buildAttendeeIdsQuery, sendEventNotification } from './events.notifications';
 import { buildNotEndedFilter, buildOwnEventIdsQuery } from './events.queries';
 import { isEventOpen } from './events.schedule';
@@ -19,6 +20,7 @@ function buildOwnEventFilter(userId: string): SQL {
 }
 
 async function deleteLockedEvent(transaction: ServerContext, event: EventRow): Promise<void> {
+  await deleteNotifications(transaction, [event.id]);
   if (isEventOpen(event, transaction.clock.now())) {
     // No actorId: the notification must outlive the organiser's account.
     await sendEventNotification(transaction, event, 'event_deleted', {
@@ -33,13 +35,13 @@ async function deleteLockedEvent(transaction: ServerContext, event: EventRow): P
 export function deleteEvent(context: ServerContext, viewer: Viewer, eventId: string) {
   return runInTransaction(context, async (transaction) => {
     const event = await lockEvent(transaction, eventId);
-    if (event.organizerId !== viewer.id) {
-      await assertGroupAdmin(transaction, viewer, event.groupId);
-      await sendEventNotification(transaction, event, 'event_removed', {
-        recipients: [event.organizerId],
-      });
-    }
+    if (event.organizerId === viewer.id) return deleteLockedEvent(transaction, event);
+
+    await assertGroupAdmin(transaction, viewer, event.groupId);
     await deleteLockedEvent(transaction, event);
+    await sendEventNotification(transaction, event, 'event_removed', {
+      recipients: [event.organizerId],
+    });
   });
 }
 

@@ -1,15 +1,12 @@
 import { DAY_MS } from '@eloba/contract/durations';
 import type { ErrorCode } from '@eloba/contract/errors';
-import {
-  getEventEnd,
-  localTimeSchema,
-  MAX_EVENT_DURATION_DAYS,
-} from '@eloba/contract/events';
+import { getEventEnd, MAX_EVENT_DURATION_DAYS } from '@eloba/contract/events';
 import { toInstant } from '@eloba/contract/time-zones';
 import { addMilliseconds } from '../../platform/clock';
 import { ApiError } from '../../platform/errors';
 import type { EventRow } from './events.tables';
 
+const UTC_OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/;
 const LOCAL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
 type TimeField = 'startsAt' | 'endsAt';
@@ -26,9 +23,9 @@ function createTimeError(code: ErrorCode, field: TimeField, problem: string): Ap
 }
 
 function parseEventTime(field: TimeField, time: string | Date, tz: string): Date {
-  const localTime = localTimeSchema.safeParse(time).data;
-  if (!localTime) return new Date(time);
-  const instant = toInstant(localTime.slice(0, LOCAL_TIME_LENGTH), tz);
+  if (time instanceof Date || UTC_OFFSET_SUFFIX.test(time)) return new Date(time);
+  const localTime = time.slice(0, LOCAL_TIME_LENGTH);
+  const instant = toInstant(localTime, tz);
   if (instant) return instant;
   throw createTimeError('local_time_nonexistent', field, `${localTime} does not exist in ${tz}`);
 }

@@ -135,8 +135,13 @@ describe('the calendar file', () => {
   }
 
   it('has the start and end in UTC', async () => {
-    const lines = await readCalendarLines({ startsAt: '2077-03-28T18:00', endsAt: '2077-03-28T22:30' });
-    expect(lines).toEqual(expect.arrayContaining(['DTSTART:20770328T160000Z', 'DTEND:20770328T203000Z']));
+    const lines = await readCalendarLines({
+      startsAt: '2077-03-28T18:00',
+      endsAt: '2077-03-28T22:30',
+    });
+    expect(lines).toEqual(
+      expect.arrayContaining(['DTSTART:20770328T160000Z', 'DTEND:20770328T203000Z']),
+    );
   });
 
   it('escapes separators and line breaks in the title', async () => {

@@ -52,27 +52,33 @@ async function readServerState({ organizer, path }) {
   return { capacity, goingCount, waitlistCount, going, waitlist };
 }
 
-it('matches a first-come, first-served queue after every operation', { timeout: TIMEOUT_MS }, async () => {
-  const members = await Promise.all(Array.from({ length: MEMBER_COUNT }, () => server.createMember()));
-  const sequences = fc.array(operations, { minLength: 12, maxLength: 20 });
+it(
+  'matches a first-come, first-served queue after every operation',
+  { timeout: TIMEOUT_MS },
+  async () => {
+    const members = await Promise.all(
+      Array.from({ length: MEMBER_COUNT }, () => server.createMember()),
+    );
+    const sequences = fc.array(operations, { minLength: 12, maxLength: 20 });
 
-  const property = fc.asyncProperty(capacities, sequences, async (capacity, sequence) => {
-    const createdEvent = await createEvent(server, { capacity });
-    let model = { capacity, queue: [] };
-    for (const operation of sequence) {
-      const member = members[operation.memberIndex];
-      model = applyToModel(model, operation, member);
-      await applyToServer(createdEvent, operation, member);
+    const property = fc.asyncProperty(capacities, sequences, async (capacity, sequence) => {
+      const createdEvent = await createEvent(server, { capacity });
+      let model = { capacity, queue: [] };
+      for (const operation of sequence) {
+        const member = members[operation.memberIndex];
+        model = applyToModel(model, operation, member);
+        await applyToServer(createdEvent, operation, member);
 
-      const { going, waitlist } = splitQueue(model);
-      expect(await readServerState(createdEvent)).toEqual({
-        capacity: model.capacity,
-        goingCount: going.length,
-        waitlistCount: waitlist.length,
-        going,
-        waitlist,
-      });
-    }
-  });
-  await fc.assert(property, { seed: 6, numRuns: 15 });
-});
+        const { going, waitlist } = splitQueue(model);
+        expect(await readServerState(createdEvent)).toEqual({
+          capacity: model.capacity,
+          goingCount: going.length,
+          waitlistCount: waitlist.length,
+          going,
+          waitlist,
+        });
+      }
+    });
+    await fc.assert(property, { seed: 6, numRuns: 15 });
+  },
+);

@@ -1,5 +1,5 @@
 import { type RsvpState, rsvpPromotedEvent } from '@eloba/contract/events';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { requireRow } from '../../platform/errors';
 import { publishEvent } from '../../platform/realtime/publisher';
@@ -9,7 +9,11 @@ import { type EventRow, events, rsvps } from './events.tables';
 
 /** Every change to an event or its RSVPs holds this row lock, which rules out overbooking. */
 export async function lockEvent(transaction: ServerContext, eventId: string): Promise<EventRow> {
-  const rows = await transaction.db.select().from(events).where(eq(events.id, eventId)).for('update');
+  const rows = await transaction.db
+    .select()
+    .from(events)
+    .where(eq(events.id, eventId))
+    .for('update');
   return requireRow(rows, 'Event');
 }
 

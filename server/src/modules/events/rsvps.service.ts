@@ -69,7 +69,11 @@ export async function listAttendees(
     .from(rsvps)
     .innerJoin(users, and(eq(users.id, rsvps.userId), buildVisibleUserFilter(viewer.id)))
     .where(
-      and(eq(rsvps.eventId, eventId), eq(rsvps.state, query.state), gt(rsvps.sequence, lastSequence)),
+      and(
+        eq(rsvps.eventId, eventId),
+        eq(rsvps.state, query.state),
+        gt(rsvps.sequence, lastSequence),
+      ),
     )
     .orderBy(rsvps.sequence)
     .limit(query.limit + 1);

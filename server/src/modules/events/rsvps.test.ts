@@ -76,8 +76,14 @@ describe.each([
   ['a ban', ({ attendee }) => setUserBanned(server.context, attendee.id, true)],
   ['a deleted account', ({ attendee }) => attendee.delete('/me')],
   ['a raised capacity', ({ organizer, path }) => organizer.patch(path, { capacity: 3 })],
-  ["the organiser's block", ({ organizer, attendee }) => organizer.put(`/users/${attendee.id}/block`)],
-  ["the attendee's block", ({ organizer, attendee }) => attendee.put(`/users/${organizer.id}/block`)],
+  [
+    "the organiser's block",
+    ({ organizer, attendee }) => organizer.put(`/users/${attendee.id}/block`),
+  ],
+  [
+    "the attendee's block",
+    ({ organizer, attendee }) => attendee.put(`/users/${organizer.id}/block`),
+  ],
 ])('a seat freed by %s', (_cause, freeSeat) => {
   it('goes to the earliest waiter alone', async () => {
     const fullEvent = await createFullEvent();

@@ -7,7 +7,7 @@ import { ApiError } from '../../platform/errors';
 import { readReferenceRows } from '../../platform/reference-data';
 import { type GroupRow, groups } from './cities.tables';
 
-const cityRowSchema = z.object({
+export const cityRowSchema = z.object({
   nameEn: z.string(),
   nameAz: z.string(),
   nameRu: z.string(),

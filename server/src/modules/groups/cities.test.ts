@@ -30,7 +30,9 @@ describe('the city list', () => {
     const member = await server.createMember();
     const { items } = await member.get('/groups?limit=6');
     const { nextCursor } = await member.get('/groups?limit=3');
-    expect((await member.get(`/groups?limit=3&cursor=${nextCursor}`)).items).toEqual(items.slice(3));
+    expect((await member.get(`/groups?limit=3&cursor=${nextCursor}`)).items).toEqual(
+      items.slice(3),
+    );
   });
 
   it.each([
@@ -51,7 +53,9 @@ describe('city administration', () => {
 
   it('adds a city that members can find', async () => {
     const city = await (await createModerator()).post('/groups', buildCityInput('Tromsø'));
-    expect(await searchCities(await server.createMember(), 'tromso')).toMatchObject([{ id: city.id }]);
+    expect(await searchCities(await server.createMember(), 'tromso')).toMatchObject([
+      { id: city.id },
+    ]);
   });
 
   it('returns the first city for a repeated clientId', async () => {

@@ -2,6 +2,7 @@ import type { Group } from '@eloba/contract/groups';
 import { eq, sql } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import type { Viewer } from '../../platform/viewer';
+import { joinCityThread, leaveCityThread } from '../chats/chats.membership';
 import { groups } from './cities.tables';
 import { assertGroupMember, buildMembershipFilter } from './groups.access';
 import { getGroup } from './groups.service';
@@ -28,6 +29,7 @@ export async function joinGroup(
       .values({ groupId, userId: viewer.id, joinedAt: context.clock.now() })
       .onConflictDoNothing();
     if (!rowCount) return;
+    await joinCityThread(transaction, groupId, viewer.id);
     await adjustMemberCount(transaction, groupId, 1);
   });
   return getGroup(context, viewer, groupId);
@@ -38,6 +40,7 @@ async function deleteMembership(transaction: ServerContext, userId: string, grou
     .delete(memberships)
     .where(buildMembershipFilter(groupId, userId));
   if (!rowCount) return;
+  await leaveCityThread(transaction, groupId, userId);
   await adjustMemberCount(transaction, groupId, -1);
 }
 
