@@ -1,3 +1,0 @@
-import type { CallServices } from '@/lib/calls/call-services';
-
-export const browserCallServices: CallServices = {};

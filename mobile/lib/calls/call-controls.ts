@@ -1,0 +1,42 @@
+import { requestConfirmation } from '../confirmation';
+import { i18n } from '../i18n';
+import { getServices } from '../services';
+import { showToast } from '../toast';
+import { getCallSession } from './call-session';
+import { syncCall } from './call-sync';
+
+export function setMuted(isMuted: boolean): void {
+  getCallSession()?.setMuted(isMuted);
+  void syncCall();
+}
+
+export function setSpeakerOn(isSpeakerOn: boolean): void {
+  getServices().callAudio.setSpeakerOn(isSpeakerOn);
+  getCallSession()?.updateControls({ isSpeakerOn });
+}
+
+export function setMinimized(isMinimized: boolean): void {
+  getCallSession()?.updateControls({ isMinimized });
+}
+
+async function offerCameraSettings(): Promise<void> {
+  const isConfirmed = await requestConfirmation({
+    title: i18n.t('calls.permission.camera.title'),
+    message: i18n.t('calls.permission.camera.message'),
+    confirmLabel: i18n.t('common.openSettings'),
+  });
+  if (isConfirmed) await getServices().openSettings();
+}
+
+export async function setCamera(camera: { isOn: boolean; isFrontCamera: boolean }): Promise<void> {
+  const session = getCallSession();
+  if (camera.isOn && !(await getServices().webRtc.requestPermission('camera'))) {
+    return offerCameraSettings();
+  }
+  try {
+    await session?.setCamera(camera);
+  } catch {
+    showToast(i18n.t('calls.cameraFailed'), 'error');
+  }
+  await syncCall();
+}
