@@ -72,6 +72,7 @@ export const callAcceptEvent: ClientEvent<typeof acceptSchema, CallAdmission> = 
 };
 
 const syncSchema = deviceSchema.partial({ clientId: true });
+export type SyncCallInput = z.infer<typeof syncSchema>;
 
 /**
  * Returns the call that the member is in or is rung for. A participant's device also reports its

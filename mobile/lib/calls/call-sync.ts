@@ -52,7 +52,7 @@ function startRinging({ threadId, meetingId, mode, groupName, participants }: Ca
   const caller = participants[0]?.user;
   if (!caller || meetingId === pendingEnd?.meetingId) return;
   const isGroup = groupName !== null;
-  const title = groupName ?? caller.displayName;
+  const title = groupName || caller.displayName;
   const chat = { threadId, title, avatarUrl: isGroup ? null : caller.avatarUrl, isGroup };
   openCallSession();
   callStore.dispatch({ type: 'rang', chat, mode, meetingId, peers: participants });
@@ -67,6 +67,8 @@ function applyServerState(call: Call | null): void {
       // `call:end` was lost with the connection.
       const outcome = getCallStatus(state) === 'connected' ? 'completed' : 'failed';
       handleCallEnd({ meetingId: state.meetingId, outcome });
+    } else if (call.outcome) {
+      handleCallEnd({ meetingId: state.meetingId, outcome: call.outcome });
     } else if (call.participants.some(({ clientId }) => clientId === session.clientId)) {
       session.updateCall(call);
     } else if (!call.isRinging) {
