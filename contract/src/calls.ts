@@ -71,12 +71,13 @@ export const callAcceptEvent: ClientEvent<typeof acceptSchema, CallAdmission> = 
   schema: acceptSchema,
 };
 
-const syncSchema = deviceSchema.partial({ clientId: true });
+const syncSchema = acceptSchema.partial({ clientId: true, meetingId: true });
 export type SyncCallInput = z.infer<typeof syncSchema>;
 
 /**
- * Returns the call that the member is in or is rung for. A participant's device also reports its
- * media state with it, and enters the meeting's room again after a reconnection.
+ * Returns the call that the member is in or is rung for, or else the ended call of `meetingId`.
+ * A participant's device also reports its media state with it, and enters the meeting's room again
+ * after a reconnection.
  */
 export const callSyncEvent: ClientEvent<typeof syncSchema, { call: Call | null }> = {
   name: 'call:sync',

@@ -15,6 +15,29 @@ CREATE TABLE "sign_in_codes" (
 	"attempts_reset_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "call_participants" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"meeting_id" uuid NOT NULL,
+	"client_id" text,
+	"join_order" integer DEFAULT 0 NOT NULL,
+	"is_muted" boolean DEFAULT false NOT NULL,
+	"is_camera_on" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"caller_id" uuid,
+	"meeting_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"mode" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"answered_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"outcome" text,
+	CONSTRAINT "calls_meeting_id_unique" UNIQUE("meeting_id")
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"thread_id" uuid NOT NULL,
@@ -425,6 +448,10 @@ CREATE TABLE "socket_io_attachments" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_participants" ADD CONSTRAINT "call_participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_participants" ADD CONSTRAINT "call_participants_meeting_id_calls_meeting_id_fk" FOREIGN KEY ("meeting_id") REFERENCES "public"."calls"("meeting_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_caller_id_users_id_fk" FOREIGN KEY ("caller_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presences" ADD CONSTRAINT "presences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -476,6 +503,10 @@ ALTER TABLE "sound_uses" ADD CONSTRAINT "sound_uses_sound_id_sounds_id_fk" FOREI
 ALTER TABLE "sound_uses" ADD CONSTRAINT "sound_uses_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sounds" ADD CONSTRAINT "sounds_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "call_participants_meeting_id_index" ON "call_participants" USING btree ("meeting_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "calls_ongoing_index" ON "calls" USING btree ("thread_id") WHERE ended_at is null;--> statement-breakpoint
+CREATE INDEX "calls_thread_id_index" ON "calls" USING btree ("thread_id");--> statement-breakpoint
+CREATE INDEX "calls_caller_id_index" ON "calls" USING btree ("caller_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_seq_index" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sender_id_thread_id_client_id_index" ON "messages" USING btree ("sender_id","thread_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_thread_id_deletion_seq_index" ON "messages" USING btree ("thread_id","deletion_seq") WHERE deletion_seq is not null;--> statement-breakpoint

@@ -30,6 +30,7 @@ export function CallOverlay({ call, children }: { call: CallState; children: Rea
       className="absolute inset-0 bg-background"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
+      <StatusBar style="light" />
       {children}
     </View>
   );

@@ -41,7 +41,12 @@ export function IncomingCall({ call }: { call: CallState }) {
         )}
       </CallIdentity>
       <View className="flex-row px-gutter pb-12">
-        <AnswerButton icon="close" label={t('calls.decline')} tone="onDanger" onPress={hangUpCall} />
+        <AnswerButton
+          icon="close"
+          label={t('calls.decline')}
+          tone="onDanger"
+          onPress={hangUpCall}
+        />
         {isVideo && (
           <AnswerButton
             icon="call"

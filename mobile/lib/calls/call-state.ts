@@ -72,7 +72,11 @@ const INITIAL_VALUES = {
 export function reduceCall(state: CallState | null = null, action: CallAction): CallState | null {
   if (action.type === 'dialed' || action.type === 'rang') {
     const { type, ...call } = action;
-    return { ...INITIAL_VALUES, ...call, phase: { name: type === 'rang' ? 'incoming' : 'outgoing' } };
+    return {
+      ...INITIAL_VALUES,
+      ...call,
+      phase: { name: type === 'rang' ? 'incoming' : 'outgoing' },
+    };
   }
   if (!state) return null;
 

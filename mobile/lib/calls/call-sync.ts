@@ -85,7 +85,10 @@ export function syncCall(): Promise<void> {
     const end = pendingEnd;
     if (end) await realtime.send(callEndEvent, end);
     if (pendingEnd === end) pendingEnd = null;
-    const { call } = await realtime.send(callSyncEvent, getCallSession()?.getDeviceState() ?? {});
+    const { call } = await realtime.send(callSyncEvent, {
+      ...getCallSession()?.getDeviceState(),
+      meetingId: callStore.getState()?.meetingId ?? undefined,
+    });
     applyServerState(call);
   }).catch((error) => {
     if (!isRetryableError(error)) getServices().reportError(error);

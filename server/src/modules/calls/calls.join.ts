@@ -42,7 +42,13 @@ async function admitParticipant(
 
   const previous = joined.find((participant) => participant.clientId === clientId);
   const joinOrder = previous?.joinOrder ?? (joined.at(-1)?.joinOrder ?? 0) + 1;
-  const values = { clientId, isMuted, isCameraOn, joinOrder, expiresAt: getLeaseExpiry(transaction) };
+  const values = {
+    clientId,
+    isMuted,
+    isCameraOn,
+    joinOrder,
+    expiresAt: getLeaseExpiry(transaction),
+  };
   const { rowCount } = await transaction.db
     .insert(callParticipants)
     .values({ ...values, userId, meetingId })

@@ -6,7 +6,7 @@ import type { ServerContext } from '../../platform/context';
 import { publishEvent } from '../../platform/realtime/publisher';
 import { threadMembers } from '../chats/chats.tables';
 import { removeParticipants } from './calls.leave';
-import { getCall } from './calls.queries';
+import { findEndedCall, getCall } from './calls.queries';
 import { callParticipants, calls } from './calls.tables';
 
 /** How long a participant stays without a socket: enough for a network change or an API restart. */
@@ -53,11 +53,12 @@ export async function removeExpiredParticipants(context: ServerContext): Promise
 export async function syncCall(
   context: ServerContext,
   userId: string,
-  { clientId, isMuted, isCameraOn }: SyncCallInput,
+  input: SyncCallInput,
 ): Promise<Call | null> {
+  const { clientId, isMuted, isCameraOn } = input;
   const isOwnRow = eq(callParticipants.userId, userId);
   const [participant] = await context.db.select().from(callParticipants).where(isOwnRow);
-  if (!participant) return null;
+  if (!participant) return input.meetingId ? findEndedCall(context, userId, input.meetingId) : null;
   const { meetingId } = participant;
   if (participant.clientId !== clientId) return getCall(context, userId, meetingId);
 

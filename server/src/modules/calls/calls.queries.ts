@@ -1,8 +1,8 @@
 import type { Call, SignalInput } from '@eloba/contract/calls';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { ApiError, requireRow } from '../../platform/errors';
-import { threads } from '../chats/chats.tables';
+import { threadMembers, threads } from '../chats/chats.tables';
 import { toUserSummary, userSummaryColumns } from '../people/people.summary';
 import { users } from '../people/people.tables';
 import { callParticipants, type CallRow, calls } from './calls.tables';
@@ -57,6 +57,19 @@ export async function getCall(
       isCameraOn,
     })),
   };
+}
+
+export async function findEndedCall(
+  context: ServerContext,
+  viewerId: string,
+  meetingId: string,
+): Promise<Call | null> {
+  const [row] = await context.db
+    .select({ endedAt: calls.endedAt })
+    .from(calls)
+    .innerJoin(threadMembers, eq(threadMembers.threadId, calls.threadId))
+    .where(and(eq(calls.meetingId, meetingId), eq(threadMembers.userId, viewerId)));
+  return row?.endedAt ? getCall(context, viewerId, meetingId) : null;
 }
 
 /** Signals pass only between members who have joined, so none passes before a call is accepted. */

@@ -6,7 +6,7 @@ import type { ServerContext } from '../../platform/context';
 import { ApiError, requireRow } from '../../platform/errors';
 import { acceptThread } from '../chats/chats.direct';
 import { threadMembers, type ThreadRow } from '../chats/chats.tables';
-import { sendPush } from '../notifications/notifications.push';
+import { sendPush } from '../notifications/push.service';
 import { getUserSummary } from '../people/people.summary';
 import { users } from '../people/people.tables';
 import { assertNotBlocked, buildVisibleUserFilter } from '../people/people.visibility';
