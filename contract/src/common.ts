@@ -16,7 +16,7 @@ export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** Idempotency key of a create request: a retry with the same value returns the first record. */
-export const clientIdSchema = createTextSchema({ min: 1, max: 100 });
+export const clientIdSchema = createTextSchema({ min: 1, max: 100 }).max(100);
 export const searchTextSchema = createTextSchema({ max: 100 });
 
 export const DEFAULT_PAGE_SIZE = 20;

@@ -1,11 +1,8 @@
-import { getFieldErrorCode } from '@eloba/contract/validation';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { type AppError, toAppError } from '@/lib/api/app-error';
-
-z.config({ customError: getFieldErrorCode });
+import { createFormResolver } from '@/lib/form-resolver';
 
 /**
  * A react-hook-form form validated by `schema`. When `onSubmit` rejects, the values stay, the
@@ -16,7 +13,10 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
   defaultValues: NoInfer<DefaultValues<Input>>,
   onSubmit: (values: Output) => Promise<unknown>,
 ) {
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Input, unknown, Output>({
+    resolver: createFormResolver(schema),
+    defaultValues,
+  });
   const [submitError, setSubmitError] = useState<AppError>();
 
   async function submitValues(values: Output) {

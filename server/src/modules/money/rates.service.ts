@@ -108,7 +108,8 @@ export async function listRateHistory(
   const dates = [...new Set(rows.map((row) => row.date))].reverse();
   return dates.flatMap((date) => {
     const rowsInForce = rows.filter((row) => row.date <= date);
-    return derivePair(rowsInForce, ...pair) ?? [];
+    const point = derivePair(rowsInForce, ...pair);
+    return point ? [{ ...point, date }] : [];
   });
 }
 

@@ -1,0 +1,1 @@
+export { ProvidersAdminScreen as default } from '@/components/money/providers-admin-screen';

@@ -1,0 +1,1 @@
+export { RatesAdminScreen as default } from '@/components/money/rates-admin-screen';

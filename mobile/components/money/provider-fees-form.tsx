@@ -1,0 +1,74 @@
+import type { ProviderQuote } from '@eloba/contract/providers';
+import { FOREIGN_CURRENCIES } from '@eloba/contract/rates';
+import { randomUUID } from 'expo-crypto';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AmountField } from '@/components/form/amount-field';
+import { ChoiceField } from '@/components/form/choice-field';
+import { TextField } from '@/components/form/text-field';
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/notice';
+import { useFormDraft } from '@/hooks/common/use-form-draft';
+import { useZodForm } from '@/hooks/common/use-zod-form';
+import { providerFeesFormSchema } from '@/schema/provider-fees.schema';
+import { useCreateProviderMutation, useUpdateProviderMutation } from '@/store/api/money-api';
+
+const CURRENCY_OPTIONS = FOREIGN_CURRENCIES.map((value) => ({ value, label: value }));
+
+export function ProviderFeesForm({ quote, onSaved }: { quote?: ProviderQuote; onSaved(): void }) {
+  const { t } = useTranslation();
+  const [createProvider] = useCreateProviderMutation();
+  const [updateProvider] = useUpdateProviderMutation();
+
+  const { form, control, submit, submitError, isSubmitting } = useZodForm(
+    providerFeesFormSchema,
+    {
+      clientId: randomUUID(),
+      provider: quote?.provider ?? '',
+      sourceCurrency: quote?.sourceCurrency ?? 'USD',
+      feeFixed: String(quote?.feeFixed ?? ''),
+      feePercent: String(quote?.feePercent ?? ''),
+      fxMarginPercent: String(quote?.fxMarginPercent ?? ''),
+    },
+    async (values): Promise<void> => {
+      await (quote ? updateProvider({ ...values, id: quote.id }) : createProvider(values)).unwrap();
+      await deleteDraft();
+      onSaved();
+    },
+  );
+  const { deleteDraft } = useFormDraft(form, { key: `provider-fees/${quote?.id ?? 'new'}` });
+  const currency = useWatch({ control, name: 'sourceCurrency' });
+
+  return (
+    <>
+      <TextField control={control} name="provider" label={t('money.admin.provider')} />
+      <ChoiceField
+        control={control}
+        name="sourceCurrency"
+        label={t('money.sourceCurrency')}
+        options={CURRENCY_OPTIONS}
+      />
+      <AmountField
+        control={control}
+        name="feeFixed"
+        currency={currency}
+        label={`${t('money.admin.feeFixed')}, ${currency}`}
+      />
+      <TextField
+        control={control}
+        name="feePercent"
+        label={t('money.admin.feePercent')}
+        keyboardType="decimal-pad"
+      />
+      <TextField
+        control={control}
+        name="fxMarginPercent"
+        label={t('money.admin.fxMarginPercent')}
+        hint={t('money.admin.marginHint')}
+        keyboardType="decimal-pad"
+      />
+      <ErrorNotice error={submitError} />
+      <Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />
+    </>
+  );
+}
