@@ -1,11 +1,25 @@
+// Lets Node load the app's TypeScript configuration.
+require('tsx/cjs');
+const { default: createAppConfig } = require('../../mobile/app.config.ts');
 const { expo } = require('../../mobile/app.json');
 
-// The release configuration, under its own identifiers so that both builds fit on one phone.
-const config = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../../mobile/'));
+const config = createAppConfig({
+  config: JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../../mobile/')),
+});
 
+// The release configuration, under its own identifiers so that both builds fit on one phone.
 module.exports = {
   ...config,
   name: 'Eloba Dev',
-  ios: { ...config.ios, bundleIdentifier: 'app.eloba.dev' },
+  ios: {
+    ...config.ios,
+    bundleIdentifier: 'app.eloba.dev',
+    // The development servers speak plain HTTP. Android allows that in every debug build.
+    infoPlist: {
+      ...config.ios.infoPlist,
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
+  },
   android: { ...config.android, package: 'app.eloba.dev' },
+  plugins: config.plugins.filter(([name]) => name !== '@sentry/react-native/expo'),
 };
