@@ -1,10 +1,11 @@
-import { type Page, type PageQuery } from '@eloba/contract/common';
+import { CURRENCIES, type Page, type PageQuery } from '@eloba/contract/common';
 import type { Listing, ListingQuery } from '@eloba/contract/listings';
-import { and, desc, eq, isNotNull, isNull, not, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, isNull, lte, not, or, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
 import { buildSearchFilter } from '../../platform/search';
 import type { Viewer } from '../../platform/viewer';
+import { getAznValues } from '../money/rates.service';
 import { users } from '../people/people.tables';
 import { buildVisibleUserFilter } from '../people/people.visibility';
 import {
@@ -44,6 +45,28 @@ async function getListingPage(
   );
 }
 
+/** Converts the range into each currency. A currency without an exchange rate matches nothing. */
+async function buildPriceFilter(context: ServerContext, query: ListingQuery) {
+  const { minPrice = null, maxPrice = null, currency: rangeCurrency } = query;
+  if (!rangeCurrency || (minPrice === null && maxPrice === null)) return undefined;
+
+  const aznValues = await getAznValues(context);
+  const conditions = CURRENCIES.map((currency) => {
+    const rate =
+      currency === rangeCurrency
+        ? 1
+        : Number(aznValues[rangeCurrency]) / Number(aznValues[currency]);
+    if (Number.isNaN(rate)) return undefined;
+    const convertAmount = (amount: number) => Number((amount * rate).toFixed(2));
+    return and(
+      eq(listings.currency, currency),
+      gte(listings.price, convertAmount(minPrice ?? 0)),
+      maxPrice === null ? undefined : lte(listings.price, convertAmount(maxPrice)),
+    );
+  });
+  return or(...conditions);
+}
+
 export async function browseListings(context: ServerContext, viewer: Viewer, query: ListingQuery) {
   const exactFilters = (['kind', 'category', 'cityId', 'posterId', 'pricePeriod'] as const).map(
     (name) => (query[name] ? eq(listings[name], query[name]) : undefined),
@@ -52,6 +75,7 @@ export async function browseListings(context: ServerContext, viewer: Viewer, que
     buildLiveListingFilter(context),
     buildVisibleUserFilter(viewer.id),
     buildSearchFilter(listings.searchText, query.q),
+    await buildPriceFilter(context, query),
     ...exactFilters,
   );
   return getListingPage(context, viewer, query, 'publishedAt', condition);
@@ -65,8 +89,14 @@ export function listSavedListings(context: ServerContext, viewer: Viewer, query:
   return getListingPage(context, viewer, query, 'savedAt', buildVisibleListingFilter(viewer.id));
 }
 
+/** True for a listing that awaits a moderator. Join `users` on the poster. */
+export const IS_QUEUED = and(
+  isNotNull(listings.queuedAt),
+  isNull(listings.closedReason),
+  not(users.banned),
+);
+
 /** Lists what awaits a moderator, oldest first. */
 export function listQueuedListings(context: ServerContext, viewer: Viewer, query: PageQuery) {
-  const condition = and(isNull(listings.closedReason), not(users.banned));
-  return getListingPage(context, viewer, query, 'queuedAt', condition);
+  return getListingPage(context, viewer, query, 'queuedAt', IS_QUEUED);
 }

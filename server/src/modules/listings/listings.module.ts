@@ -1,6 +1,21 @@
 import type { ServerModule } from '../../platform/module';
+import { registerApplicationRoutes } from './applications.routes';
+import { getApplicantCvAccess, getPhotoAccess } from './listings.access';
+import { exportListingData } from './listings.export';
+import { closeExpiredListings } from './listings.jobs';
+import { holdReportedListing, listingReportTarget } from './listings.review';
 import { registerListingRoutes } from './listings.routes';
+import { registerShareRoutes } from './share.routes';
 
 export const listingsModule: ServerModule = {
-  registerRoutes: registerListingRoutes,
+  registerRoutes(app, context) {
+    registerListingRoutes(app, context);
+    registerApplicationRoutes(app, context);
+    registerShareRoutes(app, context);
+  },
+  jobs: [{ name: 'listings_close_expired', schedule: '*/10 * * * *', run: closeExpiredListings }],
+  listeners: { reportCreated: holdReportedListing },
+  mediaAccess: { listing: getPhotoAccess, cv: getApplicantCvAccess },
+  reportTargets: { listing: listingReportTarget },
+  exportAccountData: exportListingData,
 };

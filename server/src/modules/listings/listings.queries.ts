@@ -1,5 +1,5 @@
 import type { Listing } from '@eloba/contract/listings';
-import { and, eq, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, not, or, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { requireRow } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
@@ -37,10 +37,13 @@ export function selectListings(context: ServerContext, viewerId: string) {
 
 type ListingSelection = Awaited<ReturnType<typeof selectListings>>[number];
 
+export function hasExpired(context: ServerContext, { expiresAt }: ListingRow): boolean {
+  return expiresAt !== null && expiresAt <= context.clock.now();
+}
+
 /** Treats a listing as expired as soon as its time is up, before the sweep records it. */
 export function getClosedReason(context: ServerContext, row: ListingRow): Listing['closedReason'] {
-  const isExpired = row.expiresAt !== null && row.expiresAt <= context.clock.now();
-  return row.closedReason ?? (isExpired ? 'expired' : null);
+  return row.closedReason ?? (hasExpired(context, row) ? 'expired' : null);
 }
 
 export function toListing(context: ServerContext, selection: ListingSelection): Listing {
@@ -95,4 +98,15 @@ export async function getListing(
     ),
   );
   return toListing(context, requireRow(rows, 'Listing'));
+}
+
+/** Returns a live listing for a signed-out reader. */
+export async function findPublicListing(context: ServerContext, listingId: string) {
+  const [row] = await context.db
+    .select({ listing: listings, city: groups })
+    .from(listings)
+    .innerJoin(users, eq(users.id, listings.posterId))
+    .innerJoin(groups, eq(groups.id, listings.cityId))
+    .where(and(eq(listings.id, listingId), buildLiveListingFilter(context), not(users.banned)));
+  return row;
 }

@@ -1,0 +1,59 @@
+import type { Page, PageQuery } from '@eloba/contract/common';
+import type { AuditEntry } from '@eloba/contract/moderation';
+import { desc, eq } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { ServerContext } from '../../platform/context';
+import { buildCursorFilter, buildPage } from '../../platform/pagination';
+import type { Viewer } from '../../platform/viewer';
+import { toUserSummary, userSummaryColumns } from '../people/people.summary';
+import { users } from '../people/people.tables';
+import { auditEntries } from './audit.tables';
+
+const MAX_EXCERPT_CODE_POINTS = 140;
+
+export async function recordAuditEntry(
+  transaction: ServerContext,
+  moderator: Viewer,
+  { excerpt = '', ...entry }: Omit<typeof auditEntries.$inferInsert, 'createdAt'>,
+): Promise<void> {
+  await transaction.db.insert(auditEntries).values({
+    ...entry,
+    moderatorId: moderator.id,
+    excerpt: [...excerpt].slice(0, MAX_EXCERPT_CODE_POINTS).join(''),
+    createdAt: transaction.clock.now(),
+  });
+}
+
+/** Keeps the decisions about a member who deletes their account, but not what the member wrote. */
+export async function clearAuditExcerpts(transaction: ServerContext, ownerId: string) {
+  await transaction.db
+    .update(auditEntries)
+    .set({ excerpt: '' })
+    .where(eq(auditEntries.ownerId, ownerId));
+}
+
+export async function listAuditEntries(
+  context: ServerContext,
+  query: PageQuery,
+): Promise<Page<AuditEntry>> {
+  const moderators = alias(users, 'moderators');
+  const rows = await context.db
+    .select({ entry: auditEntries, owner: userSummaryColumns, moderator: moderators })
+    .from(auditEntries)
+    .leftJoin(users, eq(users.id, auditEntries.ownerId))
+    .leftJoin(moderators, eq(moderators.id, auditEntries.moderatorId))
+    .where(buildCursorFilter(query.cursor, auditEntries.createdAt, auditEntries.id))
+    .orderBy(desc(auditEntries.createdAt), desc(auditEntries.id))
+    .limit(query.limit + 1);
+  return buildPage(
+    rows,
+    query.limit,
+    ({ entry }) => [entry.createdAt, entry.id],
+    ({ entry, owner, moderator }) => ({
+      ...entry,
+      owner: owner && toUserSummary(context, owner),
+      moderator: moderator && toUserSummary(context, moderator),
+      createdAt: entry.createdAt.toISOString(),
+    }),
+  );
+}

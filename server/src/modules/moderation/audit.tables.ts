@@ -1,0 +1,25 @@
+import { AUDIT_ACTIONS } from '@eloba/contract/moderation';
+import { REPORT_TARGET_TYPES } from '@eloba/contract/reports';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { createIdColumn, createTimeColumn } from '../../platform/columns';
+import { users } from '../people/people.tables';
+
+export const auditEntries = pgTable(
+  'audit_entries',
+  {
+    id: createIdColumn(),
+    moderatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    action: text({ enum: AUDIT_ACTIONS }).notNull(),
+    targetType: text({ enum: REPORT_TARGET_TYPES }).notNull(),
+    targetId: uuid().notNull(),
+    ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    excerpt: text().notNull().default(''),
+    reason: text().notNull().default(''),
+    createdAt: createTimeColumn().notNull(),
+  },
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index().on(table.moderatorId),
+    index().on(table.ownerId),
+  ],
+);
