@@ -32,3 +32,12 @@ export type CreateSessionInput = z.infer<typeof createSessionSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: accountSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const signedInDeviceSchema = z.object({
+  id: z.string(),
+  deviceName: z.string().nullable(),
+  createdAt: z.string(),
+  lastActiveAt: z.string(),
+  isCurrent: z.boolean(),
+});
+export type SignedInDevice = z.infer<typeof signedInDeviceSchema>;

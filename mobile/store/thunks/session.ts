@@ -2,7 +2,7 @@ import type { Session } from '@eloba/contract/auth';
 import type { Account } from '@eloba/contract/people';
 import { Image } from 'expo-image';
 import type { AppError } from '@/lib/api/app-error';
-import { setAccessToken } from '@/lib/api/http-client';
+import { httpClient, setAccessToken } from '@/lib/api/http-client';
 import { readToken, retireToken, revokeRetiredTokens, writeToken } from '@/lib/api/token-store';
 import { realtime } from '@/lib/realtime/realtime';
 import { getServices } from '@/lib/services';
@@ -40,6 +40,7 @@ export function restoreSession(): AppThunk {
       readToken().catch(reportError),
     ]);
     if (preferences) dispatch(preferencesChanged(preferences));
+    else if (user?.isOnboarded) dispatch(preferencesChanged({ language: user.language }));
     if (token && user) dispatch(startSession({ token, user }));
     else dispatch(sessionEnded(null));
     revokeRetiredTokens().catch(reportError);
@@ -49,6 +50,8 @@ export function restoreSession(): AppThunk {
 export function signIn(session: Session): AppThunk {
   return async (dispatch) => {
     await writeToken(session.token);
+    const { isOnboarded, language } = session.user;
+    if (isOnboarded) dispatch(preferencesChanged({ language }));
     dispatch(startSession(session));
   };
 }
@@ -71,5 +74,14 @@ export function endSession(reason: AppError | null = null): AppThunk {
       Image.clearMemoryCache(),
     ]);
     await revokeRetiredTokens();
+  };
+}
+
+export function deleteAccount(): AppThunk {
+  return async (dispatch, getState) => {
+    await httpClient.delete('/me');
+    // The dropped socket can end the session first, leaving an error for the sign-in screen.
+    if (getState().session.account) await dispatch(endSession());
+    else dispatch(sessionEnded(null));
   };
 }

@@ -11,7 +11,7 @@ import type { ServerContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { normalizeAddress } from './auth.address';
-import { buildCodeMessage } from './auth.messages';
+import { buildCodeMessage, type CodePurpose } from './auth.messages';
 import { signInCodes } from './auth.tables';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
@@ -31,8 +31,10 @@ function computeHmac(context: ServerContext, value: string): string {
   return createHmac('sha256', context.config.SECRET_KEY).update(value).digest('base64url');
 }
 
-export async function sendSignInCode(
+/** Sends a code that works only for `purpose`, and replaces the address's earlier code. */
+export async function sendCode(
   context: ServerContext,
+  purpose: CodePurpose,
   input: RequestCodeInput,
   networkAddress: string,
 ): Promise<CodeDelivery> {
@@ -46,7 +48,7 @@ export async function sendSignInCode(
 
   const now = context.clock.now();
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const codeHash = computeHmac(context, `${address}:${code}`);
+  const codeHash = computeHmac(context, `${purpose}:${address}:${code}`);
   const expiresAt = addMilliseconds(now, CODE_LIFETIME_MS);
   await context.db
     .insert(signInCodes)
@@ -54,18 +56,18 @@ export async function sendSignInCode(
     .onConflictDoUpdate({ target: signInCodes.addressHash, set: { codeHash, expiresAt } });
 
   try {
-    await sender.send({ to: address, ...buildCodeMessage(code, input.language ?? 'en') });
+    await sender.send({ to: address, ...buildCodeMessage(code, purpose, input.language ?? 'en') });
   } catch (error) {
     // The error message can quote the recipient, so only its code is logged.
     const errorCode = (error as NodeJS.ErrnoException).code;
-    context.logger.warn({ channel, errorCode }, 'Sign-in code delivery failed');
+    context.logger.warn({ channel, errorCode }, 'Code delivery failed');
     throw new ApiError('code_delivery_failed', `The ${channel} service did not accept the code.`);
   }
   return { address, expiresAt: expiresAt.toISOString() };
 }
 
 /** Consumes the code of a normalised `address`, or throws the reason for refusing it. */
-export async function consumeSignInCode(context: ServerContext, address: string, code: string) {
+export async function consumeCode(context: ServerContext, purpose: CodePurpose, address: string, code: string) {
   const now = context.clock.now();
   const matchesAddress = eq(signInCodes.addressHash, computeHmac(context, address));
   const isNewWindow = sql`${signInCodes.attemptsResetAt} <= ${now}`;
@@ -86,12 +88,11 @@ export async function consumeSignInCode(context: ServerContext, address: string,
     throw new ApiError('code_expired', 'address has no unused code younger than 10 minutes.');
   }
 
+  const codeHash = computeHmac(context, `${purpose}:${address}:${code}`);
   // Only one of several parallel requests with the right code deletes the row.
   const consumedRows = await context.db
     .delete(signInCodes)
-    .where(
-      and(matchesAddress, eq(signInCodes.codeHash, computeHmac(context, `${address}:${code}`))),
-    )
+    .where(and(matchesAddress, eq(signInCodes.codeHash, codeHash)))
     .returning();
   if (consumedRows.length === 0) throw new ApiError('code_incorrect', 'code does not match.');
 }

@@ -7,7 +7,7 @@ import {
 } from '@eloba/contract/auth';
 import type { ServerContext } from '../../platform/context';
 import type { HttpApp } from '../../platform/http/app';
-import { sendSignInCode } from './auth.codes';
+import { sendCode } from './auth.codes';
 import { createSession, revokeSession } from './auth.service';
 
 export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
@@ -23,7 +23,7 @@ export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
       config: { access: 'public' },
       schema: { body: requestCodeSchema, response: { 200: codeDeliverySchema } },
     },
-    (request) => sendSignInCode(context, request.body, request.ip),
+    (request) => sendCode(context, 'signIn', request.body, request.ip),
   );
 
   app.post(

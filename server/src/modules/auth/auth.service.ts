@@ -9,7 +9,7 @@ import type { Viewer } from '../../platform/viewer';
 import { findOrCreateAccount } from '../people/people.account';
 import { users } from '../people/people.tables';
 import { normalizeAddress } from './auth.address';
-import { consumeSignInCode } from './auth.codes';
+import { consumeCode } from './auth.codes';
 import { sessions } from './auth.tables';
 
 const TOKEN_BYTES = 32;
@@ -39,7 +39,7 @@ export async function createSession(
   input: CreateSessionInput,
 ): Promise<Session> {
   const address = normalizeAddress(input.address).value;
-  await consumeSignInCode(context, address, input.code);
+  await consumeCode(context, 'signIn', address, input.code);
   const user = await findOrCreateAccount(context, address);
   assertNotBanned(user);
   return { token: await issueToken(context, user.id, input.deviceName), user };

@@ -18,6 +18,7 @@ export const sessions = pgTable(
     userId: createUserIdColumn(),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     deviceName: text(),
+    lastActiveAt: createTimeColumn(),
     createdAt: createTimeColumn().notNull(),
   },
   (table) => [index().on(table.userId)],

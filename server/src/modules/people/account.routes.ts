@@ -9,6 +9,7 @@ import {
 import type { ServerContext } from '../../platform/context';
 import type { HttpApp } from '../../platform/http/app';
 import type { RateLimit } from '../../platform/rate-limit';
+import { recordDeviceActivity } from '../auth/devices.service';
 import { listBlockedUsers } from './blocks.service';
 import { getAccount, getBanStatus, updateAccount } from './people.account';
 import { deleteAccount } from './people.deletion';
@@ -20,7 +21,11 @@ export function registerAccountRoutes(app: HttpApp, context: ServerContext): voi
   app.get(
     '/me',
     { config: { access: 'account' }, schema: { response: { 200: accountSchema } } },
-    (request) => getAccount(context, request.viewer.id),
+    async ({ viewer }) => {
+      // The app calls this route at launch and after each reconnection.
+      await recordDeviceActivity(context, viewer.sessionId);
+      return getAccount(context, viewer.id);
+    },
   );
 
   app.patch(

@@ -2,7 +2,10 @@ import { eq } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { dispatchDomainEvent } from '../../platform/module';
 import { disconnectSockets } from '../../platform/realtime/publisher';
+import { normalizeAddress } from '../auth/auth.address';
+import { consumeCode } from '../auth/auth.codes';
 import { deleteAllFollows, lockFollowNetwork } from './follows.service';
+import { findUserId } from './people.account';
 import { users } from './people.tables';
 
 /** Deletes the account and all that cascades from it. Does nothing when it is already gone. */
@@ -22,4 +25,16 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     await transaction.db.delete(users).where(eq(users.id, userId));
     await disconnectSockets(transaction, userId);
   });
+}
+
+/** Verifies a deletion code, and returns false when the address has no account. */
+export async function deleteAccountWithCode(
+  context: ServerContext,
+  input: { address: string; code: string },
+): Promise<boolean> {
+  const address = normalizeAddress(input.address).value;
+  await consumeCode(context, 'deletion', address, input.code);
+  const userId = await findUserId(context, address);
+  if (userId) await deleteAccount(context, userId);
+  return userId !== undefined;
 }

@@ -1,5 +1,6 @@
 import type { ServerModule } from '../../platform/module';
 import { registerAccountRoutes } from './account.routes';
+import { registerDeletionPageRoutes } from './deletion-page.routes';
 import { getAvatarAccess, getCvAccess, requireVisibleUser } from './people.access';
 import { grantModeratorCommand, revokeModeratorCommand } from './people.commands';
 import { exportPeopleData } from './people.export';
@@ -9,6 +10,7 @@ export const peopleModule: ServerModule = {
   registerRoutes(app, context) {
     registerAccountRoutes(app, context);
     registerPeopleRoutes(app, context);
+    registerDeletionPageRoutes(app, context);
   },
   adminCommands: [grantModeratorCommand, revokeModeratorCommand],
   mediaAccess: { avatar: getAvatarAccess, cv: getCvAccess },
