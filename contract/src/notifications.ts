@@ -29,8 +29,14 @@ export type Notification = z.infer<typeof notificationSchema>;
 export const unreadCountSchema = z.object({ unreadCount: z.number() });
 export type UnreadCount = z.infer<typeof unreadCountSchema>;
 
-/** Without `id`, the whole inbox is marked as read. */
-export const markReadSchema = z.object({ id: idSchema.optional() });
+/** Selects one notification, those that open `path`, or with neither field the whole inbox. */
+export const markReadSchema = z.object({
+  id: idSchema.optional(),
+  path: z
+    .string()
+    .regex(/^\/[\x21-\x7e]{0,200}$/)
+    .optional(),
+});
 export type MarkReadInput = z.infer<typeof markReadSchema>;
 
 export const pushTokenSchema = z.object({ token: z.string().regex(/^[\x21-\x7e]{1,1024}$/) });

@@ -4,6 +4,8 @@ import { alerts, banners } from '@/lib/notifications/alerts';
 import type { PushMessage, PushService } from '@/lib/notifications/push-service';
 
 const TOKEN_KEY = 'push-token';
+/** A browser test stores a push here and reloads, to simulate a tap that launches the app. */
+const LAUNCH_PUSH_KEY = 'launch-push';
 
 /** Raises pushes from the socket stream, as a banner in the page. */
 export function createBrowserPushService(): PushService {
@@ -17,6 +19,11 @@ export function createBrowserPushService(): PushService {
       return token;
     },
     onReceive: alerts.subscribe,
-    onOpen: openedPushes.subscribe,
+    onOpen(listener) {
+      const launchPush = sessionStorage.getItem(LAUNCH_PUSH_KEY);
+      sessionStorage.removeItem(LAUNCH_PUSH_KEY);
+      if (launchPush) listener(JSON.parse(launchPush));
+      return openedPushes.subscribe(listener);
+    },
   };
 }

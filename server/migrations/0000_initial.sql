@@ -3,6 +3,7 @@ CREATE TABLE "sessions" (
 	"user_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
 	"device_name" text,
+	"last_active_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
 );

@@ -10,7 +10,11 @@ function BlockedRow({ user }: { user: UserSummary }) {
   const { t } = useTranslation();
   const { unblockUser } = useBlockUser();
   return (
-    <PersonRow user={user} subtitle={t('settings.blocked.tapHint')} onPress={() => unblockUser(user)} />
+    <PersonRow
+      user={user}
+      subtitle={t('settings.blocked.tapHint')}
+      onPress={() => unblockUser(user)}
+    />
   );
 }
 

@@ -78,7 +78,9 @@ export function DevicesScreen() {
             {t('settings.devices.hint')}
           </Text>
         }
-        renderItem={({ item }) => <DeviceRow device={item} onSignOut={() => confirmSignOut(item.id)} />}
+        renderItem={({ item }) => (
+          <DeviceRow device={item} onSignOut={() => confirmSignOut(item.id)} />
+        )}
         empty={{ icon: 'phone-portrait-outline', title: t('common.noResults') }}
       />
     </Screen>

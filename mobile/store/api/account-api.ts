@@ -21,7 +21,10 @@ export const accountApi = baseApi.enhanceEndpoints({ addTagTypes: ['Device'] }).
     }),
     /** Without `sessionId`, signs out every device except this one. */
     signOutDevices: build.mutation<void, { sessionId?: string }>({
-      query: ({ sessionId }) => ({ url: `/me/sessions/${sessionId ?? 'others'}`, method: 'DELETE' }),
+      query: ({ sessionId }) => ({
+        url: `/me/sessions/${sessionId ?? 'others'}`,
+        method: 'DELETE',
+      }),
       invalidatesTags: ['Device'],
     }),
   }),

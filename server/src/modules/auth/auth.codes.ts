@@ -67,7 +67,12 @@ export async function sendCode(
 }
 
 /** Consumes the code of a normalised `address`, or throws the reason for refusing it. */
-export async function consumeCode(context: ServerContext, purpose: CodePurpose, address: string, code: string) {
+export async function consumeCode(
+  context: ServerContext,
+  purpose: CodePurpose,
+  address: string,
+  code: string,
+) {
   const now = context.clock.now();
   const matchesAddress = eq(signInCodes.addressHash, computeHmac(context, address));
   const isNewWindow = sql`${signInCodes.attemptsResetAt} <= ${now}`;

@@ -26,7 +26,11 @@ const SUBJECTS: Record<CodePurpose, Record<Language, string>> = {
   },
 };
 
-export function buildCodeMessage(code: string, purpose: CodePurpose, language: Language): CodeMessage {
+export function buildCodeMessage(
+  code: string,
+  purpose: CodePurpose,
+  language: Language,
+): CodeMessage {
   const subject = SUBJECTS[purpose][language];
   return { subject, text: `${subject}: ${code}\n\n${VALIDITY_NOTES[language]}` };
 }

@@ -71,5 +71,7 @@ export async function revokeOtherSessions(context: ServerContext, viewer: Viewer
 }
 
 export async function exportDevices({ db }: ServerContext, userId: string) {
-  return { devices: await db.select(deviceColumns).from(sessions).where(eq(sessions.userId, userId)) };
+  return {
+    devices: await db.select(deviceColumns).from(sessions).where(eq(sessions.userId, userId)),
+  };
 }

@@ -1,6 +1,10 @@
 import type { Page, PageQuery } from '@eloba/contract/common';
 import { DAY_MS } from '@eloba/contract/durations';
-import { type Notification, notificationReadEvent } from '@eloba/contract/notifications';
+import {
+  type MarkReadInput,
+  type Notification,
+  notificationReadEvent,
+} from '@eloba/contract/notifications';
 import { and, desc, eq, inArray, lt, not, notInArray } from 'drizzle-orm';
 import { addMilliseconds } from '../../platform/clock';
 import type { ServerContext } from '../../platform/context';
@@ -48,13 +52,24 @@ export async function countUnreadNotifications({ db }: ServerContext, viewer: Vi
   return { unreadCount: rows.length };
 }
 
-/** Marks one notification as read, or all of them without `id`. */
-export async function markNotificationsRead(context: ServerContext, viewer: Viewer, id?: string) {
+export async function markNotificationsRead(
+  context: ServerContext,
+  viewer: Viewer,
+  { id, path }: MarkReadInput,
+) {
   const { rowCount } = await context.db
     .update(inboxEntries)
     .set({ isRead: true })
-    .where(and(buildUnreadFilter(viewer), id ? eq(inboxEntries.notificationId, id) : undefined));
-  if (rowCount) await publishEvent(context, [viewer.id], notificationReadEvent, { id });
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.id, inboxEntries.notificationId),
+        buildUnreadFilter(viewer),
+        id ? eq(notifications.id, id) : undefined,
+        path ? eq(notifications.path, path) : undefined,
+      ),
+    );
+  if (rowCount) await publishEvent(context, [viewer.id], notificationReadEvent, { id, path });
 }
 
 /** Removes the notifications that `actorId` caused from the inbox of `userId`. */

@@ -20,6 +20,7 @@ export function buildIdFilter(column: Column, ids: string[] | SQL): SQL {
 export function buildAudienceFilter({ recipients, actorId }: Audience): SQL | undefined {
   return and(
     buildIdFilter(users.id, recipients),
+    not(users.banned),
     actorId ? not(eq(users.id, actorId)) : undefined,
     actorId ? buildNotBlockedFilter(actorId, users.id) : undefined,
   );

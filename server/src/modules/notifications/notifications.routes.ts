@@ -33,7 +33,7 @@ export function registerNotificationRoutes(app: HttpApp, context: ServerContext)
   );
 
   app.post('/notifications/read', { schema: { body: markReadSchema } }, async (request, reply) => {
-    await markNotificationsRead(context, request.viewer, request.body.id);
+    await markNotificationsRead(context, request.viewer, request.body);
     return reply.status(204).send();
   });
 

@@ -38,11 +38,7 @@ export async function sendPush(context: ServerContext, input: PushInput): Promis
     .from(pushTokens)
     .innerJoin(users, eq(users.id, pushTokens.userId))
     .where(
-      and(
-        buildAudienceFilter(input),
-        not(users.banned),
-        not(arrayContains(users.mutedCategories, [input.category])),
-      ),
+      and(buildAudienceFilter(input), not(arrayContains(users.mutedCategories, [input.category]))),
     );
 
   for (const language of LANGUAGES) {

@@ -46,23 +46,32 @@ export function registerDeletionPageRoutes(app: HttpApp, context: ServerContext)
 
     scope
       .withTypeProvider<ZodTypeProvider>()
-      .post(PAGE_PATH, { config, schema: { querystring, body: formSchema } }, async (request, reply) => {
-        const language = request.query.language ?? getPageLanguage(request);
-        const { address, code } = request.body;
-        try {
-          if (code === undefined) {
-            const delivery = await sendCode(context, 'deletion', { address, language }, request.ip);
-            return sendPage(reply, language, renderCodeForm(language, delivery.address));
+      .post(
+        PAGE_PATH,
+        { config, schema: { querystring, body: formSchema } },
+        async (request, reply) => {
+          const language = request.query.language ?? getPageLanguage(request);
+          const { address, code } = request.body;
+          try {
+            if (code === undefined) {
+              const delivery = await sendCode(
+                context,
+                'deletion',
+                { address, language },
+                request.ip,
+              );
+              return sendPage(reply, language, renderCodeForm(language, delivery.address));
+            }
+            const input = parseInput(createSessionSchema, request.body);
+            const wasDeleted = await deleteAccountWithCode(context, input);
+            return sendPage(reply, language, renderOutcome(language, wasDeleted));
+          } catch (error) {
+            if (!(error instanceof ApiError)) throw error;
+            const renderForm = code === undefined ? renderAddressForm : renderCodeForm;
+            const form = renderForm(language, address, error.code);
+            return sendPage(reply.status(error.status), language, form);
           }
-          const input = parseInput(createSessionSchema, request.body);
-          const wasDeleted = await deleteAccountWithCode(context, input);
-          return sendPage(reply, language, renderOutcome(language, wasDeleted));
-        } catch (error) {
-          if (!(error instanceof ApiError)) throw error;
-          const renderForm = code === undefined ? renderAddressForm : renderCodeForm;
-          const form = renderForm(language, address, error.code);
-          return sendPage(reply.status(error.status), language, form);
-        }
-      });
+        },
+      );
   });
 }

@@ -9,7 +9,12 @@ function renderError(language: Language, errorCode: ErrorCode | undefined) {
 }
 
 function renderStartLink(language: Language, label: string): Html {
-  return html`<a href="?language=${language}" lang="${language}" style="padding: 10px 4px; color: var(--accent)">${label}</a>`;
+  return html`<a
+    href="?language=${language}"
+    lang="${language}"
+    style="padding: 10px 4px; color: var(--accent)"
+    >${label}</a
+  >`;
 }
 
 export function renderAddressForm(language: Language, address = '', errorCode?: ErrorCode): Html {

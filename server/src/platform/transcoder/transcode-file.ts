@@ -1,10 +1,10 @@
-import { copyFile, stat } from 'node:fs/promises';
-import path from 'node:path';
+import { stat } from 'node:fs/promises';
 import { fileTypeFromFile } from 'file-type';
 import { transcodeAudio } from './audio';
+import { transcodeDocument } from './document';
 import { probeMedia } from './ffmpeg';
 import { transcodeImage } from './image';
-import { MEDIA_FILES, MediaRejectedError, type TranscodeResult } from './output';
+import { MediaRejectedError, type TranscodeResult } from './output';
 import { transcodeVideo } from './video';
 
 const MAX_IMAGE_BYTES = 100 * 1024 ** 2;
@@ -29,8 +29,7 @@ export async function transcodeFile(
   }
   if (mimeType === 'application/pdf') {
     await assertFileSize(inputPath, MAX_DOCUMENT_BYTES);
-    await copyFile(inputPath, path.join(outputDirectory, MEDIA_FILES.document.name));
-    return { kind: 'document' };
+    return transcodeDocument(inputPath, outputDirectory);
   }
   if (TIMED_TYPE_PATTERN.test(mimeType)) {
     const probe = await probeMedia(inputPath);

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+
+export function SearchHeading({ title, action }: { title: string; action?: ButtonProps }) {
+  return (
+    <View className="min-h-11 flex-row items-center gap-2">
+      <Text role="heading" variant="rowTitle" className="flex-1 font-bold">
+        {title}
+      </Text>
+      {action && (
+        <Button
+          isCompact
+          variant="ghost"
+          className="min-w-11 px-1"
+          accessibilityLabel={`${action.label}: ${title}`}
+          {...action}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '@/hooks/common/use-account';
+import { useFormDraft } from '@/hooks/common/use-form-draft';
+import { useZodForm } from '@/hooks/common/use-zod-form';
+import { navigateBack } from '@/lib/navigation';
+import { showToast } from '@/lib/toast';
+import { saveWithPhoto } from '@/lib/upload/save-with-photo';
+import { profileFormSchema, toProfileFormValues } from '@/schema/profile.schema';
+import { useUpdateAccountMutation } from '@/store/api/account-api';
+import { useAppDispatch } from '@/store/hooks';
+import { refetchOpenQueries } from '@/store/thunks/queries';
+
+export function useProfileForm() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const savedValues = toProfileFormValues(useAccount());
+  const [updateAccount] = useUpdateAccountMutation();
+
+  const zodForm = useZodForm(
+    profileFormSchema,
+    savedValues,
+    async ({ avatar, cvFile, cvUrl, homeCity, ...fields }): Promise<void> => {
+      await saveWithPhoto(avatar, (avatarKey) =>
+        saveWithPhoto(cvFile, (cvKey) => {
+          const cv = cvFile ? { cvKey } : { cvUrl };
+          return updateAccount({ ...fields, ...cv, avatarKey, homeCityId: homeCity?.id }).unwrap();
+        }),
+      );
+      await deleteDraft();
+      // The name, photo and city appear in every area.
+      dispatch(refetchOpenQueries());
+      showToast(t('people.edit.saved'));
+      navigateBack();
+    },
+  );
+  const { deleteDraft } = useFormDraft(zodForm.form, { key: 'profile' });
+
+  async function discardChanges() {
+    zodForm.form.reset(savedValues);
+    await deleteDraft();
+  }
+
+  return { ...zodForm, hasChanges: zodForm.form.formState.isDirty, discardChanges };
+}
