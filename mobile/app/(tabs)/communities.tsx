@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/components/app/more-screen';
+export { CommunitiesScreen as default } from '@/components/groups/communities-screen';

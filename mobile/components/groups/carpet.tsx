@@ -15,7 +15,7 @@ const BORDER_DIAMONDS_PATH = Array.from(
   (_, index) => `M${index * 20 + 3} 89l7 -6l7 6l-7 6Z`,
 ).join('');
 
-interface CarpetProps {
+export interface CarpetProps {
   seed: string;
   palette?: CarpetPalette;
 }

@@ -30,6 +30,15 @@ describe('editing', () => {
     expect(await listNotificationKinds(attendee)).toEqual(expectedKinds);
   });
 
+  it('keeps the instant when its wall-clock time is sent back unchanged', async () => {
+    // The second 02:30 of the night on which daylight saving ends in Berlin.
+    const startsAt = '2077-10-31T01:30:00.000Z';
+    const { event, organizer, path } = await createEvent(server, { startsAt });
+    expect((await organizer.patch(path, { startsAt: event.localStartsAt })).startsAt).toBe(
+      startsAt,
+    );
+  });
+
   it('is allowed while the event is running', async () => {
     const { organizer, path } = await createEvent(server);
     server.clock.advance(7 * DAY_MS + HOUR_MS);

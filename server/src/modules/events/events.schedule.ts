@@ -1,7 +1,7 @@
 import { DAY_MS } from '@eloba/contract/durations';
 import type { ErrorCode } from '@eloba/contract/errors';
 import { getEventEnd, MAX_EVENT_DURATION_DAYS } from '@eloba/contract/events';
-import { toInstant } from '@eloba/contract/time-zones';
+import { toInstant, toLocalTime } from '@eloba/contract/time-zones';
 import { addMilliseconds } from '../../platform/clock';
 import { ApiError } from '../../platform/errors';
 import type { EventRow } from './events.tables';
@@ -22,9 +22,16 @@ function createTimeError(code: ErrorCode, field: TimeField, problem: string): Ap
   return new ApiError(code, `${field} ${problem}.`, { [field]: code });
 }
 
-function parseEventTime(field: TimeField, time: string | Date, tz: string): Date {
+function parseEventTime(
+  field: TimeField,
+  time: string | Date,
+  tz: string,
+  storedTime?: Date | null,
+): Date {
   if (time instanceof Date || UTC_OFFSET_SUFFIX.test(time)) return new Date(time);
   const localTime = time.slice(0, LOCAL_TIME_LENGTH);
+  // The edit form resends the wall-clock time, which has no seconds and can be ambiguous.
+  if (storedTime && toLocalTime(storedTime, tz) === localTime) return storedTime;
   const instant = toInstant(localTime, tz);
   if (instant) return instant;
   throw createTimeError('local_time_nonexistent', field, `${localTime} does not exist in ${tz}`);
@@ -33,8 +40,8 @@ function parseEventTime(field: TimeField, time: string | Date, tz: string): Date
 /** Validates an event's times. A start that equals `previous.startsAt` may be in the past. */
 export function resolveSchedule(input: ScheduleInput, now: Date, previous?: Schedule): Schedule {
   const { tz } = input;
-  const startsAt = parseEventTime('startsAt', input.startsAt, tz);
-  const endsAt = input.endsAt ? parseEventTime('endsAt', input.endsAt, tz) : null;
+  const startsAt = parseEventTime('startsAt', input.startsAt, tz, previous?.startsAt);
+  const endsAt = input.endsAt ? parseEventTime('endsAt', input.endsAt, tz, previous?.endsAt) : null;
   const isStartUnchanged = previous && previous.startsAt.getTime() === startsAt.getTime();
 
   if (!isStartUnchanged && startsAt <= now) {

@@ -1,0 +1,1 @@
+export { EditCityScreen as default } from '@/components/groups/admin/city-editor-screens';

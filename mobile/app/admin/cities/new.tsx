@@ -1,0 +1,1 @@
+export { NewCityScreen as default } from '@/components/groups/admin/city-editor-screens';

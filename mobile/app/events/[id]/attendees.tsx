@@ -1,0 +1,1 @@
+export { AttendeesScreen as default } from '@/components/events/attendees-screen';

@@ -1,0 +1,101 @@
+import type { City } from '@eloba/contract/cities';
+import { LANGUAGES } from '@eloba/contract/common';
+import type { CityInput } from '@eloba/contract/groups';
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryScreen } from '@/components/common/query-screen';
+import { Screen } from '@/components/common/screen';
+import { CountryField } from '@/components/form/country-field';
+import { TextField } from '@/components/form/text-field';
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/notice';
+import { useFormDraft } from '@/hooks/common/use-form-draft';
+import { useZodForm } from '@/hooks/common/use-zod-form';
+import { navigateBack } from '@/lib/navigation';
+import { cityFormSchema, toCityFormValues } from '@/schema/city.schema';
+import {
+  useCreateCityMutation,
+  useGetGroupQuery,
+  useUpdateCityMutation,
+} from '@/store/api/groups-api';
+
+function CityForm({ title, city }: { title: string; city?: City }) {
+  const { t } = useTranslation();
+  const [createCity] = useCreateCityMutation();
+  const [updateCity] = useUpdateCityMutation();
+  const [clientId] = useState(() => randomUUID());
+  const { form, control, submit, submitError, isSubmitting } = useZodForm(
+    cityFormSchema,
+    toCityFormValues(city),
+    saveCity,
+  );
+  const { deleteDraft } = useFormDraft(form, { key: `city/${city?.id ?? 'new'}` });
+
+  async function saveCity(input: CityInput): Promise<void> {
+    const request = city
+      ? updateCity({ ...input, id: city.id })
+      : createCity({ ...input, clientId });
+    const savedCity = await request.unwrap();
+    await deleteDraft();
+    if (city) navigateBack();
+    else router.replace(`/admin/cities/${savedCity.id}`);
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={submitError} />
+      <Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Screen isScrollable title={title} footer={footer}>
+      {LANGUAGES.map((language) => (
+        <TextField
+          key={language}
+          control={control}
+          name={`names.${language}`}
+          label={t(`groups.admin.names.${language}`)}
+          autoCorrect={false}
+        />
+      ))}
+      <CountryField control={control} name="countryCode" label={t('common.country')} />
+      {(['lat', 'lng'] as const).map((name) => (
+        <TextField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`groups.admin.${name}`)}
+          hint={t(`groups.admin.${name}Hint`)}
+          keyboardType="numbers-and-punctuation"
+        />
+      ))}
+      <TextField
+        control={control}
+        name="timeZone"
+        label={t('groups.admin.timeZone')}
+        hint={t('groups.admin.timeZoneHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </Screen>
+  );
+}
+
+export function NewCityScreen() {
+  const { t } = useTranslation();
+  return <CityForm title={t('groups.admin.addCity')} />;
+}
+
+export function EditCityScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const title = t('groups.admin.editCity');
+  return (
+    <QueryScreen title={title} query={useGetGroupQuery(id)}>
+      {(city) => <CityForm title={title} city={city} />}
+    </QueryScreen>
+  );
+}

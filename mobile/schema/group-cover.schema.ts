@@ -1,0 +1,4 @@
+import { z } from 'zod';
+import { photoValueSchema } from './photo.schema';
+
+export const groupCoverFormSchema = z.object({ cover: photoValueSchema });
