@@ -3,8 +3,10 @@ import { authenticateMember, registerAccessGuard } from './modules/auth/auth.gua
 import type { ServerContext } from './platform/context';
 import { createPool } from './platform/database';
 import { StartupError } from './platform/errors';
+import { registerAccountRateLimits } from './platform/http/account-rate-limits';
 import { createHttpApp } from './platform/http/app';
 import { registerSystemRoutes } from './platform/http/system.routes';
+import { registerRequestLog, startMetricsServer } from './platform/observability';
 import { SocketGateway } from './platform/realtime/socket-gateway';
 import { subscribeToCommands } from './platform/realtime/subscriber';
 
@@ -25,7 +27,10 @@ export async function startApi(context: ServerContext, app = createHttpApp(conte
 
   // Plugins load first, so that their hooks and the OpenAPI document cover every route.
   await app.after();
+  registerRequestLog(app);
+  if (config.METRICS_PORT) await startMetricsServer(app, context, gateway);
   registerAccessGuard(app, context);
+  registerAccountRateLimits(app, context);
   registerSystemRoutes(app, context);
   for (const module of context.modules) {
     module.registerRoutes?.(app, context, gateway);
@@ -33,20 +38,17 @@ export async function startApi(context: ServerContext, app = createHttpApp(conte
   }
 
   const subscription = await subscribeToCommands(context, gateway);
+  app.addHook('preClose', async () => gateway.close());
+  app.addHook('onClose', async () => {
+    await subscription.close();
+    await gateway.io.sockets.adapter.close();
+    await adapterPool?.end();
+  });
+
   await app.listen({ host: config.HOST, port: config.PORT }).catch((error) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new StartupError(`Port ${config.PORT} is in use. Free it or set PORT to another one.`);
   });
 
-  return {
-    app,
-    gateway,
-    async close() {
-      gateway.close();
-      await app.close();
-      await subscription.close();
-      await gateway.io.sockets.adapter.close();
-      await adapterPool?.end();
-    },
-  };
+  return { app, gateway, close: () => app.close() };
 }

@@ -21,6 +21,7 @@ const configSchema = z
     TRUSTED_PROXIES: listSchema.optional(),
     CORS_ORIGINS: listSchema.default([]),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    METRICS_HOST: z.string().default('127.0.0.1'),
     METRICS_PORT: portSchema.optional(),
     SOCKET_ADAPTER: z.enum(['memory', 'postgres']).default('memory'),
     WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(4),

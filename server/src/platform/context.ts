@@ -8,6 +8,7 @@ import type { ServerModule } from './module';
 import type { PushSender } from './push';
 import { createSmsSender, type SmsSender } from './sms';
 import { createLocalStorage } from './storage/local-storage';
+import { createS3Storage } from './storage/s3-storage';
 import type { Storage } from './storage/storage';
 
 /** The services that an entry hands in. */
@@ -43,7 +44,9 @@ export function createContext(
   modules: readonly ServerModule[],
 ): ServerContext {
   const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, services.logger);
-  const storage = createLocalStorage(config.MEDIA_DIR);
+  const storage = config.S3_BUCKET
+    ? createS3Storage(config, config.S3_BUCKET)
+    : createLocalStorage(config.MEDIA_DIR);
   return { ...services, config, pool, db: createDatabase(pool), storage, modules };
 }
 

@@ -17,6 +17,9 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: size,
+    // Idle connections stay open, because they hold prepared statements and advisory locks.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // A dropped connection emits 'error', which ends the process unless it has a listener.

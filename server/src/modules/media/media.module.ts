@@ -19,7 +19,7 @@ export const mediaModule: ServerModule = {
     registerFileRoutes(app, context);
   },
   jobs: [
-    createJobHandler(processMediaJob, processMedia),
+    { ...createJobHandler(processMediaJob, processMedia), isLongRunning: true },
     createJobHandler(deleteMediaFilesJob, deleteMediaFiles),
     { name: 'media_fail_timed_out', schedule: '* * * * *', run: failTimedOutMedia },
     { name: 'media_delete_abandoned', schedule: '23 * * * *', run: deleteAbandonedMedia },

@@ -8,11 +8,14 @@ import { ApiError } from '../../platform/errors';
 import type { HttpApp } from '../../platform/http/app';
 import { convertToApiError } from '../../platform/http/error-handler';
 import type { RateLimit } from '../../platform/rate-limit';
+import { createSessionLocks } from '../../platform/session-locks';
+import { createUploadLocker } from '../../platform/storage/upload-locker';
 import { deleteMedia } from './media.cleanup';
 import { completeUpload, getOwnMedia, reserveUpload } from './media.service';
 import { media } from './media.tables';
 
 const TUS_HEADERS = { 'Tus-Resumable': '1.0.0', 'Cache-Control': 'no-store' };
+const CHUNK_IDLE_TIMEOUT_MS = 30_000;
 const CHUNKS_PER_ACCOUNT: RateLimit = { name: 'upload_chunks', max: 3000, windowMs: MINUTE_MS };
 
 const creationHeadersSchema = z.looseObject({ 'upload-length': z.string().regex(/^\d+$/) });
@@ -34,9 +37,12 @@ function convertTusError(
 /** The tus 1.0 protocol. GET is left unrouted, because a raw upload must never be served. */
 export function registerUploadRoutes(app: HttpApp, context: ServerContext): void {
   const { uploadStore } = context.storage;
+  const sessionLocks = createSessionLocks(context);
+  app.addHook('onClose', () => sessionLocks.close());
   const tusServer = new TusServer({
     path: '/media',
     datastore: uploadStore,
+    locker: createUploadLocker(sessionLocks),
     allowedOrigins: context.config.CORS_ORIGINS,
     async onUploadFinish(_request, upload) {
       await completeUpload(context, upload.id);
@@ -88,6 +94,8 @@ export function registerUploadRoutes(app: HttpApp, context: ServerContext): void
       const { key, status } = await getOwnMedia(context, request.viewer.id, request.params.key);
       if (status !== 'uploading') throw new ApiError('conflict', `Upload ${key} is ${status}.`);
       reply.hijack();
+      // A half-open connection would otherwise keep the upload locked.
+      request.raw.setTimeout(CHUNK_IDLE_TIMEOUT_MS);
       await tusServer.handle(request.raw, reply.raw);
     },
   );

@@ -18,6 +18,8 @@ export interface JobHandler {
   schedule?: string;
   /** Also runs a scheduled job when a worker starts. */
   runsAtStartup?: boolean;
+  /** Runs in separate slots, so that it never delays an urgent job. */
+  isLongRunning?: boolean;
   run(context: ServerContext, payload: unknown): Promise<void>;
 }
 

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import {
   Logger,
   parseCronItems,
@@ -8,6 +9,7 @@ import {
 } from 'graphile-worker';
 import type { ServerContext } from '../context';
 import { enqueueJob, type JobHandler } from './jobs';
+import { startOrphanedJobRecovery } from './orphaned-jobs';
 
 export function listJobHandlers(context: ServerContext): JobHandler[] {
   return context.modules.flatMap((module) => module.jobs ?? []);
@@ -25,8 +27,10 @@ function createTask(context: ServerContext, handler: JobHandler): Task {
   };
 }
 
-export function buildRunnerOptions(context: ServerContext): RunnerOptions {
-  const handlers = listJobHandlers(context);
+export function buildRunnerOptions(
+  context: ServerContext,
+  handlers = listJobHandlers(context),
+): RunnerOptions {
   return {
     pgPool: context.pool,
     noHandleSignals: true,
@@ -43,18 +47,37 @@ export async function migrateQueue(context: ServerContext): Promise<void> {
   await runMigrations(buildRunnerOptions(context));
 }
 
-export async function startWorker(context: ServerContext): Promise<{ stop(): Promise<void> }> {
+export async function startWorker(context: ServerContext) {
   const handlers = listJobHandlers(context);
   for (const { name } of handlers.filter((handler) => handler.runsAtStartup)) {
     await enqueueJob(context, { name }, {}, { deduplicationKey: name });
   }
-  return run({
-    ...buildRunnerOptions(context),
-    concurrency: context.config.WORKER_CONCURRENCY,
-    parsedCronItems: parseCronItems(
-      handlers.flatMap(({ name, schedule }) =>
-        schedule ? [{ task: name, match: schedule, options: { maxAttempts: 1 } }] : [],
+
+  const recovery = startOrphanedJobRecovery(context);
+  const startRunner = (runnerHandlers: JobHandler[]) =>
+    run({
+      ...buildRunnerOptions(context, runnerHandlers),
+      concurrency: context.config.WORKER_CONCURRENCY,
+      events: new EventEmitter().on('pool:create', ({ workerPool }) =>
+        recovery.registerPool(workerPool.id),
       ),
-    ),
-  });
+      parsedCronItems: parseCronItems(
+        runnerHandlers.flatMap(({ name, schedule }) =>
+          schedule
+            ? [{ task: name, match: schedule, options: { maxAttempts: 1, jobKey: name } }]
+            : [],
+        ),
+      ),
+    });
+  const runners = [
+    await startRunner(handlers.filter((handler) => !handler.isLongRunning)),
+    await startRunner(handlers.filter((handler) => handler.isLongRunning)),
+  ];
+
+  return {
+    async stop() {
+      await Promise.all(runners.map((runner) => runner.stop()));
+      await recovery.stop();
+    },
+  };
 }

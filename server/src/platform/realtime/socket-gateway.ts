@@ -5,9 +5,9 @@ import type { z } from 'zod';
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { convertToApiError } from '../http/error-handler';
+import { createBatchedRateLimiter } from '../rate-limit';
 import { parseInput } from '../validation';
 import type { Viewer } from '../viewer';
-import { createEventRateLimiter } from './event-rate-limiter';
 import type { RealtimeCommand } from './publisher';
 
 const MAX_EVENT_BYTES = 256 * 1024;
@@ -62,7 +62,7 @@ export class SocketGateway {
     handle: (viewer: Viewer, input: z.output<Schema>, socket: MemberSocket) => Promise<Result>,
     rate = DEFAULT_EVENT_RATE,
   ): void {
-    const consumeHit = createEventRateLimiter(this.context.clock, { name: event.name, ...rate });
+    const consumeHit = createBatchedRateLimiter(this.context, { name: event.name, ...rate });
     this.eventHandlers.set(event.name, (socket, payload) => {
       consumeHit(socket.data.viewer.id);
       return handle(socket.data.viewer, parseInput(event.schema, payload), socket);
