@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 import { mountApp } from '@/components/app/mount-app';
 import { createBrowserServices } from './browser-services';
 import { mountDevPanel } from './dev-panel';
+import { fixMediaQuirks } from './media-quirks';
 import { enableScopedThemes } from './scoped-themes';
 
 // Sheet inputs call this, and react-native-web has it only under its older name.
@@ -11,5 +12,6 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 const apiUrl = sessionStorage.getItem('api-url') ?? process.env.EXPO_PUBLIC_API_URL ?? '';
 
 enableScopedThemes();
+fixMediaQuirks();
 mountDevPanel(apiUrl);
 mountApp(createBrowserServices(apiUrl));
