@@ -28,7 +28,7 @@ export const postSchema = z.object({
   mediaKeys: z.array(z.string()),
   media: z.array(visualMediaSchema),
   durationSec: z.number().nullable(),
-  /** True for a video with an audio track of its own. */
+  /** True for a video whose own audio track plays, because no added sound replaces it. */
   hasAudio: z.boolean(),
   caption: z.string(),
   soundId: z.string().nullable(),
@@ -42,6 +42,7 @@ export const postSchema = z.object({
   isSaved: z.boolean(),
   isAuthorFollowed: z.boolean(),
   canDelete: z.boolean(),
+  shareUrl: z.string(),
   createdAt: z.string(),
 });
 export type Post = z.infer<typeof postSchema>;

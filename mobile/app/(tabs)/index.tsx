@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/components/app/more-screen';
+export { FeedScreen as default } from '@/components/posts/feed-screen';

@@ -1,6 +1,5 @@
 import type { Post, PostFilter } from '@eloba/contract/posts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { Icon } from '@/components/ui/icon';
@@ -10,22 +9,19 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { usePostReactions } from '@/hooks/posts/use-post-reactions';
 import { formatCount } from '@/lib/posts/format-count';
+import { describePost } from '@/lib/posts/post-media';
 import { openPost } from '@/lib/posts/post-routes';
 import { useListPostsInfiniteQuery } from '@/store/api/posts-api';
 
 const COLUMN_COUNT = 3;
 
 function PostTile({ post, filter }: { post: Post; filter: PostFilter }) {
-  const { t } = useTranslation();
   const { likeCount } = usePostReactions(post);
   const [cover] = post.media;
   const isVideo = post.kind === 'video';
-  const description = t(isVideo ? 'posts.videoBy' : 'posts.photosBy', {
-    name: post.author.displayName,
-  });
   return (
     <Touchable
-      aria-label={`${description}. ${post.caption}`}
+      aria-label={`${describePost(post)}. ${post.caption}`}
       onPress={() => openPost(post.id, filter)}
       className="m-[1.5px] aspect-[3/4] overflow-hidden rounded-[10px] bg-tint"
     >

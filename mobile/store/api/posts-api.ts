@@ -14,7 +14,7 @@ export interface Reaction {
 }
 
 export const postsApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ['Post', 'SavedPosts'] })
+  .enhanceEndpoints({ addTagTypes: ['Post', 'SavedPosts', 'Follow', 'Profile', 'Sound'] })
   .injectEndpoints({
     endpoints: (build) => ({
       listPosts: build.infiniteQuery<Page<Post>, PostSource, string | null>({
@@ -23,12 +23,15 @@ export const postsApi = baseApi
           'feed' in queryArg
             ? { url: `/feed/${queryArg.feed}`, params: { cursor } }
             : { url: '/posts', params: { ...queryArg, cursor } },
-        providesTags: (_result, _error, source) =>
-          'saved' in source ? ['Post', 'SavedPosts'] : ['Post'],
+        providesTags: (_result, _error, source) => [
+          'Post',
+          'saved' in source ? 'SavedPosts' : null,
+          'feed' in source && source.feed === 'following' ? 'Follow' : null,
+        ],
       }),
       getPost: build.query<Post, string>({
         query: (id) => ({ url: `/posts/${encodeURIComponent(id)}` }),
-        providesTags: ['Post'],
+        providesTags: (_result, _error, id) => [{ type: 'Post', id }],
       }),
       createPost: build.mutation<Post, CreatePostInput>({
         query: (data) => ({ url: '/posts', method: 'POST', data }),
@@ -38,6 +41,7 @@ export const postsApi = baseApi
       }),
       deletePost: build.mutation<void, string>({
         query: (id) => ({ url: `/posts/${id}`, method: 'DELETE' }),
+        invalidatesTags: (_result, _error, id) => [{ type: 'Post', id }, 'Profile', 'Sound'],
       }),
       setReaction: build.mutation<unknown, Reaction>({
         query: ({ postId, name, isActive }) => ({

@@ -20,7 +20,9 @@ import {
   type ViewerId,
 } from './posts.visibility';
 
-interface PostFields extends Omit<Post, 'author' | 'media' | 'soundId' | 'sound' | 'createdAt'> {
+type DerivedField = 'author' | 'media' | 'soundId' | 'sound' | 'shareUrl' | 'createdAt';
+
+interface PostFields extends Omit<Post, DerivedField> {
   author: Pick<UserRow, 'id' | 'displayName' | 'avatarKey'>;
   media: PostRow['media'];
   sound: SoundSummaryRow | null;
@@ -93,6 +95,7 @@ export function toPost(context: ServerContext, { fields, createdAt }: SelectedPo
     media: fields.media.map((media) => toVisualMedia(context, media)),
     soundId: fields.sound?.id ?? null,
     sound: fields.sound && toSoundSummary(context, fields.sound),
+    shareUrl: `${context.config.PUBLIC_URL}/p/${fields.id}`,
     createdAt: createdAt.toISOString(),
   };
 }

@@ -39,7 +39,7 @@ export async function applyStatusChange(
   });
 }
 
-function deriveStatus(files: MediaRow[], now: Date): StatusChange {
+function deriveStatus(post: PostRow, files: MediaRow[], now: Date): StatusChange {
   const failureCodes = files.flatMap((file) => file.failureCode ?? []);
   const permanentCode = failureCodes.find((code) => !RETRYABLE_FAILURE_CODES.includes(code));
   const failureCode = permanentCode ?? failureCodes[0];
@@ -57,7 +57,7 @@ function deriveStatus(files: MediaRow[], now: Date): StatusChange {
     kind: video ? 'video' : 'photos',
     media: files.map(pickVisualFields),
     durationSec: video ? Math.max(1, Math.round(video.durationSec ?? 0)) : null,
-    hasAudio: video?.hasAudio ?? false,
+    hasAudio: post.soundId === null && video?.hasAudio === true,
     createdAt: now,
   };
 }
@@ -69,7 +69,7 @@ export async function refreshPostStatus(transaction: ServerContext, id: string):
 
   const files = await listAttachedMedia(transaction, { type: 'post', id });
   files.sort((left, right) => post.mediaKeys.indexOf(left.key) - post.mediaKeys.indexOf(right.key));
-  const change = deriveStatus(files, transaction.clock.now());
+  const change = deriveStatus(post, files, transaction.clock.now());
   if (change.status === post.status && change.failureCode === post.failureCode) return;
 
   await applyStatusChange(transaction, post, change);

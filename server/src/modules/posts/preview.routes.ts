@@ -38,16 +38,16 @@ export function registerPreviewRoutes(app: HttpApp, context: ServerContext): voi
 
       const { url, thumbnailUrl } = toVisualMedia(context, cover);
       const description = getExcerpt(row.post.caption);
-      const media =
-        cover.kind === 'video'
-          ? html`<video
-              src="${url}"
-              poster="${thumbnailUrl}"
-              preload="none"
-              controls
-              playsinline
-            ></video>`
-          : html`<img src="${url}" alt="" />`;
+      // A browser would play the audio track that the author replaced with a sound.
+      const media = row.post.hasAudio
+        ? html`<video
+            src="${url}"
+            poster="${thumbnailUrl}"
+            preload="none"
+            controls
+            playsinline
+          ></video>`
+        : html`<img src="${cover.kind === 'video' ? thumbnailUrl : url}" alt="" />`;
       const body = html`${media}
         <p>${description}</p>`;
       return sendHtmlPage(reply, {

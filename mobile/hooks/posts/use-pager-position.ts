@@ -1,0 +1,48 @@
+import type { Post } from '@eloba/contract/posts';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { useNearestIndex } from './use-nearest-index';
+
+function findPostIndex(posts: Post[], id: string | undefined, fallbackIndex: number): number {
+  const index = posts.findIndex((post) => post.id === id);
+  return index >= 0 ? index : Math.min(fallbackIndex, posts.length - 1);
+}
+
+/**
+ * Tracks the pager's position, and keeps the same post on screen when the list changes. The
+ * carousel's `keyExtractor` does that too, but it undoes a swipe during which a page of posts loads.
+ */
+export function usePagerPosition(posts: Post[], pageHeight: number, initialPostId?: string) {
+  const [initialIndex] = useState(() => findPostIndex(posts, initialPostId, 0));
+  const offset = useSharedValue(-initialIndex * pageHeight);
+  const progress = useSharedValue(initialIndex);
+  const nearestIndex = useNearestIndex(progress, initialIndex);
+  const previousPostsRef = useRef(posts);
+  const isTouchedRef = useRef(false);
+
+  useLayoutEffect(() => {
+    const activePostId = previousPostsRef.current[nearestIndex]?.id;
+    previousPostsRef.current = posts;
+    // Until the member touches a feed, fresh posts replace the cached one at its top.
+    if (nearestIndex === 0 && !initialPostId && !isTouchedRef.current) return;
+    const index = findPostIndex(posts, activePostId, nearestIndex);
+    if (index !== nearestIndex) offset.set(-index * pageHeight);
+  }, [posts, nearestIndex, initialPostId, offset, pageHeight]);
+
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        isTouchedRef.current = false;
+      },
+      [],
+    ),
+  );
+
+  function handleTouchStart() {
+    isTouchedRef.current = true;
+  }
+
+  const activeIndex = Math.min(nearestIndex, posts.length - 1);
+  return { initialIndex, activeIndex, offset, progress, handleTouchStart };
+}
