@@ -145,6 +145,39 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "help_offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"helper_id" uuid NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "help_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"client_id" text,
+	"category" text NOT NULL,
+	"urgency" text NOT NULL,
+	"urgency_rank" integer GENERATED ALWAYS AS (case urgency when 'critical' then 2 when 'high' then 1 else 0 end) STORED NOT NULL,
+	"city_id" uuid NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"text" text NOT NULL,
+	"contact_pref" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"is_alert_queued" boolean DEFAULT false NOT NULL,
+	"is_expiry_warning_sent" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "help_views" (
+	"request_id" uuid NOT NULL,
+	"viewer_id" uuid NOT NULL,
+	CONSTRAINT "help_views_request_id_viewer_id_pk" PRIMARY KEY("request_id","viewer_id")
+);
+--> statement-breakpoint
 CREATE TABLE "applications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"listing_id" uuid NOT NULL,
@@ -220,6 +253,29 @@ CREATE TABLE "media" (
 	"duration_sec" double precision,
 	"has_audio" boolean DEFAULT false NOT NULL,
 	"waveform" smallint[]
+);
+--> statement-breakpoint
+CREATE TABLE "missions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"client_id" text,
+	"country_code" text NOT NULL,
+	"city_names" jsonb NOT NULL,
+	"search_text" text NOT NULL,
+	"type" text NOT NULL,
+	"address" text,
+	"phone" text,
+	"emergency_phone" text,
+	"email" text,
+	"website" text,
+	"hours" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"coord_precision" text DEFAULT 'city-centre' NOT NULL,
+	"updated_at" timestamp (3) with time zone,
+	"checked_at" timestamp (3) with time zone,
+	"is_moderated" boolean DEFAULT false NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "missions_client_id_unique" UNIQUE("client_id")
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -478,6 +534,12 @@ ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("e
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "help_offers" ADD CONSTRAINT "help_offers_request_id_help_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."help_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "help_offers" ADD CONSTRAINT "help_offers_helper_id_users_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "help_requests" ADD CONSTRAINT "help_requests_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "help_requests" ADD CONSTRAINT "help_requests_city_id_groups_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "help_views" ADD CONSTRAINT "help_views_request_id_help_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."help_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "help_views" ADD CONSTRAINT "help_views_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_applicant_id_users_id_fk" FOREIGN KEY ("applicant_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listing_quota_entries" ADD CONSTRAINT "listing_quota_entries_poster_id_users_id_fk" FOREIGN KEY ("poster_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -536,6 +598,13 @@ CREATE INDEX "rsvps_event_id_state_sequence_index" ON "rsvps" USING btree ("even
 CREATE INDEX "memberships_user_id_group_id_index" ON "memberships" USING btree ("user_id","group_id");--> statement-breakpoint
 CREATE INDEX "memberships_group_id_joined_at_user_id_index" ON "memberships" USING btree ("group_id","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_admins_index" ON "memberships" USING btree ("group_id","joined_at","user_id") WHERE role = 'admin';--> statement-breakpoint
+CREATE UNIQUE INDEX "help_offers_helper_id_request_id_index" ON "help_offers" USING btree ("helper_id","request_id");--> statement-breakpoint
+CREATE INDEX "help_offers_request_id_created_at_id_index" ON "help_offers" USING btree ("request_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "help_requests_author_id_client_id_index" ON "help_requests" USING btree ("author_id","client_id");--> statement-breakpoint
+CREATE INDEX "help_requests_author_id_created_at_id_index" ON "help_requests" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "help_requests_nearby_index" ON "help_requests" USING btree ("city_id","urgency_rank","created_at","id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "help_requests_status_expires_at_index" ON "help_requests" USING btree ("status","expires_at");--> statement-breakpoint
+CREATE INDEX "help_views_viewer_id_index" ON "help_views" USING btree ("viewer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_listing_id_applicant_id_index" ON "applications" USING btree ("listing_id","applicant_id");--> statement-breakpoint
 CREATE INDEX "applications_listing_id_created_at_id_index" ON "applications" USING btree ("listing_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_applicant_id_created_at_id_index" ON "applications" USING btree ("applicant_id","created_at","id");--> statement-breakpoint
@@ -552,6 +621,7 @@ CREATE INDEX "saved_listings_user_id_saved_at_listing_id_index" ON "saved_listin
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_parent_id_index" ON "media" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "media_unsettled_index" ON "media" USING btree ("status_changed_at") WHERE status <> 'ready' or parent_id is null;--> statement-breakpoint
+CREATE INDEX "missions_country_code_id_index" ON "missions" USING btree ("country_code","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_moderator_id_index" ON "audit_entries" USING btree ("moderator_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_owner_id_index" ON "audit_entries" USING btree ("owner_id");--> statement-breakpoint

@@ -1,1 +1,4 @@
-export const helpErrors = {} as const;
+export const helpErrors = {
+  help_request_ended: 409,
+  help_limit_reached: 429,
+} as const;
