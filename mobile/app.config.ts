@@ -3,22 +3,24 @@ import englishPrompts from './locales/native/en.json';
 
 /** Adds to app.json what depends on the settings of a build. */
 export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  const { GOOGLE_MAPS_API_KEY, SENTRY_ORG, SENTRY_PROJECT, SENTRY_URL } = process.env;
+  const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
+  const sentry = {
+    organization: process.env.SENTRY_ORG,
+    project: process.env.SENTRY_PROJECT,
+    url: process.env.SENTRY_URL,
+  };
   const plugins: ExpoConfig['plugins'] = [
     ...(config.plugins ?? []),
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
   ];
   // The plugin only uploads source maps and symbols, and fails a build that has no Sentry project.
-  if (SENTRY_ORG && SENTRY_PROJECT) {
-    const project = { organization: SENTRY_ORG, project: SENTRY_PROJECT, url: SENTRY_URL };
-    plugins.push(['@sentry/react-native/expo', project]);
-  }
+  if (sentry.organization && sentry.project) plugins.push(['@sentry/react-native/expo', sentry]);
 
   return {
     ...config,
     // iOS shows these prompts in a language that has no translation.
     ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...englishPrompts.ios } },
-    extra: { ...config.extra, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+    extra: { ...config.extra, hasGoogleMapsKey: Boolean(googleMapsKey) },
     plugins,
   };
 }

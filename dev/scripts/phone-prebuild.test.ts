@@ -19,10 +19,10 @@ const IOS_PERMISSIONS = [
 async function runTool(command: string, directory: string, settings = {}): Promise<string> {
   const [name, ...args] = command.split(' ');
   const toolPath = path.join(REPOSITORY_ROOT, 'node_modules/.bin', name);
-  const { PATH, HOME } = process.env;
+  const inherited = { PATH: process.env.PATH, HOME: process.env.HOME };
   const { stdout } = await promisify(execFile)(toolPath, args, {
     cwd: path.resolve(REPOSITORY_ROOT, directory),
-    env: { PATH, HOME, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
+    env: { ...inherited, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
   });
   return stdout;
 }
