@@ -25,7 +25,8 @@ export const sounds = pgTable(
     artist: text(),
     searchText: text().notNull().default(''),
     sourcePostId: uuid().unique('sounds_source_post_id_unique'),
-    audioKey: text().notNull().unique('sounds_audio_key_unique'),
+    audioKey: text().notNull(),
+    idempotencyKey: text().unique('sounds_idempotency_key_unique'),
     durationSec: integer().notNull().default(0),
     waveform: smallint().array().notNull().default([]),
     useCount: integer().notNull().default(0),
@@ -35,10 +36,11 @@ export const sounds = pgTable(
     createdAt: createTimeColumn().notNull(),
   },
   (table) => [
-    index().on(table.ownerId, table.createdAt, table.id),
+    index().on(table.ownerId),
     index('sounds_trending_index')
       .on(table.trendScore, table.createdAt, table.id)
       .where(sql`status = 'live'`),
+    index('sounds_licensed_index').on(table.createdAt, table.id).where(sql`owner_id is null`),
     index('sounds_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );

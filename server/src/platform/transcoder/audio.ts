@@ -13,7 +13,8 @@ function assertAudioDuration(durationSec = 0): void {
   if (Math.round(durationSec) > MAX_AUDIO_SECONDS) throw new MediaRejectedError('audio_too_long');
 }
 
-function computeWaveform(samples: Int8Array): number[] {
+/** Returns the peak of each bar, from 0 to 100. */
+export function computeWaveform(samples: Int8Array | Int16Array): number[] {
   const peaks = new Array<number>(WAVEFORM_BAR_COUNT).fill(0);
   samples.forEach((sample, index) => {
     const barIndex = Math.floor((index / samples.length) * WAVEFORM_BAR_COUNT);
@@ -31,35 +32,51 @@ async function measureLoudness(inputPath: string, streamOptions: string[]): Prom
   return lastReading === undefined ? TARGET_LOUDNESS_LUFS : Number(lastReading);
 }
 
-/** Writes loudness-levelled, fast-start AAC. One constant gain keeps the dynamics of music. */
+/** Returns the options that encode `stream` as levelled AAC. A constant gain keeps its dynamics. */
+export async function buildAudioOptions(
+  inputPath: string,
+  stream: MediaStream,
+  { maxGainDb, maxDurationSec }: { maxGainDb: number; maxDurationSec: number },
+): Promise<string[]> {
+  // `-t` bounds the work for an input that states no duration, or a false one.
+  const streamOptions = ['-map', `0:${stream.index}`, '-t', String(maxDurationSec + 1)];
+  const loudness = await measureLoudness(inputPath, streamOptions);
+  const gainDb = Math.min(maxGainDb, TARGET_LOUDNESS_LUFS - loudness);
+  const filters = [
+    'aformat=channel_layouts=mono|stereo',
+    `volume=${gainDb.toFixed(2)}dB`,
+    'alimiter=limit=0.9:level=false',
+  ];
+  return [
+    streamOptions,
+    ['-af', filters.join(',')],
+    ['-c:a', 'aac', '-b:a', stream.channels === 1 ? '48k' : '96k', '-ar', '44100'],
+  ].flat();
+}
+
+/** Decodes a processed file, and returns its real duration and its waveform. */
+export async function analyzeAudio(filePath: string) {
+  const pcmOptions = ['-ac', '1', '-ar', String(ANALYSIS_SAMPLE_RATE), '-f', 's8', '-'];
+  const samples = new Int8Array(await runFfmpeg(filePath, pcmOptions));
+  return { durationSec: samples.length / ANALYSIS_SAMPLE_RATE, waveform: computeWaveform(samples) };
+}
+
+/** Writes loudness-levelled, fast-start AAC. */
 export async function transcodeAudio(
   inputPath: string,
   outputDirectory: string,
   probe: MediaProbe & { audio: MediaStream },
 ): Promise<TranscodeResult> {
   assertAudioDuration(probe.durationSec);
-  const streamOptions = ['-map', `0:${probe.audio.index}`, '-t', String(MAX_AUDIO_SECONDS + 1)];
-  const loudness = await measureLoudness(inputPath, streamOptions);
-  const gainDb = Math.min(MAX_GAIN_DB, TARGET_LOUDNESS_LUFS - loudness);
-
   const outputPath = path.join(outputDirectory, MEDIA_FILES.audio.name);
-  const filters = [
-    'aformat=channel_layouts=mono|stereo',
-    `volume=${gainDb.toFixed(2)}dB`,
-    'alimiter=limit=0.9:level=false',
-  ];
-  const options = [
-    streamOptions,
-    ['-af', filters.join(',')],
-    ['-c:a', 'aac', '-b:a', probe.audio.channels === 1 ? '48k' : '96k', '-ar', '44100'],
-    CLEAN_MP4_OPTIONS,
-  ];
-  await runFfmpeg(inputPath, [...options.flat(), outputPath]);
+  const options = await buildAudioOptions(inputPath, probe.audio, {
+    maxGainDb: MAX_GAIN_DB,
+    maxDurationSec: MAX_AUDIO_SECONDS,
+  });
+  await runFfmpeg(inputPath, [...options, ...CLEAN_MP4_OPTIONS, outputPath]);
 
-  const pcmOptions = ['-ac', '1', '-ar', String(ANALYSIS_SAMPLE_RATE), '-f', 's8', '-'];
-  const samples = new Int8Array(await runFfmpeg(outputPath, pcmOptions));
-  if (samples.length === 0) throw new MediaRejectedError('media_unsupported');
-  const durationSec = samples.length / ANALYSIS_SAMPLE_RATE;
+  const { durationSec, waveform } = await analyzeAudio(outputPath);
+  if (durationSec === 0) throw new MediaRejectedError('media_unsupported');
   assertAudioDuration(durationSec);
-  return { kind: 'audio', durationSec, hasAudio: true, waveform: computeWaveform(samples) };
+  return { kind: 'audio', durationSec, hasAudio: true, waveform };
 }

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { MAX_VIDEO_SECONDS } from '@eloba/contract/media';
 import sharp from 'sharp';
+import { analyzeAudio, buildAudioOptions } from './audio';
 import {
   CLEAN_MP4_OPTIONS,
   type MediaProbe,
@@ -16,6 +17,8 @@ const MAX_LONG_EDGE = 1280;
 const MAX_SHORT_EDGE = 720;
 const MAX_FRAME_RATE = 30;
 const MAX_REMUX_BIT_RATE = 2_800_000;
+// A quiet scene is meant to be quiet, so its audio is amplified less than a recording's.
+const AUDIO_LIMITS = { maxGainDb: 15, maxDurationSec: MAX_VIDEO_SECONDS };
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
 const TONE_MAP_FILTERS = [
   'zscale=transfer=linear:npl=100',
@@ -84,6 +87,16 @@ function assertVideoDuration(durationSec = 0): void {
   if (Math.round(durationSec) > MAX_VIDEO_SECONDS) throw new MediaRejectedError('video_too_long');
 }
 
+/** Copies the audio track to a file that an original sound can play, and returns its waveform. */
+async function writeSoundtrack(videoPath: string, outputDirectory: string): Promise<number[]> {
+  const audioPath = path.join(outputDirectory, MEDIA_FILES.audio.name);
+  const [{ waveform }] = await Promise.all([
+    analyzeAudio(videoPath),
+    runFfmpeg(videoPath, ['-vn', '-c:a', 'copy', ...CLEAN_MP4_OPTIONS, audioPath]),
+  ]);
+  return waveform;
+}
+
 export async function transcodeVideo(
   inputPath: string,
   outputDirectory: string,
@@ -97,9 +110,7 @@ export async function transcodeVideo(
   const outputPath = path.join(outputDirectory, MEDIA_FILES.video.name);
   const options = [
     ['-map', `0:${video.index}`, ...buildVideoOptions(video, bitRate)],
-    audio ? ['-map', `0:${audio.index}`] : [],
-    ['-c:a', 'aac', '-b:a', '96k', '-ac', '2', '-ar', '44100'],
-    // Bounds the work for an input that states no duration, or a false one.
+    audio ? await buildAudioOptions(inputPath, audio, AUDIO_LIMITS) : [],
     ['-t', String(MAX_VIDEO_SECONDS + 1)],
     CLEAN_MP4_OPTIONS,
   ];
@@ -116,6 +127,7 @@ export async function transcodeVideo(
     ...getOutputSize(video),
     durationSec: output.durationSec,
     hasAudio: output.audio !== undefined,
+    waveform: output.audio && (await writeSoundtrack(outputPath, outputDirectory)),
     placeholder: await writeThumbnail(sharp(firstFrame), outputDirectory),
   };
 }
