@@ -1,6 +1,10 @@
+import { usePathname } from 'expo-router';
+import { useUploadRunner } from '@/hooks/composer/use-upload-runner';
 import { useStopClipOnNavigation } from '@/hooks/sounds/use-stop-clip-on-navigation';
+import { UploadPill } from './upload-pill';
 
 export function ComposerRuntime() {
+  useUploadRunner();
   useStopClipOnNavigation();
-  return null;
+  return usePathname() === '/' ? <UploadPill /> : null;
 }

@@ -54,7 +54,8 @@ export function playClip(url: string, startSec: number): void {
   if (!focus) return;
 
   const source = url.startsWith('http') ? getMediaSource(url) : { uri: url };
-  const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
+  // Otherwise a pause on iOS deactivates the audio session under whoever took the focus.
+  const player = createAudioPlayer(source, { keepAudioSessionActive: true, updateInterval: STATUS_INTERVAL_MS });
   let phase: 'loading' | 'seeking' | 'playing' | 'released' = 'loading';
 
   const failPlayback = (error: unknown) => {

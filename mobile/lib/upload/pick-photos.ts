@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { showErrorToast } from '../toast';
 import type { LocalFile } from './file-store';
 import { importLocalFile } from './local-files';
 
@@ -16,7 +17,9 @@ async function downsizePhoto({ uri, mimeType = '' }: PickedPhoto): Promise<strin
   const context = ImageManipulator.manipulate(uri);
   try {
     // The decoded size is upright, whereas a picker can report the size before rotation.
-    const { width, height } = await context.renderAsync();
+    const original = await context.renderAsync();
+    const { width, height } = original;
+    original.release();
     const scale = MAX_PHOTO_EDGE / Math.max(width, height);
     if (scale >= 1) return uri;
     const image = await context.resize({ width: Math.round(width * scale) }).renderAsync();
@@ -34,7 +37,10 @@ export async function importPhoto(accountId: string, photo: PickedPhoto): Promis
   return importLocalFile(accountId, await downsizePhoto(photo).catch(() => photo.uri));
 }
 
-/** Opens the system photo picker. Returns an empty list when the member cancels. */
+/**
+ * Opens the system photo picker. Returns an empty list when the member cancels. A photo that
+ * cannot be stored is reported and skipped, so that the rest of the selection is kept.
+ */
 export async function pickPhotos(accountId: string, maxCount: number): Promise<LocalFile[]> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
@@ -45,7 +51,8 @@ export async function pickPhotos(accountId: string, maxCount: number): Promise<L
   const files: LocalFile[] = [];
   // One at a time, because a decoded photo takes about 50 MB.
   for (const asset of assets?.slice(0, maxCount) ?? []) {
-    files.push(await importPhoto(accountId, asset));
+    const file = await importPhoto(accountId, asset).catch(showErrorToast);
+    if (file) files.push(file);
   }
   return files;
 }
