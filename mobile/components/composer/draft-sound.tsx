@@ -65,7 +65,7 @@ export function DraftSound() {
           onChange={(soundStartSec) => dispatch(postDraftChanged({ soundStartSec }))}
         />
       )}
-      <SoundPicker isOpen={isPickerOpen} onClose={() => chooseSound(soundId)} onSelect={chooseSound} />
+      <SoundPicker isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} onSelect={chooseSound} />
     </Card>
   );
 }

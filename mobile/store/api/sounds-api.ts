@@ -23,7 +23,7 @@ export const soundsApi = baseApi
           list === 'saved' ? ['Sound', 'SavedSound'] : ['Sound'],
       }),
       getSound: build.query<Sound, string>({
-        query: (id) => ({ url: `/sounds/${id}` }),
+        query: (id) => ({ url: `/sounds/${encodeURIComponent(id)}` }),
         providesTags: ['Sound'],
       }),
       createSound: build.mutation<Sound, CreateSoundInput | CreateLicensedSoundInput>({

@@ -69,20 +69,22 @@ export function runUpload(signal: AbortSignal): AppThunk<Promise<UploadOutcome>>
     if (!upload) return 'stopped';
     try {
       const { id, mediaKeys } = await dispatch(submitDraft(upload.submission.clientId, signal));
-      const { failureCode } = await waitForProcessing({
+      const { status, failureCode } = await waitForProcessing({
         url: `/posts/${id}`,
         event: postUpdatedEvent,
         matches: (update) => update.id === id,
         signal,
       });
+      if (signal.aborted) return 'stopped';
       if (failureCode) {
         const fileIndex = await findFailedFileIndex(mediaKeys, failureCode);
         dispatch(uploadFailed({ error: { code: failureCode }, fileIndex }));
         return 'failed';
       }
-      void dispatch(deletePostDraft());
+      // A post that was removed before it went live leaves its draft.
+      if (status === 'live') void dispatch(deletePostDraft());
       dispatch(uploadEnded());
-      return 'live';
+      return status === 'live' ? 'live' : 'stopped';
     } catch (cause) {
       if (signal.aborted) return 'stopped';
       const error = toAppError(cause);

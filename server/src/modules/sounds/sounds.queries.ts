@@ -19,7 +19,9 @@ import { savedSounds, type SoundRow, sounds } from './sounds.tables';
 const MAX_MATCHED_OWNERS = 100;
 const trendCursorSchema = z.tuple([z.number(), cursorTimeSchema, idSchema]);
 
-function selectSounds(context: ServerContext, viewer: Viewer) {
+export type SoundViewer = Pick<Viewer, 'id' | 'role'>;
+
+function selectSounds(context: ServerContext, viewer: SoundViewer) {
   return context.db
     .select({
       ...getTableColumns(sounds),
@@ -49,7 +51,7 @@ function toSound(
 }
 
 /** Returns a live sound. Whoever manages it also sees it while it is processing or failed. */
-export async function getSound(context: ServerContext, viewer: Viewer, id: string): Promise<Sound> {
+export async function getSound(context: ServerContext, viewer: SoundViewer, id: string): Promise<Sound> {
   const isManaged = or(
     eq(sounds.ownerId, viewer.id),
     viewer.role === 'moderator' ? isNull(sounds.ownerId) : undefined,

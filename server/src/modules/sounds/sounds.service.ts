@@ -15,7 +15,7 @@ import {
 } from '../media/media.service';
 import type { MediaRow } from '../media/media.tables';
 import { users } from '../people/people.tables';
-import { getSound } from './sounds.queries';
+import { getSound, type SoundViewer } from './sounds.queries';
 import { savedSounds, sounds } from './sounds.tables';
 import { UNUSED_LICENSED_SCORE } from './sounds.uses';
 
@@ -40,7 +40,7 @@ export async function settleSound(transaction: ServerContext, id: string): Promi
 /** Creates the viewer's original sound or, given an `artist`, licensed music. */
 export function createSound(
   context: ServerContext,
-  viewer: Viewer,
+  viewer: SoundViewer,
   { title, artist, audioKey, clientId }: CreateSoundInput & { artist?: string },
 ): Promise<Sound> {
   const idempotencyKey = `${viewer.id}:${clientId ?? audioKey}`;

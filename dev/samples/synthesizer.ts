@@ -1,0 +1,71 @@
+export const SAMPLE_RATE = 44_100;
+const STEPS_PER_BAR = 6;
+const RING_SECONDS = 1.5;
+const WAV_HEADER_BYTES = 44;
+
+/** A melody in 6/8 time. */
+export interface Tune {
+  tonicHz: number;
+  /** The semitones above the tonic of each scale degree. */
+  scale: number[];
+  stepSec: number;
+  /** Bars of six steps, separated by spaces. A digit is a scale degree; `-` holds the note. */
+  melody: string;
+  /** One scale degree per bar. */
+  bass: string;
+}
+
+/** A plucked string: higher harmonics are quieter and decay sooner. */
+function samplePluck(frequencyHz: number, timeSec: number): number {
+  let level = 0;
+  for (let harmonic = 1; harmonic <= 5; harmonic++) {
+    const phase = 2 * Math.PI * frequencyHz * harmonic * timeSec;
+    level += (Math.sin(phase) * Math.exp(-timeSec * (2 + 1.5 * harmonic))) / harmonic;
+  }
+  return level * Math.min(1, timeSec / 0.004);
+}
+
+/** A frame drum: a low tone whose pitch falls as it decays. */
+function sampleDrum(timeSec: number): number {
+  const cycleCount = 70 * timeSec + 2 * (1 - Math.exp(-timeSec * 40));
+  return Math.sin(2 * Math.PI * cycleCount) * Math.exp(-timeSec * 16);
+}
+
+export function synthesizeTune({ tonicHz, scale, stepSec, melody, bass }: Tune): Int16Array {
+  const steps = [...melody.replaceAll(' ', '')];
+  const mix = new Float32Array(Math.ceil((steps.length * stepSec + RING_SECONDS) * SAMPLE_RATE));
+  const getFrequency = (degree: string) => tonicHz * 2 ** ((scale[Number(degree)] ?? 0) / 12);
+
+  function addNote(stepIndex: number, gain: number, sampleNote: (timeSec: number) => number) {
+    const startIndex = Math.floor(stepIndex * stepSec * SAMPLE_RATE);
+    const segment = mix.subarray(startIndex, startIndex + RING_SECONDS * SAMPLE_RATE);
+    segment.set(segment.map((level, index) => level + gain * sampleNote(index / SAMPLE_RATE)));
+  }
+
+  steps.forEach((degree, stepIndex) => {
+    const beat = stepIndex % STEPS_PER_BAR;
+    const bassHz = getFrequency(bass.charAt(Math.floor(stepIndex / STEPS_PER_BAR))) / 2;
+    if (degree !== '-') addNote(stepIndex, 0.22, (time) => samplePluck(getFrequency(degree), time));
+    if (beat % 3 === 0) addNote(stepIndex, 0.13, (time) => samplePluck(bassHz, time));
+    if (beat === 0 || beat === 4) addNote(stepIndex, beat === 0 ? 0.25 : 0.12, sampleDrum);
+  });
+  return Int16Array.from(mix, (level) => Math.tanh(level) * 32767);
+}
+
+/** Wraps 16-bit mono samples in a WAV container. */
+export function encodeWav(samples: Int16Array): Buffer {
+  const header = Buffer.alloc(WAV_HEADER_BYTES);
+  header.write('RIFF', 0);
+  header.writeUInt32LE(WAV_HEADER_BYTES - 8 + samples.byteLength, 4);
+  header.write('WAVEfmt ', 8);
+  header.writeUInt32LE(16, 16); // Format chunk size
+  header.writeUInt16LE(1, 20); // PCM
+  header.writeUInt16LE(1, 22); // Channel count
+  header.writeUInt32LE(SAMPLE_RATE, 24);
+  header.writeUInt32LE(SAMPLE_RATE * samples.BYTES_PER_ELEMENT, 28);
+  header.writeUInt16LE(samples.BYTES_PER_ELEMENT, 32);
+  header.writeUInt16LE(samples.BYTES_PER_ELEMENT * 8, 34);
+  header.write('data', 36);
+  header.writeUInt32LE(samples.byteLength, 40);
+  return Buffer.concat([header, Buffer.from(samples.buffer)]);
+}

@@ -1,0 +1,1 @@
+export { LicensedSoundsScreen as default } from '@/components/sounds/licensed-sounds-screen';

@@ -1,0 +1,1 @@
+export { SoundDetailScreen as default } from '@/components/sounds/sound-detail-screen';

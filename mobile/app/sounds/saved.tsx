@@ -1,0 +1,1 @@
+export { SavedSoundsScreen as default } from '@/components/sounds/saved-sounds-screen';

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function composeWithSound(soundId: string): void {
+  router.push({ pathname: '/posts/new', params: { soundId } });
+}
