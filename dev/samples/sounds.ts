@@ -1,8 +1,6 @@
-import { mkdtemp, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { settleMedia } from '@eloba/server/modules/media/media.processing';
-import { getOwnMedia, reserveUpload } from '@eloba/server/modules/media/media.service';
 import { findOrCreateAccount } from '@eloba/server/modules/people/people.account';
 import { createSound } from '@eloba/server/modules/sounds/sounds.service';
 import type { ServerContext } from '@eloba/server/platform/context';
@@ -10,6 +8,7 @@ import { computeWaveform } from '@eloba/server/platform/transcoder/audio';
 import { isFfmpegInstalled } from '@eloba/server/platform/transcoder/ffmpeg';
 import { MEDIA_FILES, type TranscodeResult } from '@eloba/server/platform/transcoder/output';
 import { transcodeFile } from '@eloba/server/platform/transcoder/transcode-file';
+import { storeProcessedAudio } from '@eloba/server/test/sounds';
 import { TEST_ACCOUNTS } from '../server/test-accounts';
 import { encodeWav, SAMPLE_RATE, synthesizeTune, type Tune } from './synthesizer';
 
@@ -47,8 +46,7 @@ const TUNES: (Tune & { title: string; artist: string })[] = [
 async function storeAudio(context: ServerContext, ownerId: string, samples: Int16Array) {
   const directory = await mkdtemp(path.join(tmpdir(), 'eloba-tune-'));
   const wavPath = path.join(directory, 'tune.wav');
-  const { name: fileName } = MEDIA_FILES.audio;
-  const audioPath = path.join(directory, fileName);
+  const audioPath = path.join(directory, MEDIA_FILES.audio.name);
   await writeFile(wavPath, encodeWav(samples));
 
   let result: TranscodeResult;
@@ -56,15 +54,15 @@ async function storeAudio(context: ServerContext, ownerId: string, samples: Int1
     result = await transcodeFile(wavPath, directory);
   } else {
     await rename(wavPath, audioPath);
-    result = { kind: 'audio', durationSec: samples.length / SAMPLE_RATE, waveform: computeWaveform(samples) };
+    result = {
+      kind: 'audio',
+      durationSec: samples.length / SAMPLE_RATE,
+      waveform: computeWaveform(samples),
+    };
   }
 
-  const { size } = await stat(audioPath);
-  const key = await reserveUpload(context, ownerId, size);
-  await context.storage.writeFile(key, fileName, audioPath);
+  const key = await storeProcessedAudio(context, ownerId, audioPath, result);
   await rm(directory, { recursive: true });
-  const row = await getOwnMedia(context, ownerId, key);
-  await settleMedia(context, row, { ...result, status: 'ready', fileSizes: { [fileName]: size } });
   return key;
 }
 

@@ -493,6 +493,7 @@ CREATE TABLE "sounds" (
 	"search_text" text DEFAULT '' NOT NULL,
 	"source_post_id" uuid,
 	"audio_key" text NOT NULL,
+	"idempotency_key" text,
 	"duration_sec" integer DEFAULT 0 NOT NULL,
 	"waveform" smallint[] DEFAULT '{}' NOT NULL,
 	"use_count" integer DEFAULT 0 NOT NULL,
@@ -501,7 +502,7 @@ CREATE TABLE "sounds" (
 	"failure_code" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sounds_source_post_id_unique" UNIQUE("source_post_id"),
-	CONSTRAINT "sounds_audio_key_unique" UNIQUE("audio_key")
+	CONSTRAINT "sounds_idempotency_key_unique" UNIQUE("idempotency_key")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -663,6 +664,7 @@ CREATE INDEX "tags_search_index" ON "tags" USING gin ("search_text" gin_trgm_ops
 CREATE INDEX "saved_sounds_user_id_saved_at_sound_id_index" ON "saved_sounds" USING btree ("user_id","saved_at","sound_id");--> statement-breakpoint
 CREATE INDEX "sound_uses_sound_id_used_at_index" ON "sound_uses" USING btree ("sound_id","used_at");--> statement-breakpoint
 CREATE INDEX "sound_uses_author_id_index" ON "sound_uses" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "sounds_owner_id_created_at_id_index" ON "sounds" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "sounds_owner_id_index" ON "sounds" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sounds_trending_index" ON "sounds" USING btree ("trend_score","created_at","id") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "sounds_licensed_index" ON "sounds" USING btree ("created_at","id") WHERE owner_id is null;--> statement-breakpoint
 CREATE INDEX "sounds_search_index" ON "sounds" USING gin ("search_text" gin_trgm_ops);

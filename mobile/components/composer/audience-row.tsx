@@ -70,7 +70,12 @@ export function AudienceRow() {
         subtitle={t(groupId ? 'composer.groupHint' : 'composer.publicHint')}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet title={t('composer.audience')} height="70%" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+      <Sheet
+        title={t('composer.audience')}
+        height="70%"
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <AudienceList onSelect={selectAudience} />
       </Sheet>
     </>

@@ -34,7 +34,8 @@ export function DraftMedia({ isImporting, importMedia }: MediaImport) {
   const kind = useDraftValue('kind');
   const [firstFile] = files;
   const remainingCount = MAX_POST_PHOTOS - files.length;
-  const addPhotos = () => importMedia('photos', (accountId) => pickPhotos(accountId, remainingCount));
+  const addPhotos = () =>
+    importMedia('photos', (accountId) => pickPhotos(accountId, remainingCount));
   const addVideo = () => importMedia('video', pickVideo);
 
   if (!firstFile) {
@@ -45,9 +46,21 @@ export function DraftMedia({ isImporting, importMedia }: MediaImport) {
             <Spinner />
           ) : (
             <>
-              <SourceButton icon="images-outline" label={t('composer.photos')} onPress={addPhotos} />
-              <SourceButton icon="videocam-outline" label={t('composer.video')} onPress={addVideo} />
-              <SourceButton icon="camera-outline" label={t('composer.camera')} onPress={openCamera} />
+              <SourceButton
+                icon="images-outline"
+                label={t('composer.photos')}
+                onPress={addPhotos}
+              />
+              <SourceButton
+                icon="videocam-outline"
+                label={t('composer.video')}
+                onPress={addVideo}
+              />
+              <SourceButton
+                icon="camera-outline"
+                label={t('composer.camera')}
+                onPress={openCamera}
+              />
             </>
           )}
         </View>
@@ -73,8 +86,24 @@ export function DraftMedia({ isImporting, importMedia }: MediaImport) {
       <DraftPhotoGrid files={files} />
       {remainingCount > 0 && (
         <View className="flex-row gap-2">
-          <Button variant="tinted" isCompact className="flex-1" icon="images-outline" label={t('composer.photos')} isLoading={isImporting} onPress={addPhotos} />
-          <Button variant="tinted" isCompact className="flex-1" icon="camera-outline" label={t('composer.camera')} isDisabled={isImporting} onPress={openCamera} />
+          <Button
+            variant="tinted"
+            isCompact
+            className="flex-1"
+            icon="images-outline"
+            label={t('composer.photos')}
+            isLoading={isImporting}
+            onPress={addPhotos}
+          />
+          <Button
+            variant="tinted"
+            isCompact
+            className="flex-1"
+            icon="camera-outline"
+            label={t('composer.camera')}
+            isDisabled={isImporting}
+            onPress={openCamera}
+          />
         </View>
       )}
     </View>

@@ -46,12 +46,20 @@ export function DraftPhotoGrid({ files }: { files: LocalFile[] }) {
               )}
               <CountBadge count={index + 1} tone="onAccent" className="absolute bottom-2 left-2" />
             </Touchable>
-            <RemoveFileButton file={file} label={t('composer.removePhoto', { number: index + 1 })} />
+            <RemoveFileButton
+              file={file}
+              label={t('composer.removePhoto', { number: index + 1 })}
+            />
           </View>
         ))}
       </View>
       <View className="flex-row gap-3">
-        <Text aria-live="polite" variant="caption" tone={hasSelection ? 'accent' : 'muted'} className="flex-1">
+        <Text
+          aria-live="polite"
+          variant="caption"
+          tone={hasSelection ? 'accent' : 'muted'}
+          className="flex-1"
+        >
           {canReorder && t(hasSelection ? 'composer.moveHint' : 'composer.reorderHint')}
         </Text>
         <Text variant="caption" tone="muted">{`${files.length}/${MAX_POST_PHOTOS}`}</Text>

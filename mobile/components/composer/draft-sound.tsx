@@ -44,12 +44,19 @@ export function DraftSound() {
   }
 
   const removeButton = (
-    <IconButton icon="close" label={t('composer.removeSound')} size={32} onPress={() => chooseSound(null)} />
+    <IconButton
+      icon="close"
+      label={t('composer.removeSound')}
+      size={32}
+      onPress={() => chooseSound(null)}
+    />
   );
   return (
     <Card className="gap-0 py-1">
       <View className="flex-row items-center gap-3">
-        {sound && <PreviewButton url={sound.audioUrl} title={getSoundTitle(sound)} startSec={startSec} />}
+        {sound && (
+          <PreviewButton url={sound.audioUrl} title={getSoundTitle(sound)} startSec={startSec} />
+        )}
         <Row
           {...getRowTexts()}
           className="flex-1"
@@ -65,7 +72,11 @@ export function DraftSound() {
           onChange={(soundStartSec) => dispatch(postDraftChanged({ soundStartSec }))}
         />
       )}
-      <SoundPicker isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} onSelect={chooseSound} />
+      <SoundPicker
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        onSelect={chooseSound}
+      />
     </Card>
   );
 }

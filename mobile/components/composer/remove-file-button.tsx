@@ -8,7 +8,12 @@ export function RemoveFileButton({ file, label }: { file: LocalFile; label: stri
   const dispatch = useAppDispatch();
   return (
     <View className="absolute right-0 top-0">
-      <IconButton icon="close" label={label} size={30} onPress={() => dispatch(removeDraftFile(file))} />
+      <IconButton
+        icon="close"
+        label={label}
+        size={30}
+        onPress={() => dispatch(removeDraftFile(file))}
+      />
     </View>
   );
 }

@@ -37,7 +37,9 @@ export function UploadCard({ upload: { phase, progress } }: { upload: PostUpload
       {phase.name === 'failed' ? (
         <Notice
           tone="danger"
-          title={failedIndex === undefined ? undefined : t('composer.photo', { number: failedIndex + 1 })}
+          title={
+            failedIndex === undefined ? undefined : t('composer.photo', { number: failedIndex + 1 })
+          }
           message={translateError(phase.error)}
         />
       ) : (

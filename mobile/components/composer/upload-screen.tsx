@@ -6,7 +6,12 @@ import { Button } from '@/components/ui/button';
 import { showErrorToast } from '@/lib/toast';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectHasDraftContent } from '@/store/slices/post-draft';
-import { selectAreUploadsRestored, selectUpload, type UploadPhase, uploadResumed } from '@/store/slices/uploads';
+import {
+  selectAreUploadsRestored,
+  selectUpload,
+  type UploadPhase,
+  uploadResumed,
+} from '@/store/slices/uploads';
 import { cancelUpload, canRetryUpload } from '@/store/thunks/uploads';
 import { UploadCard } from './upload-card';
 
@@ -29,7 +34,11 @@ function UploadActions({ phase }: { phase: UploadPhase }) {
   return (
     <>
       {canRetry && (
-        <Button icon="refresh" label={t('composer.retry')} onPress={() => dispatch(uploadResumed())} />
+        <Button
+          icon="refresh"
+          label={t('composer.retry')}
+          onPress={() => dispatch(uploadResumed())}
+        />
       )}
       <Button
         variant={canRetry ? 'outline' : 'primary'}

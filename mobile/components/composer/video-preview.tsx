@@ -7,7 +7,13 @@ import type { LocalFile } from '@/lib/upload/file-store';
 const FULL_SIZE = { width: '100%', height: '100%' } as const;
 
 /** Loops a picked video silently over its parent. */
-export function VideoPreview({ file, contentFit }: { file: LocalFile; contentFit: VideoContentFit }) {
+export function VideoPreview({
+  file,
+  contentFit,
+}: {
+  file: LocalFile;
+  contentFit: VideoContentFit;
+}) {
   const player = useVideoPlayer(useLocalFileUri(file.path) ?? null, (newPlayer) => {
     newPlayer.loop = true;
     newPlayer.muted = true;

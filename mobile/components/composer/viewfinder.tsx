@@ -1,6 +1,11 @@
 import { MAX_VIDEO_SECONDS } from '@eloba/contract/media';
 import { MAX_POST_PHOTOS } from '@eloba/contract/posts';
-import { type CameraMode, type CameraType, CameraView, useMicrophonePermissions } from 'expo-camera';
+import {
+  type CameraMode,
+  type CameraType,
+  CameraView,
+  useMicrophonePermissions,
+} from 'expo-camera';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +35,8 @@ export function Viewfinder() {
   const [facing, setFacing] = useState<CameraType>('back');
   const [isReady, setIsReady] = useState(false);
   const [microphonePermission, requestMicrophone] = useMicrophonePermissions();
-  const { cameraRef, isRecording, isSaving, elapsedSec, takePhoto, toggleRecording } = useCameraCapture();
+  const { cameraRef, isRecording, isSaving, elapsedSec, takePhoto, toggleRecording } =
+    useCameraCapture();
   const isMuted = !microphonePermission?.granted;
   const shutter = SHUTTERS[isRecording ? 'recording' : mode];
 
@@ -91,7 +97,10 @@ export function Viewfinder() {
             <Badge tone="warning" icon="mic-off-outline" label={t('composer.microphoneOff')} />
           )}
           {isRecording && (
-            <Badge tone="onDanger" label={`${formatDuration(elapsedSec)} / ${formatDuration(MAX_VIDEO_SECONDS)}`} />
+            <Badge
+              tone="onDanger"
+              label={`${formatDuration(elapsedSec)} / ${formatDuration(MAX_VIDEO_SECONDS)}`}
+            />
           )}
         </View>
         {fileCount === 0 && !isRecording && (

@@ -41,7 +41,13 @@ function SelectedAudio({ file, isLocked, onChange }: AudioInputProps & { file: L
       <Text variant="label" className="flex-1">
         {t('sounds.audioReady')}
       </Text>
-      <IconButton icon="trash-outline" label={t('common.remove')} size={36} isDisabled={isLocked} onPress={removeFile} />
+      <IconButton
+        icon="trash-outline"
+        label={t('common.remove')}
+        size={36}
+        isDisabled={isLocked}
+        onPress={removeFile}
+      />
     </Card>
   );
 }
@@ -75,12 +81,29 @@ function AudioSources({ onChange }: Pick<AudioInputProps, 'onChange'>) {
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
-        <Button variant="tinted" className="grow" icon="mic-outline" label={t('sounds.record')} onPress={() => runAction(startRecording)} />
-        <Button variant="tinted" className="grow" icon="folder-open-outline" label={t('sounds.chooseFile')} onPress={() => runAction(chooseFile)} />
+        <Button
+          variant="tinted"
+          className="grow"
+          icon="mic-outline"
+          label={t('sounds.record')}
+          onPress={() => runAction(startRecording)}
+        />
+        <Button
+          variant="tinted"
+          className="grow"
+          icon="folder-open-outline"
+          label={t('sounds.chooseFile')}
+          onPress={() => runAction(chooseFile)}
+        />
       </View>
       <ErrorNotice error={error} />
       {error?.code === 'permission_denied' && (
-        <Button variant="outline" isCompact label={t('common.openSettings')} onPress={getServices().openSettings} />
+        <Button
+          variant="outline"
+          isCompact
+          label={t('common.openSettings')}
+          onPress={getServices().openSettings}
+        />
       )}
     </>
   );
@@ -88,5 +111,9 @@ function AudioSources({ onChange }: Pick<AudioInputProps, 'onChange'>) {
 
 /** Records or picks an audio file, then lets the member hear or remove it. */
 export function AudioInput({ file, ...props }: AudioInputProps) {
-  return file ? <SelectedAudio file={file} {...props} /> : <AudioSources onChange={props.onChange} />;
+  return file ? (
+    <SelectedAudio file={file} {...props} />
+  ) : (
+    <AudioSources onChange={props.onChange} />
+  );
 }

@@ -17,7 +17,13 @@ function WithdrawButton({ sound }: { sound: Sound }) {
   const { t } = useTranslation();
   const { withdrawSound } = useSoundActions(sound);
   return (
-    <IconButton icon="trash-outline" label={`${t('sounds.withdraw')}: ${sound.title}`} tone="danger" size={36} onPress={withdrawSound} />
+    <IconButton
+      icon="trash-outline"
+      label={`${t('sounds.withdraw')}: ${sound.title}`}
+      tone="danger"
+      size={36}
+      onPress={withdrawSound}
+    />
   );
 }
 
@@ -31,7 +37,9 @@ export function LicensedSoundsScreen() {
   return (
     <Screen
       title={t('common.menu.adminSounds.title')}
-      footer={<Button icon="add" label={t('sounds.licensed.add')} onPress={() => setIsFormOpen(true)} />}
+      footer={
+        <Button icon="add" label={t('sounds.licensed.add')} onPress={() => setIsFormOpen(true)} />
+      }
     >
       <View className="px-gutter pb-1">
         <SearchField label={t('sounds.search')} onSearch={setSearchText} />
@@ -43,7 +51,9 @@ export function LicensedSoundsScreen() {
           title: t(searchText ? 'common.noResults' : 'sounds.licensed.empty'),
           message: t(searchText ? 'common.noResultsHint' : 'sounds.licensed.emptyHint'),
         }}
-        renderItem={({ item }) => <SoundRow sound={item} actions={<WithdrawButton sound={item} />} />}
+        renderItem={({ item }) => (
+          <SoundRow sound={item} actions={<WithdrawButton sound={item} />} />
+        )}
       />
       <Sheet title={t('sounds.licensed.add')} isOpen={isFormOpen} onClose={closeForm}>
         <SoundForm isLicensed onCreated={closeForm} />

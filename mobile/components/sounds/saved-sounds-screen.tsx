@@ -39,7 +39,10 @@ export function SavedSoundsScreen() {
   }
 
   return (
-    <Screen title={t('sounds.saved.title')} actions={<IconButton icon="search-outline" {...browseAction} />}>
+    <Screen
+      title={t('sounds.saved.title')}
+      actions={<IconButton icon="search-outline" {...browseAction} />}
+    >
       <PagedList
         query={query}
         empty={{
@@ -48,9 +51,15 @@ export function SavedSoundsScreen() {
           message: t('sounds.saved.emptyHint'),
           action: browseAction,
         }}
-        renderItem={({ item }) => <SoundRow sound={item} actions={<SavedSoundActions sound={item} />} />}
+        renderItem={({ item }) => (
+          <SoundRow sound={item} actions={<SavedSoundActions sound={item} />} />
+        )}
       />
-      <SoundPicker isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} onSelect={openSound} />
+      <SoundPicker
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        onSelect={openSound}
+      />
     </Screen>
   );
 }

@@ -24,7 +24,11 @@ function SoundActions({ sound }: { sound: Sound }) {
         label={t(sound.isSaved ? 'common.saved' : 'common.save')}
         onPress={toggleSaved}
       />
-      <Button className="grow-[3]" label={t('sounds.use')} onPress={() => composeWithSound(sound.id)} />
+      <Button
+        className="grow-[3]"
+        label={t('sounds.use')}
+        onPress={() => composeWithSound(sound.id)}
+      />
     </View>
   );
 }
@@ -46,7 +50,11 @@ export function SoundDetailScreen() {
           <PostGrid
             filter={{ soundId: id }}
             header={<SoundCard sound={loadedSound} />}
-            empty={{ icon: 'images-outline', title: t('sounds.noPosts'), message: t('sounds.noPostsHint') }}
+            empty={{
+              icon: 'images-outline',
+              title: t('sounds.noPosts'),
+              message: t('sounds.noPostsHint'),
+            }}
           />
         )}
       </QueryView>

@@ -18,7 +18,10 @@ interface SoundFormProps {
 
 export function SoundForm({ isLicensed = false, onCreated }: SoundFormProps) {
   const { t } = useTranslation();
-  const { form, control, submit, submitError, isSubmitting, progress } = useSoundForm(isLicensed, onCreated);
+  const { form, control, submit, submitError, isSubmitting, progress } = useSoundForm(
+    isLicensed,
+    onCreated,
+  );
   const { field, fieldState } = useController({ control, name: 'file' });
 
   function changeFile(file: LocalFile | null, suggestedTitle?: string) {
@@ -37,7 +40,12 @@ export function SoundForm({ isLicensed = false, onCreated }: SoundFormProps) {
       >
         <AudioInput file={field.value} isLocked={isSubmitting} onChange={changeFile} />
       </Field>
-      <TextField control={control} name="title" label={t('sounds.titleLabel')} maxCharacters={MAX_SOUND_TEXT_LENGTH} />
+      <TextField
+        control={control}
+        name="title"
+        label={t('sounds.titleLabel')}
+        maxCharacters={MAX_SOUND_TEXT_LENGTH}
+      />
       {isLicensed && <TextField control={control} name="artist" label={t('sounds.artist')} />}
       {isSubmitting && <ProgressBar fraction={progress} label={t('composer.progress')} />}
       <ErrorNotice error={submitError} />

@@ -24,17 +24,39 @@ export function SoundMenu({ sound }: { sound: Sound }) {
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setIsOpen(true)}
+      />
       <ActionSheet
         title={t('sounds.title')}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         actions={[
-          ownerId !== null && { icon: 'person-outline', label: t('sounds.openOwner'), onPress: () => router.push(`/people/${ownerId}`) },
-          sourcePostId !== null && { icon: 'videocam-outline', label: t('sounds.openSource'), onPress: () => router.push(`/posts/${sourcePostId}`) },
+          ownerId !== null && {
+            icon: 'person-outline',
+            label: t('sounds.openOwner'),
+            onPress: () => router.push(`/people/${ownerId}`),
+          },
+          sourcePostId !== null && {
+            icon: 'videocam-outline',
+            label: t('sounds.openSource'),
+            onPress: () => router.push(`/posts/${sourcePostId}`),
+          },
           canWithdraw
-            ? { icon: 'trash-outline', label: t('sounds.withdraw'), isDestructive: true, onPress: withdrawAndLeave }
-            : { icon: 'flag-outline', label: t('common.report'), isDestructive: true, onPress: () => setReportTarget({ type: 'sound', id }) },
+            ? {
+                icon: 'trash-outline',
+                label: t('sounds.withdraw'),
+                isDestructive: true,
+                onPress: withdrawAndLeave,
+              }
+            : {
+                icon: 'flag-outline',
+                label: t('common.report'),
+                isDestructive: true,
+                onPress: () => setReportTarget({ type: 'sound', id }),
+              },
         ]}
       />
       <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />

@@ -76,11 +76,23 @@ export function TrimSlider({ sound, startSec, onChange }: TrimSliderProps) {
         </View>
       </GestureDetector>
       <View className="flex-row items-center justify-between">
-        <IconButton icon="remove" label={t('sounds.startEarlier')} tone="accent" size={32} onPress={() => changeStart(startSec - 1)} />
+        <IconButton
+          icon="remove"
+          label={t('sounds.startEarlier')}
+          tone="accent"
+          size={32}
+          onPress={() => changeStart(startSec - 1)}
+        />
         <Text variant="caption" tone="muted">
           {startText}
         </Text>
-        <IconButton icon="add" label={t('sounds.startLater')} tone="accent" size={32} onPress={() => changeStart(startSec + 1)} />
+        <IconButton
+          icon="add"
+          label={t('sounds.startLater')}
+          tone="accent"
+          size={32}
+          onPress={() => changeStart(startSec + 1)}
+        />
       </View>
     </>
   );

@@ -31,7 +31,8 @@ export function usePostForm() {
   });
 
   useEffect(() => {
-    if (!selectHasDraftContent(getState())) dispatch(postDraftChanged({ soundId: null, soundStartSec: 0, groupId: null }));
+    if (!selectHasDraftContent(getState()))
+      dispatch(postDraftChanged({ soundId: null, soundStartSec: 0, groupId: null }));
     if (soundId) dispatch(draftSoundChosen(soundId));
     if (groupId) dispatch(postDraftChanged({ groupId }));
   }, [dispatch, getState, soundId, groupId]);

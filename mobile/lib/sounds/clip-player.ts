@@ -55,7 +55,10 @@ export function playClip(url: string, startSec: number): void {
 
   const source = url.startsWith('http') ? getMediaSource(url) : { uri: url };
   // Otherwise a pause on iOS deactivates the audio session under whoever took the focus.
-  const player = createAudioPlayer(source, { keepAudioSessionActive: true, updateInterval: STATUS_INTERVAL_MS });
+  const player = createAudioPlayer(source, {
+    keepAudioSessionActive: true,
+    updateInterval: STATUS_INTERVAL_MS,
+  });
   let phase: 'loading' | 'seeking' | 'playing' | 'released' = 'loading';
 
   const failPlayback = (error: unknown) => {

@@ -1,7 +1,7 @@
 import { MAX_POST_PHOTOS } from '@eloba/contract/posts';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocalFile } from '@/lib/upload/file-store';
-import { rootReducer } from '../root-reducer';
+import { rootReducer, type RootState } from '../root-reducer';
 
 export interface PostDraft {
   kind: 'photos' | 'video';
@@ -54,7 +54,7 @@ const postDraftSlice = createSlice({
     /** A sound or an audience alone is not worth keeping. */
     selectHasDraftContent: (draft) => draft.files.length > 0 || draft.caption.trim() !== '',
     selectCanOfferOriginalSound: ({ kind, files, soundId, groupId }) =>
- kind === 'video' && files.length > 0 && !soundId && !groupId,
+      kind === 'video' && files.length > 0 && !soundId && !groupId,
   },
 }).injectInto(rootReducer);
 
@@ -66,4 +66,7 @@ export const {
   draftFileMoved,
   draftSoundChosen,
 } = postDraftSlice.actions;
-export const { selectPostDraft, selectHasDraftContent, selectCanOfferOriginalSound } = postDraftSlice.selectors;
+export const { selectPostDraft, selectHasDraftContent, selectCanOfferOriginalSound } =
+  postDraftSlice.getSelectors(
+    (state: RootState & { postDraft?: PostDraft }) => state.postDraft ?? initialState,
+  );

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppError } from '@/lib/api/app-error';
-import { rootReducer } from '../root-reducer';
+import { rootReducer, type RootState } from '../root-reducer';
 
 /** What identifies one attempt to publish the draft, across retries and restarts. */
 export interface Submission {
@@ -35,13 +35,15 @@ interface UploadsState {
   current: PostUpload | null;
 }
 
+const initialState: UploadsState = { isRestored: false, current: null };
+
 function isActive(upload: PostUpload | null): upload is PostUpload {
   return upload?.phase.name === 'uploading' || upload?.phase.name === 'processing';
 }
 
 const uploadsSlice = createSlice({
   name: 'uploads',
-  initialState: (): UploadsState => ({ isRestored: false, current: null }),
+  initialState,
   reducers: {
     uploadsRestored(state) {
       state.isRestored = true;
@@ -91,4 +93,6 @@ export const {
   uploadEnded,
 } = uploadsSlice.actions;
 export const { selectAreUploadsRestored, selectUpload, selectIsUploadActive } =
-  uploadsSlice.selectors;
+  uploadsSlice.getSelectors(
+    (state: RootState & { uploads?: UploadsState }) => state.uploads ?? initialState,
+  );

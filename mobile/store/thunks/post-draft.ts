@@ -26,7 +26,9 @@ import {
   uploadStarted,
 } from '../slices/uploads';
 
-function getPostRecord(accountId: string): StorageRecord<{ draft: PostDraft; submission?: Submission }> {
+function getPostRecord(
+  accountId: string,
+): StorageRecord<{ draft: PostDraft; submission?: Submission }> {
   return { key: buildUnsentKey(accountId, 'post') };
 }
 
@@ -43,7 +45,10 @@ startListening({
     if (!state.session.account) return;
     const record = getPostRecord(state.session.account.id);
     if (!selectHasDraftContent(state)) return deleteRecord(record);
-    await writeRecord(record, { draft: selectPostDraft(state), submission: selectSubmission(state) });
+    await writeRecord(record, {
+      draft: selectPostDraft(state),
+      submission: selectSubmission(state),
+    });
   },
 });
 

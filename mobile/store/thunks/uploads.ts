@@ -24,11 +24,16 @@ type UploadOutcome = 'live' | 'failed' | 'stopped';
 
 const { createPost, retryPost, deletePost } = postsApi.endpoints;
 
-const isServerFault = (code: string | null) => RETRYABLE_FAILURE_CODES.some((fault) => fault === code);
+const isServerFault = (code: string | null) =>
+  RETRYABLE_FAILURE_CODES.some((fault) => fault === code);
 
 /** True when sending the same draft again can succeed. */
 export function canRetryUpload(error: AppError): boolean {
-  return isRetryableError(error) || isServerFault(error.code) || ['conflict', 'unexpected'].includes(error.code);
+  return (
+    isRetryableError(error) ||
+    isServerFault(error.code) ||
+    ['conflict', 'unexpected'].includes(error.code)
+  );
 }
 
 /** Uploads what the server lacks, then creates the post. Repeating it makes no second post. */

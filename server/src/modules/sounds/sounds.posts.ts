@@ -34,7 +34,10 @@ async function createOriginalSound(transaction: ServerContext, post: typeof post
   return id;
 }
 
-export async function handlePostPublished(transaction: ServerContext, { postId }: { postId: string }) {
+export async function handlePostPublished(
+  transaction: ServerContext,
+  { postId }: { postId: string },
+) {
   const rows = await transaction.db.select().from(posts).where(eq(posts.id, postId));
   const post = requireRow(rows, 'Post');
   const soundId = post.soundId ?? (await createOriginalSound(transaction, post));
@@ -47,7 +50,10 @@ export async function handlePostPublished(transaction: ServerContext, { postId }
   });
 }
 
-export async function handlePostRemoving(transaction: ServerContext, { postId }: { postId: string }) {
+export async function handlePostRemoving(
+  transaction: ServerContext,
+  { postId }: { postId: string },
+) {
   await removeSoundUse(transaction, postId);
   await withdrawSounds(transaction, eq(sounds.sourcePostId, postId));
 }

@@ -30,7 +30,10 @@ function selectSounds(context: ServerContext, viewer: SoundViewer) {
     })
     .from(sounds)
     .leftJoin(users, eq(users.id, sounds.ownerId))
-    .leftJoin(savedSounds, and(eq(savedSounds.soundId, sounds.id), eq(savedSounds.userId, viewer.id)));
+    .leftJoin(
+      savedSounds,
+      and(eq(savedSounds.soundId, sounds.id), eq(savedSounds.userId, viewer.id)),
+    );
 }
 
 function toSound(
@@ -51,7 +54,11 @@ function toSound(
 }
 
 /** Returns a live sound. Whoever manages it also sees it while it is processing or failed. */
-export async function getSound(context: ServerContext, viewer: SoundViewer, id: string): Promise<Sound> {
+export async function getSound(
+  context: ServerContext,
+  viewer: SoundViewer,
+  id: string,
+): Promise<Sound> {
   const isManaged = or(
     eq(sounds.ownerId, viewer.id),
     viewer.role === 'moderator' ? isNull(sounds.ownerId) : undefined,
@@ -105,7 +112,9 @@ export async function listSavedSounds(
 ): Promise<Page<Sound>> {
   const isAfterCursor = buildCursorFilter(query.cursor, savedSounds.savedAt, savedSounds.soundId);
   const rows = await selectSounds(context, viewer)
-    .where(and(eq(savedSounds.userId, viewer.id), buildAudibleSoundFilter(viewer.id), isAfterCursor))
+    .where(
+      and(eq(savedSounds.userId, viewer.id), buildAudibleSoundFilter(viewer.id), isAfterCursor),
+    )
     .orderBy(desc(savedSounds.savedAt), desc(savedSounds.soundId))
     .limit(query.limit + 1);
   return buildPage(

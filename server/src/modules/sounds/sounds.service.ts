@@ -14,6 +14,7 @@ import {
   listAttachedMedia,
 } from '../media/media.service';
 import type { MediaRow } from '../media/media.tables';
+import { recordAuditEntry } from '../moderation/audit.service';
 import { users } from '../people/people.tables';
 import { getSound, type SoundViewer } from './sounds.queries';
 import { savedSounds, sounds } from './sounds.tables';
@@ -89,11 +90,20 @@ export async function withdrawSounds(transaction: ServerContext, condition: SQL)
 
 /** A member withdraws their own sound, and a moderator withdraws licensed music. */
 export async function withdrawSound(context: ServerContext, viewer: Viewer, id: string) {
-  const { ownerId } = await getSound(context, viewer, id);
+  const { ownerId, title } = await getSound(context, viewer, id);
   if (ownerId ? ownerId !== viewer.id : viewer.role !== 'moderator') {
     throw new ApiError('forbidden', `The caller does not manage sound ${id}.`);
   }
-  await runInTransaction(context, (transaction) => withdrawSounds(transaction, eq(sounds.id, id)));
+  await runInTransaction(context, async (transaction) => {
+    await withdrawSounds(transaction, eq(sounds.id, id));
+    if (ownerId) return;
+    await recordAuditEntry(transaction, viewer, {
+      action: 'remove',
+      targetType: 'sound',
+      targetId: id,
+      excerpt: title,
+    });
+  });
 }
 
 export async function saveSound(context: ServerContext, viewer: Viewer, soundId: string) {

@@ -40,7 +40,9 @@ export const sounds = pgTable(
     index('sounds_trending_index')
       .on(table.trendScore, table.createdAt, table.id)
       .where(sql`status = 'live'`),
-    index('sounds_licensed_index').on(table.createdAt, table.id).where(sql`owner_id is null`),
+    index('sounds_licensed_index')
+      .on(table.createdAt, table.id)
+      .where(sql`owner_id is null`),
     index('sounds_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
