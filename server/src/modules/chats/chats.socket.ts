@@ -3,6 +3,7 @@ import { messageNewEvent, sendMessageEvent } from '@eloba/contract/messages';
 import type { ServerContext } from '../../platform/context';
 import type { SocketGateway } from '../../platform/realtime/socket-gateway';
 import { markRead, relayTyping } from './chats.activity';
+import { pushMessage } from './messages.push';
 import { createMessageWriter } from './messages.writer';
 import { trackPresence } from './presence.tracker';
 
@@ -11,6 +12,7 @@ const TYPING_RATE = { max: 30, windowMs: 10_000 };
 
 export function registerChatEvents(gateway: SocketGateway, context: ServerContext): void {
   const writeMessage = createMessageWriter(context);
+  const logPushFailure = (err: unknown) => context.logger.warn({ err }, 'Message push failed');
   trackPresence(gateway, context);
 
   gateway.handleEvent(
@@ -19,6 +21,7 @@ export function registerChatEvents(gateway: SocketGateway, context: ServerContex
       const { message, audienceIds } = await writeMessage(viewer.id, input);
       // The sending socket gets the message in its acknowledgement.
       gateway.emitToUsers(audienceIds, messageNewEvent, message, socket);
+      if (audienceIds.length > 1) pushMessage(context, viewer.id, message).catch(logPushFailure);
       return { message };
     },
     MESSAGE_RATE,
