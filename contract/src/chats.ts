@@ -30,7 +30,9 @@ export const threadSchema = z.object({
   presence: presenceSchema.nullable(),
   /** The viewer's side of a direct thread that its recipient has not accepted yet. */
   request: z.enum(['sent', 'received']).nullable(),
+  /** A block exists between the members of a direct thread; `isBlocker` if the viewer made one. */
   isBlocked: z.boolean(),
+  isBlocker: z.boolean(),
   isAdmin: z.boolean(),
   isMuted: z.boolean(),
   lastSeq: z.number(),
@@ -42,6 +44,10 @@ export const threadSchema = z.object({
   lastMessageAt: z.string(),
 });
 export type Thread = z.infer<typeof threadSchema>;
+
+export function canSendTo({ kind, peer, isBlocked }: Thread): boolean {
+  return kind !== 'direct' || (peer !== null && !isBlocked);
+}
 
 export const threadMemberSchema = userSummarySchema.extend({ role: z.enum(THREAD_ROLES) });
 export type ThreadMember = z.infer<typeof threadMemberSchema>;

@@ -6,6 +6,7 @@ import type { ClientEvent, ServerEvent } from './socket-events';
 import { createTextSchema } from './text';
 
 export const MAX_MESSAGE_LENGTH = 4096;
+export const messageTextSchema = createTextSchema({ min: 1, max: MAX_MESSAGE_LENGTH });
 
 /** A card's `body` is the id of a record, which each reader fetches with their own access. */
 const CARD_TYPES = ['post', 'listing', 'help'] as const;
@@ -69,7 +70,7 @@ const envelopeSchema = z.object({
 const sendMessageSchema = z.discriminatedUnion('type', [
   envelopeSchema.extend({
     type: z.literal('text'),
-    body: createTextSchema({ min: 1, max: MAX_MESSAGE_LENGTH }),
+    body: messageTextSchema,
   }),
   envelopeSchema.extend({ type: z.enum(['image', 'voice']), body: mediaKeySchema }),
   envelopeSchema.extend({ type: z.enum(CARD_TYPES), body: idSchema }),

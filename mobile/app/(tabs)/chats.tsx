@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/components/app/more-screen';
+export { ChatsScreen as default } from '@/components/chats/chats-screen';

@@ -33,7 +33,10 @@ export function useThreadMessages({ id: threadId, readSeq, unreadCount, lastSeq 
     [dispatch, threadId],
   );
 
-  useEffect(() => dispatch(getChatSession()).getHistory(threadId).retainPages(), [dispatch, threadId]);
+  useEffect(
+    () => dispatch(getChatSession()).getHistory(threadId).retainPages(),
+    [dispatch, threadId],
+  );
 
   useEffect(() => {
     if (!isVisible) return;

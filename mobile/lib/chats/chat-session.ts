@@ -6,7 +6,12 @@ import { realtime } from '../realtime/realtime';
 import { getServices } from '../services';
 import { buildUnsentKey } from '../storage/account-storage';
 import { getReadCache } from '../storage/read-cache';
-import { deleteRecord, readRecord, type StorageRecord, writeRecord } from '../storage/versioned-storage';
+import {
+  deleteRecord,
+  readRecord,
+  type StorageRecord,
+  writeRecord,
+} from '../storage/versioned-storage';
 import { deleteLocalFile } from '../upload/local-files';
 import { uploadAndProcessFile } from '../upload/upload-and-process';
 import { createOutbox, type OutboxEntry } from './outbox';

@@ -43,7 +43,11 @@ export function formatCallOutcome({ outcome, durationSec }: CallLine, isOwn: boo
   return i18n.t(`chats.call.${outcome === 'busy' && !isOwn ? 'missed' : outcome}`);
 }
 
-export function formatMessagePreview({ type, body, call }: Message): string {
+export function formatMessagePreview({
+  type,
+  body,
+  call,
+}: Pick<Message, 'type' | 'body' | 'call'>): string {
   if (type === 'call') return i18n.t(`chats.call.${call?.mode ?? 'voice'}`);
   if (type !== 'text') return i18n.t(`chats.types.${type}`);
   return [...body.replace(/\s+/g, ' ')].slice(0, MAX_PREVIEW_CODE_POINTS).join('');

@@ -6,7 +6,7 @@ export type ChatMessage = Message | OutboxEntry;
 
 export interface MessageItem {
   /** The same before and after delivery, so that the row keeps its position. */
-  key: string;
+  id: string;
   message: ChatMessage;
   isOwn: boolean;
   startsDay: boolean;
@@ -53,7 +53,7 @@ export function buildMessageItems(
     const senderId = getSenderId(message);
     const startsDay = !previous || getLocalDay(previous) !== getLocalDay(message);
     return {
-      key: `${senderId}:${message.clientId}`,
+      id: `${senderId}:${message.clientId}`,
       message,
       isOwn: senderId === reader.id,
       startsDay,

@@ -3,7 +3,8 @@ interface TextSegment {
   url?: string;
 }
 
-const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)(?:\([^\s()]*\)|[^\s<>()])*(?:\([^\s()]*\)|[^\s<>().,;:!?'"»])/;
+const WEB_ADDRESS =
+  /\b(?:https?:\/\/|www\.)(?:\([^\s()]*\)|[^\s<>()])*(?:\([^\s()]*\)|[^\s<>().,;:!?'"»])/;
 const MAIL_ADDRESS = /\b[\w.+-]{1,64}@[a-z\d-]{1,63}(?:\.[a-z\d-]{1,63})+/;
 const PHONE_NUMBER = /\B\+\d(?:[ -]?\d){9,14}\b/;
 const LINK_PATTERN = new RegExp(

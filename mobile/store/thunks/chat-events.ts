@@ -14,8 +14,20 @@ import { startListening } from '../listeners';
 import type { AppThunk } from '../root-reducer';
 import { selectMessages, typingEnded, typingStarted } from '../slices/chats';
 import { raiseAlert } from './alerts';
-import { closeChatSession, getChatSession, markThreadRead, refetchThread, updateThreadSummary } from './chat-session';
-import { ALL_THREADS, applyReadReceipt, patchThreads, selectListedThread, selectListedThreads } from './thread-cache';
+import {
+  closeChatSession,
+  getChatSession,
+  markThreadRead,
+  refetchThread,
+  updateThreadSummary,
+} from './chat-session';
+import {
+  ALL_THREADS,
+  applyReadReceipt,
+  patchThreads,
+  selectListedThread,
+  selectListedThreads,
+} from './thread-cache';
 
 const TYPING_TIMEOUT_MS = 5000;
 const MAX_PREFETCHED_THREADS = 10;

@@ -24,7 +24,8 @@ export function updateThreadSummary(message: Message, accountId: string): AppThu
     if (message.isDeleted) return;
     dispatch(applyLastMessage(message, accountId));
     const thread = selectListedThread(getState(), message.threadId);
-    const acceptsRequest = thread?.request === (message.senderId === accountId ? 'received' : 'sent');
+    const acceptsRequest =
+      thread?.request === (message.senderId === accountId ? 'received' : 'sent');
     if (!thread || acceptsRequest) dispatch(refetchThread(message.threadId));
   };
 }

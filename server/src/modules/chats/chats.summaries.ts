@@ -1,11 +1,11 @@
-import type { Presence, Thread } from '@eloba/contract/chats';
+import type { Thread } from '@eloba/contract/chats';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { toCity } from '../groups/cities.service';
 import { groups } from '../groups/cities.tables';
 import { buildMediaUrl } from '../media/media.urls';
 import { toUserSummary, userSummaryColumns } from '../people/people.summary';
-import { users } from '../people/people.tables';
+import { blocks, users } from '../people/people.tables';
 import { buildNotBlockedFilter } from '../people/people.visibility';
 import { isThreadAdmin, sharesActivity } from './chats.access';
 import { messages, threadMembers, threads } from './chats.tables';
@@ -51,6 +51,8 @@ function listMembers(context: ServerContext, viewerId: string, threadIds: string
       readSeq: threadMembers.readSeq,
       banned: users.banned,
       isBlocked: sql<boolean>`not ${buildNotBlockedFilter(viewerId, users.id)}`,
+      isBlocker: sql<boolean | null>`(
+        select true from ${blocks} where blocker_id = ${viewerId} and blocked_id = ${users.id})`,
     })
     .from(threadMembers)
     .innerJoin(users, eq(users.id, threadMembers.userId))
@@ -75,8 +77,7 @@ export async function buildThreads(
     const others = members.filter(({ id, banned }) => id !== viewerId && !banned);
     const visibleOthers = others.filter(({ isBlocked }) => sharesActivity(thread) && !isBlocked);
     const peer = thread.kind === 'direct' ? others[0] : undefined;
-    const presence: Presence | null =
-      peer && visibleOthers.includes(peer) ? toPresence(peer) : null;
+    const presence = peer && visibleOthers.includes(peer) ? toPresence(peer) : null;
     const lastMessage = lastMessages.find(({ row }) => row.id === lastMessageId);
     const requestSide = thread.creatorId === viewerId ? 'sent' : 'received';
     return {
@@ -92,6 +93,7 @@ export async function buildThreads(
       presence,
       request: thread.isAccepted ? null : requestSide,
       isBlocked: peer?.isBlocked ?? false,
+      isBlocker: peer?.isBlocker ?? false,
       lastSeq: thread.lastSeq,
       othersReadSeq: Math.max(0, ...visibleOthers.map(({ readSeq }) => readSeq)),
       lastMessage: lastMessage ? toMessage(context, lastMessage.row, lastMessage.sender) : null,

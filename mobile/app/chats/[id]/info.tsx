@@ -1,0 +1,1 @@
+export { GroupInfoScreen as default } from '@/components/chats/group-info-screen';

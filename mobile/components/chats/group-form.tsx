@@ -1,0 +1,40 @@
+import type { Thread, UpdateThreadInput } from '@eloba/contract/chats';
+import { useTranslation } from 'react-i18next';
+import { PhotoField } from '@/components/form/photo-field';
+import { TextField } from '@/components/form/text-field';
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/notice';
+import { useZodForm } from '@/hooks/common/use-zod-form';
+import { saveWithPhoto } from '@/lib/upload/save-with-photo';
+import { groupChatSchema, type GroupChatValues } from '@/schema/group-chat.schema';
+
+interface GroupFormProps {
+  defaultValues: GroupChatValues;
+  submitLabel: string;
+  onSave(details: UpdateThreadInput): Promise<Thread>;
+  onSaved(thread: Thread): void;
+}
+
+export function GroupForm({ defaultValues, submitLabel, onSave, onSaved }: GroupFormProps) {
+  const { t } = useTranslation();
+  const { control, submit, submitError, isSubmitting } = useZodForm(
+    groupChatSchema,
+    defaultValues,
+    ({ name, photo }) =>
+      saveWithPhoto(photo, (photoKey) => onSave({ name, photoKey })).then(onSaved),
+  );
+  return (
+    <>
+      <PhotoField
+        control={control}
+        name="photo"
+        label={t('chats.group.photo')}
+        shape="avatar"
+        isOptional
+      />
+      <TextField control={control} name="name" label={t('chats.group.name')} />
+      <ErrorNotice error={submitError} />
+      <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ThreadMember } from '@eloba/contract/chats';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { useLastPresentValue } from '@/hooks/common/use-last-present-value';
+import { requestConfirmation } from '@/lib/confirmation';
+import { showErrorToast } from '@/lib/toast';
+import {
+  useRemoveThreadMemberMutation,
+  useSetThreadMemberRoleMutation,
+} from '@/store/api/chats-api';
+
+interface MemberActionsProps {
+  threadId: string;
+  /** The sheet is open while this is set. */
+  selectedMember: ThreadMember | null;
+  onClose(): void;
+}
+
+export function MemberActions({ threadId, selectedMember, onClose }: MemberActionsProps) {
+  const { t } = useTranslation();
+  const member = useLastPresentValue(selectedMember);
+  const [setRole] = useSetThreadMemberRoleMutation();
+  const [removeMember] = useRemoveThreadMemberMutation();
+  if (!member) return null;
+  const { id: userId, displayName: name } = member;
+  const nextRole = member.role === 'admin' ? 'member' : 'admin';
+
+  async function confirmRemoval() {
+    const isConfirmed = await requestConfirmation({
+      title: t('chats.group.removeTitle'),
+      message: t('chats.group.removeMessage', { name }),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removeMember({ threadId, userId }).unwrap().catch(showErrorToast);
+  }
+
+  return (
+    <ActionSheet
+      title={name}
+      isOpen={selectedMember !== null}
+      onClose={onClose}
+      actions={[
+        {
+          label: t(nextRole === 'admin' ? 'chats.group.promote' : 'chats.group.demote'),
+          icon: 'shield-checkmark-outline',
+          onPress: () =>
+            setRole({ threadId, userId, role: nextRole }).unwrap().catch(showErrorToast),
+        },
+        {
+          label: t('chats.group.remove'),
+          icon: 'person-remove-outline',
+          isDestructive: true,
+          onPress: confirmRemoval,
+        },
+      ]}
+    />
+  );
+}
