@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Thread } from '@eloba/contract/chats';
 import type { Message, SendMessageInput } from '@eloba/contract/messages';
+import { sql } from 'drizzle-orm';
 import type { Socket } from 'socket.io-client';
+import type { ServerContext } from '../src/platform/context';
 import type { MemberOptions, TestMember } from './members';
 import type { TestServer } from './test-server';
 
 type MessageFields = Partial<SendMessageInput>;
 
 /** Emits `message:send`. Returns the stored message, or rejects with the refusal's `code`. */
-export async function emitMessage(
+async function emitMessage(
   socket: Socket,
   threadId: string,
   body: string,
@@ -79,4 +81,31 @@ export async function createChatPair(server: Pick<TestServer, 'createMember'>) {
 /** Returns the first 200 messages of a thread, oldest first. */
 export async function listMessages(member: TestMember, threadId: string): Promise<Message[]> {
   return (await member.get(`/threads/${threadId}/messages?after=0&limit=200`)).items;
+}
+
+/** Sends one message over a short-lived socket, having read the thread first as a person would. */
+export async function sendMessage(
+  member: TestMember,
+  threadId: string,
+  body: string,
+  fields?: MessageFields,
+): Promise<Message> {
+  const socket = await member.connect();
+  await socket.emitWithAck('message:read', { threadId });
+  return emitMessage(socket, threadId, body, fields).finally(() => socket.close());
+}
+
+/** Fills an empty thread with "Message 1" to "Message `count`", faster than the API can. */
+export async function insertHistory(
+  context: ServerContext,
+  threadId: string,
+  senderId: string,
+  count: number,
+): Promise<void> {
+  await context.db.execute(sql`
+    with thread as (update threads set last_seq = ${count} where id = ${threadId} returning *)
+    insert into messages (thread_id, seq, sender_id, client_id, type, body, sent_at)
+    select id, seq, ${senderId}, seq, 'text', 'Message ' || seq,
+      last_message_at - (last_seq - seq) * interval '1 minute'
+    from thread, generate_series(1, last_seq) seq`);
 }

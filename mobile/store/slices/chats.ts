@@ -2,7 +2,7 @@ import type { Typist } from '@eloba/contract/chats';
 import type { Message } from '@eloba/contract/messages';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { OutboxEntry } from '@/lib/chats/outbox';
-import { rootReducer } from '../root-reducer';
+import { rootReducer, type RootState } from '../root-reducer';
 
 interface ChatsState {
   outbox: OutboxEntry[];
@@ -37,4 +37,6 @@ const chatsSlice = createSlice({
 }).injectInto(rootReducer);
 
 export const { outboxChanged, historyChanged, typingStarted, typingEnded } = chatsSlice.actions;
-export const { selectOutbox, selectMessages, selectTypistName } = chatsSlice.selectors;
+export const { selectOutbox, selectMessages, selectTypistName } = chatsSlice.getSelectors(
+  (state: RootState & { chats?: ChatsState }) => state.chats ?? initialState,
+);

@@ -9,7 +9,9 @@ const { selectCachedArgsForQuery, updateQueryData, getRunningQueriesThunk } = ch
 const selectThreadList = chatsApi.endpoints.listThreads.select(ALL_THREADS);
 
 export function selectListedThreads(state: RootState): Thread[] {
-  return selectThreadList(state).data?.pages.flatMap(({ items }) => items) ?? [];
+  // The root state's type has none of the tags that areas add later.
+  const { data } = selectThreadList(state as never);
+  return data?.pages.flatMap(({ items }) => items) ?? [];
 }
 
 export function selectListedThread(state: RootState, threadId: string): Thread | undefined {

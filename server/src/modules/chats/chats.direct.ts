@@ -1,6 +1,7 @@
 import { and, eq, not } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { ApiError, requireRow } from '../../platform/errors';
+import { hasAppliedToPoster } from '../listings/listings.access';
 import { follows, users } from '../people/people.tables';
 import { assertNotBlocked } from '../people/people.visibility';
 import { requireThreadAccess } from './chats.access';
@@ -46,7 +47,7 @@ export async function acceptThread(context: ServerContext, userId: string, threa
 
 /**
  * Returns the id of the one direct thread of two members, and creates it on first use. It starts
- * as a request unless `otherId` follows `userId`, or `isAccepted` says that both have consented.
+ * as a request unless `otherId` follows `userId` or applied to their job, or `isAccepted` is set.
  */
 export async function openDirectThread(
   context: ServerContext,
@@ -62,6 +63,8 @@ export async function openDirectThread(
     follows,
     and(eq(follows.followerId, otherId), eq(follows.followeeId, userId)),
   );
+  const hasConsent =
+    isAccepted || followCount > 0 || (await hasAppliedToPoster(context, otherId, userId));
 
   return runInTransaction(context, async (transaction) => {
     const { rowCount: insertedCount } = await transaction.db
@@ -70,13 +73,17 @@ export async function openDirectThread(
         kind: 'direct',
         directKey: buildDirectKey(userId, otherId),
         creatorId: userId,
-        isAccepted: followCount > 0,
+        isAccepted: hasConsent,
         lastMessageAt: context.clock.now(),
       })
       .onConflictDoNothing();
-    const { id } = requireRow(await findDirectThreads(transaction, userId, otherId), 'Thread');
+    const { id, creatorId } = requireRow(
+      await findDirectThreads(transaction, userId, otherId),
+      'Thread',
+    );
     if (insertedCount) await insertMembers(transaction, id, [userId, otherId]);
-    if (isAccepted) await markAccepted(transaction, id);
+    // Merely opening a request that `otherId` sent does not accept it.
+    if (isAccepted || (hasConsent && creatorId === userId)) await markAccepted(transaction, id);
     return id;
   });
 }

@@ -1,0 +1,87 @@
+import { seedChats } from '@eloba/dev/seed/chats';
+import { seedGroups } from '@eloba/dev/seed/groups';
+import { createSeedContext } from '@eloba/dev/seed/seed-context';
+import { appendMessage } from '@eloba/server/modules/chats/messages.append';
+import { createDirectThread, sendMessage } from '@eloba/server/test/chats';
+import { createListing } from '@eloba/server/test/listings';
+import { publishPost } from '@eloba/server/test/posts';
+import type { Page } from '@playwright/test';
+import { test } from '../support/tour';
+
+const tapButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last().tap();
+
+test('chats of an active member', async ({ server, openApp, t, captureScreen }) => {
+  const seed = await createSeedContext(server);
+  await seedGroups(seed);
+  await seedChats(seed);
+  const page = await openApp(seed.members.aysel, '/chats');
+  const captureSheet = async (buttonName: string | RegExp, name: string) => {
+    await tapButton(page, buttonName);
+    await captureScreen(page, name);
+    await tapButton(page, t('common.close'));
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+  };
+
+  await page.getByText('Novruz süfrəsi').waitFor();
+  await captureScreen(page, 'chats-01-list');
+  await tapButton(page, /^Rəşad Əliyev/);
+  await page.getByRole('log').getByText('Şənbə günü').waitFor();
+  await captureScreen(page, 'chats-02-thread');
+  await captureSheet(t('chats.openPhoto'), 'chats-03-photo');
+  await captureSheet(t('common.moreActions'), 'chats-04-menu');
+  await captureSheet(t('chats.attach.title'), 'chats-05-attach');
+  await tapButton(page, t('common.back'));
+  await tapButton(page, /^Fərid/);
+  await captureScreen(page, 'chats-06-request');
+  await tapButton(page, t('common.back'));
+
+  await tapButton(page, /^Novruz/);
+  await page.getByRole('log').getByText('Köməyə gələrəm').tap();
+  await captureScreen(page, 'chats-07-message-actions');
+  await tapButton(page, t('chats.reply'));
+  await captureScreen(page, 'chats-08-group-reply');
+  await tapButton(page, /^Novruz/);
+  await captureScreen(page, 'chats-09-group-info');
+  await captureSheet(t('chats.group.details'), 'chats-10-group-form');
+  await captureSheet(/: Leyla Hüseynova$/, 'chats-11-member-actions');
+
+  await page.goto('/chats/new-group');
+  await page.getByRole('checkbox', { name: 'Leyla' }).tap();
+  await captureScreen(page, 'chats-12-new-group');
+});
+
+test('chats of a new member', async ({ server, openApp, t, captureScreen }) => {
+  const member = await server.createMember({ displayName: 'Aysel Məmmədova' });
+  const peer = await server.createMember({ displayName: 'Məhəmmədəli Hacıbəyli-Qarayev' });
+  const page = await openApp(member, '/chats', { permissions: ['microphone'] });
+  await page.getByText(t('chats.empty.title')).waitFor();
+  await captureScreen(page, 'chats-13-empty');
+
+  const threadId = await createDirectThread(peer, member);
+  await tapButton(page, t('chats.newChat'));
+  await captureScreen(page, 'chats-14-new-chat');
+  await tapButton(page, /Məhəmmədəli/);
+  await page.getByText(t('chats.noMessagesHint')).waitFor();
+  await captureScreen(page, 'chats-15-empty-thread');
+
+  const post = await publishPost(server, peer, { caption: 'İçərişəhərdə axşam gəzintisi' });
+  const listing = await createListing(peer);
+  await sendMessage(peer, threadId, post.id, { type: 'post' });
+  await sendMessage(member, threadId, listing.id, { type: 'listing' });
+  const call = { mode: 'video', outcome: 'missed', durationSec: 0 } as const;
+  await appendMessage(server.context, {
+    threadId,
+    senderId: peer.id,
+    clientId: 'call',
+    type: 'call',
+    call,
+  });
+  await page.getByText(listing.title).waitFor();
+  await page.getByText(t('chats.call.missed')).waitFor();
+  await page.context().setOffline(true);
+  await page.getByRole('textbox', { name: t('chats.message') }).fill('Metrodayam: www.example.com');
+  await tapButton(page, t('chats.send'));
+  await tapButton(page, t('chats.voice.record'));
+  await captureScreen(page, 'chats-16-cards-offline-recording');
+});
