@@ -34,7 +34,7 @@ function SizedPager({
   const carouselRef = useRef<CarouselRef>(null);
   const [openSheet, setOpenSheet] = useState(props.initialSheet ?? null);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { activeIndex, offset, ...position } = usePagerPosition(
+  const { activeIndex, offset, resetTouch, ...position } = usePagerPosition(
     posts,
     pageHeight,
     props.initialPostId,
@@ -47,11 +47,12 @@ function SizedPager({
   }, [posts, activeIndex]);
 
   const refreshPosts = useCallback(async () => {
+    resetTouch();
     setIsRefreshing(true);
     const { error } = await onRefresh();
     setIsRefreshing(false);
     if (error) showErrorToast(error);
-  }, [onRefresh]);
+  }, [onRefresh, resetTouch]);
   const configurePanGesture = usePagerGesture({
     offset,
     pageHeight,

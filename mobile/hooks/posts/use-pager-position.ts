@@ -30,19 +30,15 @@ export function usePagerPosition(posts: Post[], pageHeight: number, initialPostI
     if (index !== nearestIndex) offset.set(-index * pageHeight);
   }, [posts, nearestIndex, initialPostId, offset, pageHeight]);
 
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        isTouchedRef.current = false;
-      },
-      [],
-    ),
-  );
+  const resetTouch = useCallback(() => {
+    isTouchedRef.current = false;
+  }, []);
+  useFocusEffect(useCallback(() => resetTouch, [resetTouch]));
 
   function handleTouchStart() {
     isTouchedRef.current = true;
   }
 
   const activeIndex = Math.min(nearestIndex, posts.length - 1);
-  return { initialIndex, activeIndex, offset, progress, handleTouchStart };
+  return { initialIndex, activeIndex, offset, progress, handleTouchStart, resetTouch };
 }

@@ -11,6 +11,7 @@ import { startCrashReporter } from './crash-reporter';
 import { DeviceDateTimePicker } from './date-time-picker';
 import { deviceFileStore } from './file-store';
 import { deviceMapServices } from './map-services';
+import { clearVideoCache, limitVideoCache } from './video-cache';
 
 async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
   const file = new File(Paths.cache, name);
@@ -22,6 +23,8 @@ async function shareFile({ name, mimeType, content }: SharedFile): Promise<void>
 export function createDeviceServices(): AppServices {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was built.');
+  const reportError = startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  limitVideoCache().catch(reportError);
 
   return {
     ...deviceCallServices,
@@ -37,12 +40,13 @@ export function createDeviceServices(): AppServices {
     push: null,
     connectRealtime: connectSocket,
     createMediaSource: (uri, token) => ({ uri, headers: { Authorization: `Bearer ${token}` } }),
+    clearVideoCache,
     DateTimePicker: DeviceDateTimePicker,
     openSettings,
     async shareText(message) {
       await Share.share({ message });
     },
     shareFile,
-    reportError: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    reportError,
   };
 }

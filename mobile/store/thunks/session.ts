@@ -72,6 +72,7 @@ export function endSession(reason: AppError | null = null): AppThunk {
       deleteAccountData(account.id),
       Image.clearDiskCache(),
       Image.clearMemoryCache(),
+      getServices().clearVideoCache().catch(getServices().reportError),
     ]);
     await revokeRetiredTokens();
   };

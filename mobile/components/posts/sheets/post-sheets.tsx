@@ -1,5 +1,6 @@
 import type { Post } from '@eloba/contract/posts';
 import { useIsFocused } from '@react-navigation/native';
+import { ShareSheet } from '@/components/chats/share-sheet';
 import { ReportSheet } from '@/components/moderation/report-sheet';
 import { useLastPresentValue } from '@/hooks/common/use-last-present-value';
 import { CommentsSheet } from './comments-sheet';
@@ -38,6 +39,10 @@ export function PostSheets({ posts, openSheet, onChange, onPostDeleted }: PostSh
         onDeleted={onPostDeleted}
       />
       <CommentsSheet post={post} isOpen={name === 'comments'} onClose={closeSheet} />
+      <ShareSheet
+        target={name === 'share' ? { ...target, url: post.shareUrl } : null}
+        onClose={closeSheet}
+      />
       <ReportSheet target={name === 'report' ? target : null} onClose={closeSheet} />
     </>
   );

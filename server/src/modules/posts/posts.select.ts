@@ -33,6 +33,10 @@ interface SelectedPost {
   createdAt: Date;
 }
 
+// OFFSET 0 keeps this an index lookup per post. A plain join can be planned as a hash of all users.
+const AUTHOR_LOOKUP = sql`lateral (
+  select * from ${users} where ${users.id} = ${posts.authorId} offset 0) as ${users}`;
+
 // Unlike EXISTS, a scalar subquery is never planned as a hash of all the viewer's rows.
 function buildRowLookup(table: Table, ...conditions: SQL[]): SQL {
   return sql`(select true from ${table} where ${and(...conditions)}) is not null`;
@@ -85,7 +89,7 @@ export function selectPosts(
   return db
     .select({ fields: buildFieldsColumn(viewerId), createdAt: posts.createdAt })
     .from(posts)
-    .innerJoin(users, and(eq(users.id, posts.authorId), isVisible));
+    .innerJoin(AUTHOR_LOOKUP, isVisible);
 }
 
 export function toPost(context: ServerContext, { fields, createdAt }: SelectedPost): Post {

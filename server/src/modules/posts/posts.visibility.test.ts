@@ -2,26 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGroupMember } from '../../../test/groups';
 import { publishPost } from '../../../test/posts';
+import { publishSound } from '../../../test/sounds';
 import { useTestServer } from '../../../test/use-test-server';
 import { setUserBanned } from '../people/people.account';
-import { sounds } from '../sounds/sounds.tables';
 
 const server = useTestServer();
 
 /** Publishes a tagged post with a sound. `viewer` is a group member who follows and saved it. */
 async function createScenario({ isGroupPost }: { isGroupPost: boolean }) {
   const [author, viewer] = [await createGroupMember(server), await createGroupMember(server)];
-  const [sound] = await server.context.db
-    .insert(sounds)
-    .values({
-      title: 'Tune',
-      artist: 'Band',
-      audioKey: randomUUID(),
-      durationSec: 9,
-      status: 'live',
-      createdAt: new Date(),
-    })
-    .returning();
+  const sound = await publishSound(server, await server.createMember());
   const tag = `tag${author.id.slice(0, 8)}`;
   const groupId = isGroupPost ? author.groupId : null;
   const post = await publishPost(server, author, {

@@ -1,0 +1,101 @@
+import { publishPost } from '@eloba/server/test/posts';
+import type { Page } from '@playwright/test';
+import { getActivePost, swipeToPost } from '../support/feed';
+import { expect, test } from '../support/fixtures';
+import { swipeScreen } from '../support/swipe';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+/** Opens the feed of a member who follows the author of posts with `captions`, in that order. */
+async function openFeed({ openApp, server }, captions: string[]) {
+  const [author, viewer] = [await server.createMember(), await server.createMember()];
+  await viewer.put(`/users/${author.id}/follow`);
+  const posts = [];
+  for (const caption of captions.toReversed())
+    posts.unshift(await publishPost(server, author, { caption }));
+  const page: Page = await openApp(viewer);
+  await expect(getActivePost(page)).toContainText(captions[0]);
+  return { page, author, viewer, post: posts[0] };
+}
+
+test('a slow drag past the middle turns the page', async ({ openApp, server }) => {
+  const { page } = await openFeed({ openApp, server }, ['First', 'Second']);
+  await swipeScreen(page, { y: -560, durationMs: 8000 });
+  await expect(getActivePost(page).filter({ hasText: 'Second' })).toBeInViewport({ ratio: 1 });
+});
+
+test('pulling down loads newer posts', async ({ openApp, server }) => {
+  const { page, author } = await openFeed({ openApp, server }, ['Older']);
+  await publishPost(server, author, { caption: 'Newer' });
+  await swipeScreen(page, { y: 300 });
+  await expect(getActivePost(page)).toContainText('Newer');
+});
+
+test('an own post appears without a refresh, and its author can delete it', async ({
+  openApp,
+  server,
+}) => {
+  const { page, viewer } = await openFeed({ openApp, server }, ['First', 'Second']);
+  await swipeToPost(page, 'Second');
+  await publishPost(server, viewer, { caption: 'Mine' });
+  await expect(getActivePost(page)).toContainText('Mine');
+
+  await getButton(page, 'More actions').tap();
+  await getButton(page, 'Delete post').tap();
+  await getButton(page, 'Delete').tap();
+  await expect(getActivePost(page)).toContainText('First');
+});
+
+test('a double tap likes at once, and a failed request takes the like back', async ({
+  openApp,
+  server,
+}) => {
+  const { page } = await openFeed({ openApp, server }, ['First']);
+  const likeRequest = new Promise((resolve) => page.route('**/like', resolve));
+  await page.mouse.dblclick(180, 300);
+  await expect(getButton(page, 'Unlike: 1')).toBeVisible();
+  await (await likeRequest).abort();
+  await expect(getButton(page, 'Like: 0')).toBeVisible();
+});
+
+test('a comment that fails to send is kept, and is counted once it is sent', async ({
+  openApp,
+  server,
+}) => {
+  const { page, viewer, post } = await openFeed({ openApp, server }, ['First']);
+  await getButton(page, 'Comments: 0').tap();
+  await page.getByText('No comments yet').waitFor();
+  await page.getByLabel('Add a comment').fill('Çox gözəl!');
+  await page.route('**/comments', (route) => route.abort(), { times: 1 });
+  await getButton(page, 'Send comment').tap();
+  await page.getByText('No connection').waitFor();
+
+  await getButton(page, 'Send comment').tap();
+  await expect(page.getByRole('dialog', { name: '1 comment' })).toContainText('Çox gözəl!');
+  await expect(page.getByLabel('Add a comment')).toHaveValue('');
+  expect((await viewer.get(`/posts/${post.id}`)).commentCount).toBe(1);
+});
+
+test('a tag opens its grid, whose posts open in a pager', async ({ openApp, server }) => {
+  const captions = ['First #Novruz', 'Second #novruz', 'Untagged', 'Third #NOVRUZ'];
+  const { page } = await openFeed({ openApp, server }, captions);
+  await page.getByRole('link', { name: '#Novruz' }).tap();
+  await page.getByRole('button', { name: 'Second #novruz' }).tap();
+  await expect(getActivePost(page)).toContainText('Second');
+  await swipeToPost(page, 'Third');
+});
+
+test('offline, a restarted app shows the cached posts with a banner', async ({
+  openApp,
+  server,
+}) => {
+  const { page } = await openFeed({ openApp, server }, ['First', 'Second']);
+  await page.waitForFunction(() =>
+    Object.keys(sessionStorage).some((key) => key.includes('listPosts')),
+  );
+  await page.route(`${server.url}/**`, (route) => route.abort());
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.reload();
+  await expect(page.getByText('You are offline')).toBeVisible();
+  await expect(getActivePost(page)).toContainText('First');
+});
