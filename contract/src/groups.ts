@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { citySchema } from './cities';
 import { clientIdSchema, idSchema, searchQuerySchema } from './common';
+import { latitudeSchema, longitudeSchema } from './coordinates';
 import { countryCodeSchema } from './countries';
 import { mediaKeySchema, visualMediaSchema } from './media';
 import { userSummarySchema } from './people';
@@ -43,8 +44,8 @@ const cityNameSchema = createTextSchema({ min: 1, max: 60 });
 export const cityInputSchema = z.object({
   names: z.object({ az: cityNameSchema, en: cityNameSchema, ru: cityNameSchema }),
   countryCode: countryCodeSchema,
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
   timeZone: timeZoneSchema,
 });
 export type CityInput = z.infer<typeof cityInputSchema>;

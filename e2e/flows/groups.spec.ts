@@ -1,4 +1,5 @@
 import { createGroupMember } from '@eloba/server/test/groups';
+import { sendText } from '../support/chats';
 import { expect, test } from '../support/fixtures';
 
 test('a member finds a city in another language and joins it', async ({ openApp, server }) => {
@@ -20,6 +21,16 @@ test("leaving a group closes its members' tabs", async ({ openApp, server }) => 
   await page.getByRole('button', { name: 'Leave', exact: true }).tap();
   await expect(page.getByText('For members')).toBeVisible();
   await expect(page.getByText('0 members')).toBeVisible();
+});
+
+test('the group page opens the city chat', async ({ openApp, server }) => {
+  const member = await createGroupMember(server);
+  const page = await openApp(member, `/groups/${member.groupId}`);
+  await page.getByRole('button', { name: 'Group chat' }).tap();
+  await sendText(page, 'Salam, Berlin');
+  await expect
+    .poll(async () => (await member.get(`/threads/${member.groupId}/messages`)).items)
+    .toMatchObject([{ body: 'Salam, Berlin' }]);
 });
 
 test('a moderator adds a city', async ({ openApp, server }) => {

@@ -1,3 +1,4 @@
+import { renderArtwork } from '@eloba/dev/seed/artwork';
 import { seedEvents } from '@eloba/dev/seed/events';
 import { seedGroups } from '@eloba/dev/seed/groups';
 import { createSeedContext } from '@eloba/dev/seed/seed-context';
@@ -35,7 +36,16 @@ test('communities', async ({ openApp, server, t, captureScreen }) => {
   await expect(page.getByRole('switch')).toBeChecked();
   await captureScreen(page, 'groups-7-members');
   await page.getByRole('button', { name: t('groups.changeCover') }).tap();
-  await captureScreen(page, 'groups-8-cover');
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: t('common.choosePhoto') }).tap();
+  const buffer = await renderArtwork('berlin', { width: 1200, height: 600 });
+  await (await fileChooser).setFiles({ name: 'cover.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByRole('button', { name: t('common.removePhoto') }).waitFor();
+  await captureScreen(page, 'groups-8-cover-editor');
+  const coverResponse = page.waitForResponse(/\/files\//);
+  await page.getByRole('button', { name: t('common.save') }).tap();
+  await coverResponse;
+  await captureScreen(page, 'groups-9-uploaded-cover');
 });
 
 test('city administration', async ({ openApp, server, t, captureScreen }) => {

@@ -1,9 +1,16 @@
-import type { CommunityEvent } from '@eloba/contract/events';
+import type { CommunityEvent, EventKind } from '@eloba/contract/events';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Cover } from '@/components/groups/cover';
 import { Badge } from '@/components/ui/badge';
-import { EVENT_KIND_STYLES } from './event-kinds';
+import type { IconName } from '@/components/ui/icon';
+import { CARPET_PALETTES, type CarpetPalette } from '@/lib/groups/carpet-design';
+
+const EVENT_KIND_STYLES: Record<EventKind, { icon: IconName; palette: CarpetPalette }> = {
+  cultural: { icon: 'musical-notes-outline', palette: CARPET_PALETTES.madder },
+  networking: { icon: 'briefcase-outline', palette: CARPET_PALETTES.indigo },
+  meetup: { icon: 'cafe-outline', palette: CARPET_PALETTES.emerald },
+};
 
 export function EventCover({ event, isCompact }: { event: CommunityEvent; isCompact?: boolean }) {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import type { CommunityEvent } from '@eloba/contract/events';
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { GroupAvatar } from '@/components/groups/group-avatar';
@@ -8,8 +7,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { usePreference } from '@/hooks/common/use-preference';
+import { copyText } from '@/lib/copy-text';
 import { formatEventTimes, getViewerTimes } from '@/lib/events/event-time';
-import { showErrorToast, showToast } from '@/lib/toast';
 
 export function EventTimeAndVenue({ event }: { event: CommunityEvent }) {
   const { t } = useTranslation();
@@ -18,11 +17,6 @@ export function EventTimeAndVenue({ event }: { event: CommunityEvent }) {
   const venueTimes = formatEventTimes(event);
   const isSameDay = viewerTimes.day === venueTimes.day;
   const isSameTime = isSameDay && viewerTimes.hours === venueTimes.hours;
-
-  async function copyVenue() {
-    await setStringAsync(`${event.venue}, ${cityName}`);
-    showToast(t('common.copied'));
-  }
 
   return (
     <Section>
@@ -49,7 +43,7 @@ export function EventTimeAndVenue({ event }: { event: CommunityEvent }) {
             tone="muted"
             size={32}
             isPlain
-            onPress={() => copyVenue().catch(showErrorToast)}
+            onPress={() => copyText(`${event.venue}, ${cityName}`)}
           />
         }
       />

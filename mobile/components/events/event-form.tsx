@@ -9,13 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/screen';
 import { ChoiceField } from '@/components/form/choice-field';
 import { PhotoField } from '@/components/form/photo-field';
+import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
 import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { usePreference } from '@/hooks/common/use-preference';
 import { useEventForm } from '@/hooks/events/use-event-form';
 import { showErrorToast } from '@/lib/toast';
-import { EVENT_KIND_STYLES } from './event-kinds';
 import { ScheduleFields } from './schedule-fields';
 
 interface EventFormProps {
@@ -28,29 +27,16 @@ interface EventFormProps {
 export function EventForm({ title, city, event }: EventFormProps) {
   const { t } = useTranslation();
   const cityName = city.names[usePreference('language')];
-  const { control, submit, submitError, isSubmitting, isDirty, discardDraft } = useEventForm(
-    city.id,
-    event,
-  );
-  const kindOptions = EVENT_KINDS.map((value) => ({
-    value,
-    label: t(`events.kinds.${value}`),
-    icon: EVENT_KIND_STYLES[value].icon,
-  }));
-
-  const footer = (
-    <>
-      <ErrorNotice error={submitError} />
-      <Button
-        label={t(event ? 'common.save' : 'events.form.publish')}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
-    </>
-  );
+  const { control, isDirty, discardDraft, ...formState } = useEventForm(city.id, event);
+  const kindOptions = EVENT_KINDS.map((value) => ({ value, label: t(`events.kinds.${value}`) }));
+  const submitLabel = t(event ? 'common.save' : 'events.form.publish');
 
   return (
-    <Screen isScrollable title={title} footer={footer}>
+    <Screen
+      isScrollable
+      title={title}
+      footer={<SubmitButton label={submitLabel} formState={formState} />}
+    >
       <TextField
         control={control}
         name="title"

@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportSheet, type ReportSheetTarget } from '@/components/moderation/report-sheet';
-import { ActionSheet } from '@/components/ui/action-sheet';
-import { IconButton } from '@/components/ui/icon-button';
+import { MenuButton } from '@/components/ui/menu-button';
 import { useAccount } from '@/hooks/common/use-account';
 import { useEventActions } from '@/hooks/events/use-event-actions';
 import { useIsGroupAdmin } from '@/hooks/groups/use-is-group-admin';
@@ -14,26 +13,18 @@ import { useGetGroupQuery } from '@/store/api/groups-api';
 
 export function EventMenu({ event }: { event: CommunityEvent }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const [reportTarget, setReportTarget] = useState<ReportSheetTarget | null>(null);
   const { confirmCancel, confirmDelete } = useEventActions(event);
   const isGroupAdmin = useIsGroupAdmin(useGetGroupQuery(event.groupId).currentData);
   const isOrganizer = useAccount().id === event.organizer.id;
   const canEdit = isOrganizer && getEventPhase(event) === 'open';
-  // An organiser cancels first, so that attendees can still open the event and see why it is off.
+  // An organiser cancels first, so that attendees can still open the event and see its status.
   const canDelete = isOrganizer ? !canEdit : isGroupAdmin;
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
+      <MenuButton
         title={t('events.event')}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
         actions={[
           canEdit && {
             label: t('events.edit'),

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,6 +31,10 @@ export function EventsScreen() {
           icon: 'calendar-outline',
           title: t('events.emptyTitle'),
           message: t(`events.scopes.${scope}.emptyMessage`),
+          action: {
+            label: t('events.browseGroups'),
+            onPress: () => router.dismissTo('/communities'),
+          },
         }}
         renderItem={({ item }) => <EventCard event={item} />}
       />

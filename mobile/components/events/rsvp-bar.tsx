@@ -34,10 +34,10 @@ export function RsvpBar({ event }: { event: CommunityEvent }) {
   const submitRsvp = (isGoing: boolean) =>
     setRsvp({ eventId: event.id, isGoing }).unwrap().catch(showErrorToast);
 
-  /** In a full event the seat or position cannot be regained, so a stray tap must not lose it. */
   async function cancelRsvp() {
+    // Not `isFull`: the event can have filled up since it was fetched.
     const isConfirmed =
-      !isFull ||
+      event.capacity === null ||
       (await requestConfirmation({
         title: t(rsvpState === 'going' ? 'events.releaseSeatTitle' : 'events.leaveWaitlistTitle'),
         message: t('events.rejoinWarning'),

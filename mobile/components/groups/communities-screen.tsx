@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/screen';
 import { NotificationBell } from '@/components/notifications/notification-bell';
+import { useRefreshOnReturn } from '@/hooks/common/use-refresh-on-return';
 import { groupsApi } from '@/store/api/groups-api';
 import { useAppDispatch } from '@/store/hooks';
 import { CityList } from './city-list';
@@ -12,19 +11,8 @@ import { GroupCard } from './group-card';
 export function CommunitiesScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const wasFocusedRef = useRef(false);
-
-  const refreshLists = useCallback(() => {
-    dispatch(groupsApi.util.invalidateTags(['Group', 'Event']));
-  }, [dispatch]);
-
-  // A tab stays mounted, so it would miss new events and a changed home city.
-  useFocusEffect(
-    useCallback(() => {
-      if (wasFocusedRef.current) refreshLists();
-      wasFocusedRef.current = true;
-    }, [refreshLists]),
-  );
+  const refreshLists = () => dispatch(groupsApi.util.invalidateTags(['Group', 'Event']));
+  useRefreshOnReturn(refreshLists);
 
   return (
     <Screen

@@ -2,9 +2,8 @@ import type { Group } from '@eloba/contract/groups';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/form/photo-field';
-import { Button } from '@/components/ui/button';
+import { SubmitButton } from '@/components/form/submit-button';
 import { IconButton } from '@/components/ui/icon-button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useZodForm } from '@/hooks/common/use-zod-form';
 import { saveWithPhoto } from '@/lib/upload/save-with-photo';
@@ -14,7 +13,7 @@ import { useSetGroupCoverMutation } from '@/store/api/groups-api';
 function CoverForm({ group, onSaved }: { group: Group; onSaved(): void }) {
   const { t } = useTranslation();
   const [setGroupCover] = useSetGroupCoverMutation();
-  const { control, submit, submitError, isSubmitting } = useZodForm(
+  const { control, ...formState } = useZodForm(
     groupCoverFormSchema,
     { cover: group.cover?.url ?? null },
     async ({ cover }) => {
@@ -33,8 +32,7 @@ function CoverForm({ group, onSaved }: { group: Group; onSaved(): void }) {
         label={t('groups.cover')}
         hint={t('groups.coverHint')}
       />
-      <ErrorNotice error={submitError} />
-      <Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />
+      <SubmitButton label={t('common.save')} formState={formState} />
     </>
   );
 }

@@ -3,9 +3,9 @@ import type { Group } from '@eloba/contract/groups';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge } from '@/components/ui/badge';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/card';
+import { IconCircle } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { usePreference } from '@/hooks/common/use-preference';
@@ -14,9 +14,13 @@ import { formatMemberCount } from '@/lib/groups/format-member-count';
 import { GroupAvatar } from './group-avatar';
 import { JoinButton } from './join-button';
 
+// Below this width, a labelled button would force long city names to break inside a word.
+const MIN_WIDTH_FOR_LABEL = 360;
+
 export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
   const { t } = useTranslation();
   const language = usePreference('language');
+  const { width, fontScale } = useWindowDimensions();
   const country = getCountryName(group.countryCode, language);
   const distance = formatNumber(group.distanceKm);
 
@@ -39,12 +43,14 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
           )}
         </View>
         {group.membership && (
-          <View>
-            <Badge icon="checkmark" label={t('groups.joined')} />
+          <View role="img" aria-label={t('groups.joined')}>
+            <IconCircle name="checkmark" />
           </View>
         )}
       </Touchable>
-      {!group.membership && <JoinButton group={group} />}
+      {!group.membership && (
+        <JoinButton group={group} isIconOnly={width / fontScale < MIN_WIDTH_FOR_LABEL} />
+      )}
     </Card>
   );
 });

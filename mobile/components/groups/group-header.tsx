@@ -32,7 +32,7 @@ export function GroupHeader({ group }: { group: Group }) {
           <Badge icon="location-outline" label={getCountryName(group.countryCode, language)} />
           <Badge icon="people-outline" label={formatMemberCount(group.memberCount)} />
           {group.membership?.role === 'admin' && (
-            <Badge icon="shield-checkmark-outline" label={t('groups.youAreAdmin')} />
+            <Badge icon="shield-checkmark-outline" label={t('groups.adminRole')} />
           )}
         </View>
         {group.membership && (

@@ -11,7 +11,8 @@ import { useIsGroupAdmin } from '@/hooks/groups/use-is-group-admin';
 import { useGetGroupQuery } from '@/store/api/groups-api';
 import { CoverEditor } from './cover-editor';
 import { GroupHeader } from './group-header';
-import { EventsTab, MembersOnlyTab, MembersTab, PostsTab } from './group-tabs';
+import { EventsTab, MembersOnlyTab, PostsTab } from './group-tabs';
+import { MembersTab } from './members-tab';
 
 const TAB_NAMES = ['posts', 'events', 'members'] as const;
 const TAB_COMPONENTS = { posts: PostsTab, events: EventsTab, members: MembersTab };

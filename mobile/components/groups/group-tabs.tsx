@@ -5,21 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { EventCard } from '@/components/events/event-card';
-import { PersonRow } from '@/components/people/person-row';
 import { PostGrid } from '@/components/posts/post-grid';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/states';
 import { useLiveEventList } from '@/hooks/events/use-live-events';
-import { useListGroupMembersInfiniteQuery } from '@/store/api/groups-api';
-import { HideMembershipSwitch } from './hide-membership-switch';
 
 /** Each tab is a whole-screen list, with which `header` scrolls. */
-interface TabProps {
+export interface TabProps {
   group: Group;
   header: ReactElement;
 }
 
-function TabItem({ children }: { children: ReactNode }) {
+export function TabItem({ children }: { children: ReactNode }) {
   return <View className="px-gutter pb-3">{children}</View>;
 }
 
@@ -80,34 +77,6 @@ export function EventsTab({ group, header }: TabProps) {
       renderItem={({ item }) => (
         <TabItem>
           <EventCard event={item} />
-        </TabItem>
-      )}
-    />
-  );
-}
-
-export function MembersTab({ group, header }: TabProps) {
-  const { t } = useTranslation();
-  const query = useListGroupMembersInfiniteQuery({ groupId: group.id });
-  return (
-    <PagedList
-      isEdgeToEdge
-      query={query}
-      ListHeaderComponent={
-        <>
-          {header}
-          <TabItem>
-            <HideMembershipSwitch group={group} />
-          </TabItem>
-        </>
-      }
-      empty={{ icon: 'people-outline', title: t('groups.noMembers') }}
-      renderItem={({ item: member }) => (
-        <TabItem>
-          <PersonRow
-            user={member}
-            value={member.role === 'admin' ? t('groups.adminRole') : undefined}
-          />
         </TabItem>
       )}
     />

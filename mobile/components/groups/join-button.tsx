@@ -1,13 +1,14 @@
 import type { Group } from '@eloba/contract/groups';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { usePreference } from '@/hooks/common/use-preference';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showErrorToast } from '@/lib/toast';
 import { useJoinGroupMutation, useLeaveGroupMutation } from '@/store/api/groups-api';
 
 /** Joins the group, or leaves it after a confirmation. */
-export function JoinButton({ group }: { group: Group }) {
+export function JoinButton({ group, isIconOnly }: { group: Group; isIconOnly?: boolean }) {
   const { t } = useTranslation();
   const name = group.names[usePreference('language')];
   const [joinGroup, joinRequest] = useJoinGroupMutation();
@@ -29,22 +30,36 @@ export function JoinButton({ group }: { group: Group }) {
     if (isConfirmed) await leaveGroup(group.id).unwrap().catch(showErrorToast);
   }
 
-  return group.membership ? (
-    <Button
-      isCompact
-      variant="outline"
-      label={t('groups.leave')}
-      accessibilityLabel={t('groups.leaveNamed', { name })}
-      isLoading={isLoading}
-      onPress={confirmLeave}
+  if (group.membership) {
+    return (
+      <Button
+        isCompact
+        variant="outline"
+        label={t('groups.leave')}
+        accessibilityLabel={t('groups.leaveNamed', { name })}
+        isLoading={isLoading}
+        onPress={confirmLeave}
+      />
+    );
+  }
+
+  const joinLabel = t('groups.joinNamed', { name });
+  const submitJoin = () => joinGroup(group.id).unwrap().catch(showErrorToast);
+  return isIconOnly ? (
+    <IconButton
+      icon="add"
+      tone="onAccent"
+      label={joinLabel}
+      isDisabled={isLoading}
+      onPress={submitJoin}
     />
   ) : (
     <Button
       isCompact
       label={t('groups.join')}
-      accessibilityLabel={t('groups.joinNamed', { name })}
+      accessibilityLabel={joinLabel}
       isLoading={isLoading}
-      onPress={() => joinGroup(group.id).unwrap().catch(showErrorToast)}
+      onPress={submitJoin}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { rsvpPromotedEvent } from '@eloba/contract/events';
 import { notificationNewEvent } from '@eloba/contract/notifications';
 import { useRealtimeEvent } from '@/hooks/common/use-realtime-event';
+import { useRefreshOnReturn } from '@/hooks/common/use-refresh-on-return';
 import {
   type EventFilter,
   useGetEventQuery,
@@ -10,6 +11,7 @@ import {
 /** The event's query, refetched when the viewer is promoted or the event changes. */
 export function useLiveEvent(eventId: string) {
   const query = useGetEventQuery(eventId);
+  useRefreshOnReturn(query.refetch);
   useRealtimeEvent(rsvpPromotedEvent, (promotion) => {
     if (promotion.eventId === eventId) query.refetch();
   });

@@ -6,6 +6,8 @@ import type {
   GroupMember,
   GroupRole,
 } from '@eloba/contract/groups';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { startListening } from '../listeners';
 import { baseApi, CURSOR_PAGING } from './base-api';
 
 interface GroupFilter {
@@ -17,6 +19,7 @@ interface MemberFilter {
   groupId: string;
   q?: string;
   role?: GroupRole;
+  limit?: number;
 }
 
 const MEMBERSHIP_TAGS = ['Group', 'GroupMember', 'Event', 'Post', 'ThreadList'] as const;
@@ -82,6 +85,31 @@ export const groupsApi = baseApi
       }),
     }),
   });
+
+const { joinGroup, leaveGroup, setMembershipHidden } = groupsApi.endpoints;
+const isMembershipChange = isAnyOf(
+  joinGroup.matchFulfilled,
+  leaveGroup.matchFulfilled,
+  setMembershipHidden.matchFulfilled,
+);
+
+// Shows a changed membership wherever the group is cached, without waiting for the refetch.
+startListening({
+  matcher: isMembershipChange,
+  effect(action, { dispatch, getState }) {
+    const group = action.payload as Group;
+    const { selectCachedArgsForQuery, updateQueryData } = groupsApi.util;
+    dispatch(updateQueryData('getGroup', group.id, () => group));
+    for (const filter of selectCachedArgsForQuery(getState(), 'listGroups')) {
+      dispatch(
+        updateQueryData('listGroups', filter, ({ pages }) => {
+          const cachedGroup = pages.flatMap(({ items }) => items).find(({ id }) => id === group.id);
+          if (cachedGroup) Object.assign(cachedGroup, group);
+        }),
+      );
+    }
+  },
+});
 
 export const {
   useListGroupsInfiniteQuery,

@@ -8,9 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
 import { CountryField } from '@/components/form/country-field';
+import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { useFormDraft } from '@/hooks/common/use-form-draft';
 import { useZodForm } from '@/hooks/common/use-zod-form';
 import { navigateBack } from '@/lib/navigation';
@@ -26,7 +25,7 @@ function CityForm({ title, city }: { title: string; city?: City }) {
   const [createCity] = useCreateCityMutation();
   const [updateCity] = useUpdateCityMutation();
   const [clientId] = useState(() => randomUUID());
-  const { form, control, submit, submitError, isSubmitting } = useZodForm(
+  const { form, control, ...formState } = useZodForm(
     cityFormSchema,
     toCityFormValues(city),
     saveCity,
@@ -43,15 +42,12 @@ function CityForm({ title, city }: { title: string; city?: City }) {
     else router.replace(`/admin/cities/${savedCity.id}`);
   }
 
-  const footer = (
-    <>
-      <ErrorNotice error={submitError} />
-      <Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />
-    </>
-  );
-
   return (
-    <Screen isScrollable title={title} footer={footer}>
+    <Screen
+      isScrollable
+      title={title}
+      footer={<SubmitButton label={t('common.save')} formState={formState} />}
+    >
       {LANGUAGES.map((language) => (
         <TextField
           key={language}

@@ -117,6 +117,26 @@ describe('removal', () => {
     expect(await listNotificationKinds(attendee)).toEqual(['event_deleted']);
   });
 
+  it("follows a moderator's decision on a report", async () => {
+    const { event, path, attendee } = await createAttendedEvent();
+    await attendee.post('/reports', { targetType: 'event', targetId: event.id, reason: 'Scam' });
+    const moderator = await server.createMember({ role: 'moderator' });
+    const [reportCase] = (await moderator.get('/moderation/cases')).items;
+    await moderator.post(`/moderation/cases/${reportCase.id}/decision`, {
+      action: 'remove',
+      reason: 'Scam',
+    });
+    await expect(attendee.get(path)).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('by a group admin is recorded in the audit log', async () => {
+    const { event, path } = await createEvent(server);
+    await (await createGroupAdmin(server)).delete(path);
+    const moderator = await server.createMember({ role: 'moderator' });
+    const [entry] = (await moderator.get('/moderation/audit-log')).items;
+    expect(entry).toMatchObject({ action: 'remove', targetId: event.id });
+  });
+
   it('by a group admin notifies the organiser', async () => {
     const { organizer, path } = await createEvent(server);
     await (await createGroupAdmin(server)).delete(path);

@@ -3,6 +3,7 @@ import { runInTransaction, type ServerContext } from '../../platform/context';
 import type { Viewer } from '../../platform/viewer';
 import { assertGroupAdmin } from '../groups/groups.access';
 import { deleteAttachedMedia } from '../media/media.service';
+import { recordAuditEntry } from '../moderation/audit.service';
 import { deleteNotifications } from '../notifications/notifications.service';
 import { buildAttendeeIdsQuery, sendEventNotification } from './events.notifications';
 import { buildNotEndedFilter, buildOwnEventIdsQuery } from './events.queries';
@@ -41,6 +42,13 @@ export function deleteEvent(context: ServerContext, viewer: Viewer, eventId: str
     await deleteLockedEvent(transaction, event);
     await sendEventNotification(transaction, event, 'event_removed', {
       recipients: [event.organizerId],
+    });
+    await recordAuditEntry(transaction, viewer, {
+      action: 'remove',
+      targetType: 'event',
+      targetId: eventId,
+      ownerId: event.organizerId,
+      excerpt: event.title,
     });
   });
 }
