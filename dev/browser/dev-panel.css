@@ -2,6 +2,10 @@
   min-width: 0;
   overflow: clip;
 }
+#root textarea {
+  resize: none;
+  field-sizing: content;
+}
 #root * {
   scrollbar-width: none;
 }
