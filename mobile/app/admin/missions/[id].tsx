@@ -1,0 +1,1 @@
+export { EditMissionScreen as default } from '@/components/missions/edit-mission-screen';

@@ -1,0 +1,1 @@
+export { MissionsAdminScreen as default } from '@/components/missions/missions-admin-screen';

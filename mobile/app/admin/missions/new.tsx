@@ -1,0 +1,1 @@
+export { MissionEditor as default } from '@/components/missions/mission-editor';

@@ -1,0 +1,1 @@
+export { AreaStack as default } from '@/components/app/root-navigator';
