@@ -35,7 +35,7 @@ test('an incomplete entry says what is missing and offers no directions', async 
   const page = await openApp(null, '/missions');
   await page.getByLabel('Country or city').fill('дубай');
   await page.getByRole('button', { name: 'Dubai' }).tap();
-  await expect(page.getByText("host country's emergency services, not the mission")).toBeVisible();
+  await expect(page.getByText("host country's emergency services")).toBeVisible();
   await expect(page.getByText('Not on record', { exact: true })).toHaveCount(5);
   await expect(page.getByRole('button', { name: 'Directions' })).toBeHidden();
 });

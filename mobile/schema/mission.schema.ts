@@ -1,12 +1,4 @@
-import { latitudeSchema, longitudeSchema } from '@eloba/contract/coordinates';
 import { createMissionSchema } from '@eloba/contract/missions';
-import { createTextSchema } from '@eloba/contract/text';
+import { COORDINATE_TEXT_FIELDS } from './coordinates.schema';
 
-const degreesSchema = createTextSchema({ min: 1, max: 30 }).transform((text) =>
-  Number(text.replace(',', '.').replace('−', '-')),
-);
-
-export const missionFormSchema = createMissionSchema.extend({
-  lat: degreesSchema.pipe(latitudeSchema),
-  lng: degreesSchema.pipe(longitudeSchema),
-});
+export const missionFormSchema = createMissionSchema.extend(COORDINATE_TEXT_FIELDS);

@@ -1,4 +1,5 @@
 import { helpUpdatedEvent } from '@eloba/contract/help';
+import { notificationNewEvent } from '@eloba/contract/notifications';
 import { useEffect, useState } from 'react';
 import { useRealtimeEvent } from '@/hooks/common/use-realtime-event';
 import { connectedEvent } from '@/lib/realtime/realtime';
@@ -22,6 +23,9 @@ export function HelpRuntime() {
 
   useRealtimeEvent(connectedEvent, () => dispatch(retryUnsentRequests()));
   useRealtimeEvent(helpUpdatedEvent, () => setIsStale(true));
+  useRealtimeEvent(notificationNewEvent, ({ category }) => {
+    if (category === 'help') setIsStale(true);
+  });
 
   useEffect(() => {
     dispatch(restoreHelpOutbox()).catch(getServices().reportError);

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useThemeColor } from '@/components/ui/theme-color';
-import { copyText } from '@/lib/clipboard';
+import { copyText } from '@/lib/copy-text';
 import { formatDateTime } from '@/lib/format-time';
 import { formatCoordinates } from '@/lib/geography';
 import { findPhoneNumber, getContactDetails } from '@/lib/help/contact';
@@ -38,8 +38,8 @@ function ContactRow({ contactDetails }: { contactDetails: string }) {
   return (
     <Row
       icon="call-outline"
-      title={t('help.contactDetails')}
-      subtitle={contactDetails}
+      title={contactDetails}
+      subtitle={t('help.contactDetails')}
       trailing={button}
     />
   );

@@ -11,19 +11,28 @@ function EmergencyCallButton({ phone, services }: EmergencyNumber) {
   const { t } = useTranslation();
   const isGeneral = services.includes('general');
   const tone = isGeneral ? 'onDanger' : 'danger';
-  const serviceNames = services.map((service) => t(`missions.services.${service}`)).join(' · ');
+  const serviceNames = services.map((service) => t(`missions.services.${service}`));
+  const [firstName, ...otherNames] = serviceNames;
+  const nameTone = isGeneral ? tone : 'default';
   return (
     <Touchable
-      aria-label={`${t('missions.callNumber', { phone })}: ${serviceNames}`}
+      aria-label={`${t('missions.callNumber', { phone })}: ${serviceNames.join(', ')}`}
       onPress={() => openDialer(phone)}
       className={`min-h-16 flex-row items-center gap-3 rounded-row border border-danger px-4 py-2 ${isGeneral ? 'bg-danger' : 'bg-surface'}`}
     >
       <Text variant="display" tone={tone} className="min-w-14">
         {phone}
       </Text>
-      <Text variant="label" tone={isGeneral ? tone : 'default'} className="flex-1">
-        {serviceNames}
-      </Text>
+      <View className="flex-1">
+        <Text variant="label" tone={nameTone}>
+          {firstName}
+        </Text>
+        {otherNames.length > 0 && (
+          <Text variant="caption" tone={nameTone}>
+            {otherNames.join(' · ')}
+          </Text>
+        )}
+      </View>
       <Icon name="call" size={24} tone={tone} />
     </Touchable>
   );

@@ -38,7 +38,7 @@ export function MissionAdminCard({ mission }: { mission: Mission }) {
         <Notice
           tone="warning"
           title={t('missions.notOnRecord')}
-          message={missingNames.join(' · ')}
+          message={missingNames.join(', ')}
         />
       )}
       <MissionStatus mission={mission} />

@@ -12,8 +12,8 @@ export function MissionRow({ mission, ...rowProps }: MissionRowProps) {
   return (
     <Row
       icon={mission.type === 'embassy' ? 'flag-outline' : 'business-outline'}
-      title={`${mission.cityNames[language]} · ${t(`missions.types.${mission.type}`)}`}
-      subtitle={getCountryName(mission.countryCode, language)}
+      title={getCountryName(mission.countryCode, language)}
+      subtitle={`${mission.cityNames[language]} · ${t(`missions.types.${mission.type}`)}`}
       {...rowProps}
     />
   );

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { useDirectory } from '@/hooks/missions/use-directory';
-import { copyText } from '@/lib/clipboard';
+import { copyText } from '@/lib/copy-text';
 import { openLink } from '@/lib/open-link';
 import { openDialer } from '@/lib/system-apps';
 import { showErrorToast } from '@/lib/toast';
@@ -28,8 +28,8 @@ function DetailRow({ mission, name, icon, onPress }: DetailRowProps) {
   return (
     <Row
       leading={<IconCircle name={icon} tone={value ? 'accent' : 'muted'} />}
-      title={t(`missions.fields.${name}`)}
-      subtitle={value ?? t('missions.notOnRecord')}
+      title={value ?? t('missions.notOnRecord')}
+      subtitle={t(`missions.fields.${name}`)}
       onPress={value && onPress ? () => onPress(value) : undefined}
     />
   );
@@ -47,7 +47,7 @@ export function MissionScreen() {
 
   return (
     <Screen title={t(`missions.titles.${mission.type}`)} isScrollable>
-      <MissionCard mission={mission} hasLink={false} />
+      <MissionCard mission={mission} isHeading />
       <Section>
         <DetailRow mission={mission} name="address" icon="location-outline" onPress={copyText} />
         <DetailRow mission={mission} name="phone" icon="call-outline" onPress={openDialer} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
-import { IconButton } from '@/components/ui/icon-button';
+import { Button } from '@/components/ui/button';
 import { listMissingDetails } from '@/lib/missions/directory';
 import { useListMissionsQuery } from '@/store/api/missions-api';
 import { MissionAdminCard } from './mission-admin-card';
@@ -12,15 +12,14 @@ export function MissionsAdminScreen() {
   const { t } = useTranslation();
   const query = useListMissionsQuery();
   const addButton = (
-    <IconButton
+    <Button
       icon="add"
-      tone="onAccent"
       label={t('missions.admin.add')}
       onPress={() => router.push('/admin/missions/new')}
     />
   );
   return (
-    <Screen title={t('common.menu.adminMissions.title')} actions={addButton}>
+    <Screen title={t('common.menu.adminMissions.title')} footer={addButton}>
       <QueryView query={query}>
         {(missions) => (
           <MissionList
