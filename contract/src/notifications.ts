@@ -21,6 +21,8 @@ export const notificationSchema = z.object({
   /** The app route that the notification opens. */
   path: z.string(),
   targetId: z.string().nullable(),
+  /** The photo of the member who caused a `social` notification. Only the inbox list has it. */
+  avatarUrl: z.string().optional(),
   isRead: z.boolean(),
   createdAt: z.string(),
 });

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { issueToken } from '@eloba/server/modules/auth/auth.service';
 import { setUserBanned } from '@eloba/server/modules/people/people.account';
 import { connectNewMember, createDirectThread } from '@eloba/server/test/chats';
 import { tapButton } from '../support/controls';
@@ -72,4 +73,21 @@ test('a ban shows its reason, and the app resumes after an unban', async ({ open
   await tapButton(page, 'Check again');
   await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
   await expect.poll(countSockets).toBe(1);
+});
+
+test('a privacy switch is saved to the account', async ({ openApp, server }) => {
+  const member = await server.createMember();
+  const page = await openApp(member, '/settings/privacy');
+  await page.getByRole('switch', { name: 'Show my city' }).tap();
+  await expect.poll(async () => (await member.get('/me')).showsCity).toBe(false);
+});
+
+test('a member signs out another device', async ({ openApp, server }) => {
+  const member = await server.createMember();
+  const tablet = server.createClient(await issueToken(server.context, member.id, 'Tablet'));
+  const page = await openApp(member, '/settings/devices');
+  await tapButton(page, 'Sign out Tablet');
+  await tapButton(page, /^Sign out$/);
+  await expect(page.getByText('Tablet')).toBeHidden();
+  expect((await tablet.request('GET', '/me')).status).toBe(401);
 });

@@ -2,6 +2,7 @@ import type { Notification } from '@eloba/contract/notifications';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { IconCircle } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -17,7 +18,7 @@ export const NotificationCard = memo(function NotificationCard({
 }) {
   const { t } = useTranslation();
   const [markRead] = useMarkNotificationsReadMutation();
-  const { id, category, title, body, path, isRead } = notification;
+  const { id, category, title, body, path, avatarUrl, isRead } = notification;
   const age = formatTimeAgo(notification.createdAt);
   const spokenParts = [!isRead && t('notifications.unread'), title, body, age];
 
@@ -32,7 +33,15 @@ export const NotificationCard = memo(function NotificationCard({
       className={`flex-row rounded-[18px] px-3 py-3 ${isRead ? '' : 'border-accent'}`}
       onPress={openNotification}
     >
-      <IconCircle name={CATEGORY_ICONS[category]} size={42} tone={isRead ? 'accent' : 'onAccent'} />
+      {avatarUrl ? (
+        <Avatar name="" url={avatarUrl} size={42} />
+      ) : (
+        <IconCircle
+          name={CATEGORY_ICONS[category]}
+          size={42}
+          tone={isRead ? 'accent' : 'onAccent'}
+        />
+      )}
       <View className="flex-1 gap-0.5">
         <Text variant="label">{title}</Text>
         {body ? (

@@ -4,6 +4,7 @@ import { useFormDraft } from '@/hooks/common/use-form-draft';
 import { useZodForm } from '@/hooks/common/use-zod-form';
 import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+import { deleteLocalFile } from '@/lib/upload/local-files';
 import { saveWithPhoto } from '@/lib/upload/save-with-photo';
 import { profileFormSchema, toProfileFormValues } from '@/schema/profile.schema';
 import { useUpdateAccountMutation } from '@/store/api/account-api';
@@ -36,8 +37,12 @@ export function useProfileForm() {
   const { deleteDraft } = useFormDraft(zodForm.form, { key: 'profile' });
 
   async function discardChanges() {
+    const files = zodForm.form.getValues(['avatar', 'cvFile']);
     zodForm.form.reset(savedValues);
     await deleteDraft();
+    for (const file of files) {
+      if (file && typeof file !== 'string') await deleteLocalFile(file);
+    }
   }
 
   return { ...zodForm, hasChanges: zodForm.form.formState.isDirty, discardChanges };

@@ -11,6 +11,8 @@ import type { ServerContext } from '../../platform/context';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
 import { publishEvent } from '../../platform/realtime/publisher';
 import type { Viewer } from '../../platform/viewer';
+import { buildMediaUrl } from '../media/media.urls';
+import { users } from '../people/people.tables';
 import { toNotification } from './notifications.service';
 import { inboxEntries, notifications } from './notifications.tables';
 
@@ -25,9 +27,10 @@ export async function listNotifications(
 ): Promise<Page<Notification>> {
   const { userId, createdAt, notificationId, isRead } = inboxEntries;
   const rows = await context.db
-    .select({ content: notifications, createdAt, isRead })
+    .select({ content: notifications, createdAt, isRead, avatarKey: users.avatarKey })
     .from(inboxEntries)
     .innerJoin(notifications, eq(notifications.id, notificationId))
+    .leftJoin(users, and(eq(users.id, notifications.actorId), eq(notifications.category, 'social')))
     .where(and(eq(userId, viewer.id), buildCursorFilter(query.cursor, createdAt, notificationId)))
     .orderBy(desc(createdAt), desc(notificationId))
     .limit(query.limit + 1);
@@ -35,7 +38,10 @@ export async function listNotifications(
     rows,
     query.limit,
     (row) => [row.createdAt, row.content.id],
-    (row) => toNotification(row.content, viewer.language, row.isRead),
+    (row) => ({
+      ...toNotification(row.content, viewer.language, row.isRead),
+      avatarUrl: row.avatarKey ? buildMediaUrl(context, row.avatarKey, 'thumbnail') : undefined,
+    }),
   );
 }
 

@@ -45,8 +45,9 @@ export async function sendNotification(context: ServerContext, input: Notificati
       .returning();
     if (!row) return;
 
+    // The lock drops a recipient whose account is being deleted, who would fail the whole insert.
     const { rows: members } = await transaction.db.execute<{ id: string; language: Language }>(sql`
-      with recipient as (select id, language from ${users} where ${isRecipient}),
+      with recipient as (select id, language from ${users} where ${isRecipient} for key share),
       inserted as (
         insert into ${inboxEntries} (notification_id, user_id, created_at)
         select ${row.id}, id, ${row.createdAt} from recipient)

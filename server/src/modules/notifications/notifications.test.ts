@@ -5,7 +5,9 @@ import { connectNewMember } from '../../../test/chats';
 import { createMembers, listAllIds } from '../../../test/people';
 import { waitForEvent } from '../../../test/test-server';
 import { useTestServer } from '../../../test/use-test-server';
+import { runInTransaction } from '../../platform/context';
 import { setUserBanned } from '../people/people.account';
+import { deleteAccount } from '../people/people.deletion';
 import { NOTIFICATION_LIFETIME_MS } from './inbox.service';
 import { sendNotification } from './notifications.service';
 import { PUSH_BATCH_SIZE } from './push.service';
@@ -79,6 +81,25 @@ describe('inbox', () => {
     await notifyMember(member, { actorId: actor.id });
     await removeActor(member, actor);
     expect(await listAllIds(member, '/notifications')).toEqual([]);
+  });
+
+  it('reaches the other recipients while one account is being deleted', async () => {
+    const [leaving, remaining] = await createMembers(server, 2);
+    const { pool } = server.context;
+    const countLockWaits = async () =>
+      (
+        await pool.query(
+          `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+        )
+      ).rowCount;
+    let sending;
+    await runInTransaction(server.context, async (transaction) => {
+      await deleteAccount(transaction, leaving.id);
+      sending = notifyMember(remaining, { recipients: [leaving.id, remaining.id] });
+      await expect.poll(countLockWaits, { timeout: 20_000 }).toBe(1);
+    });
+    await sending;
+    expect(await countUnread(remaining)).toBe(1);
   });
 
   it('removes a notification after 90 days', async () => {

@@ -38,6 +38,16 @@ describe('account deletion', () => {
     });
   });
 
+  it("succeeds for members who liked each other's posts and delete at once", async () => {
+    const members = await createMembers(server, 4);
+    for (const author of members) {
+      const post = await publishPost(server, author);
+      for (const member of members) await member.put(`/posts/${post.id}/like`);
+    }
+    const responses = await Promise.all(members.map((member) => member.request('DELETE', '/me')));
+    expect(responses.map(({ status }) => status)).toEqual([204, 204, 204, 204]);
+  });
+
   it('gives the event seat to the waitlist', async () => {
     const { event, path } = await createEvent(server, { capacity: 1 });
     const attendee = await createAttendee(server, event);

@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
+import { acquireTransactionLock } from '../../platform/database';
+import { getDatabaseErrorCode } from '../../platform/errors';
 import { dispatchDomainEvent } from '../../platform/module';
 import { disconnectSockets } from '../../platform/realtime/publisher';
 import { normalizeAddress } from '../auth/auth.address';
@@ -8,23 +10,40 @@ import { deleteAllFollows, lockFollowNetwork } from './follows.service';
 import { findUserId } from './people.account';
 import { users } from './people.tables';
 
+const DEADLOCK_ERROR_CODE = '40P01';
+const MAX_DELETION_ATTEMPTS = 3;
+
+async function deleteAccountRows(transaction: ServerContext, userId: string): Promise<void> {
+  // A deletion locks rows of every area in no fixed order, so two at once would deadlock.
+  await acquireTransactionLock(transaction.db, 'account_deletion');
+  await lockFollowNetwork(transaction, userId);
+  // This lock stops new references to the user, so the counts that listeners correct stay right.
+  const [user] = await transaction.db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('update');
+  if (!user) return;
+
+  await dispatchDomainEvent(transaction, 'accountDeleting', { userId });
+  await deleteAllFollows(transaction, userId);
+  await transaction.db.delete(users).where(eq(users.id, userId));
+  await disconnectSockets(transaction, userId);
+}
+
 /** Deletes the account and all that cascades from it. Does nothing when it is already gone. */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
-  await runInTransaction(context, async (transaction) => {
-    await lockFollowNetwork(transaction, userId);
-    // This lock stops new references to the user, so the counts that listeners correct stay right.
-    const [user] = await transaction.db
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('update');
-    if (!user) return;
-
-    await dispatchDomainEvent(transaction, 'accountDeleting', { userId });
-    await deleteAllFollows(transaction, userId);
-    await transaction.db.delete(users).where(eq(users.id, userId));
-    await disconnectSockets(transaction, userId);
-  });
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await runInTransaction(context, (transaction) =>
+        deleteAccountRows(transaction, userId),
+      );
+    } catch (error) {
+      // Another member's write, such as a like on this account's post, can still deadlock with it.
+      const isDeadlock = getDatabaseErrorCode(error) === DEADLOCK_ERROR_CODE;
+      if (!isDeadlock || attempt === MAX_DELETION_ATTEMPTS) throw error;
+    }
+  }
 }
 
 /** Verifies a deletion code, and returns false when the address has no account. */
