@@ -1,6 +1,7 @@
 import { createPhoto } from '@eloba/server/test/media-files';
 import { createPdf } from '@eloba/server/test/people';
-import { chooseFile, tapButton } from '../support/controls';
+import { pickFiles } from '../support/composer';
+import { tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('a profile draft with a photo and a CV survives a restart and is saved', async ({
@@ -9,13 +10,13 @@ test('a profile draft with a photo and a CV survives a restart and is saved', as
 }) => {
   const member = await server.createMember();
   const page = await openApp(member, '/people/edit');
-  await chooseFile(page, 'Choose a photo', {
+  await pickFiles(page, 'Choose a photo', {
     name: 'me.jpg',
     mimeType: 'image/jpeg',
     buffer: await createPhoto(),
   });
   await page.getByLabel('Remove the photo').waitFor();
-  await chooseFile(page, 'Upload a PDF', {
+  await pickFiles(page, 'Upload a PDF instead', {
     name: 'cv.pdf',
     mimeType: 'application/pdf',
     buffer: await createPdf(),

@@ -22,6 +22,10 @@ test('settings', async ({ openApp, server, t, captureScreen }) => {
   }
   await tapButton(page, t('settings.theme.title'));
   await captureScreen(page, 'settings-2-theme');
+  await member.delete(`/users/${blocked.id}/block`);
+  await page.goto('/settings/blocked');
+  await page.getByText(t('settings.blocked.emptyTitle')).waitFor();
+  await captureScreen(page, 'settings-blocked-empty');
   for (const name of ['rules', 'notice']) {
     await page.goto(`/settings/${name}`);
     await page.getByRole('heading', { name: t(`settings.${name}.title`) }).waitFor();

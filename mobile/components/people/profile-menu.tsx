@@ -2,15 +2,13 @@ import type { UserSummary } from '@eloba/contract/people';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportSheet, type ReportSheetTarget } from '@/components/moderation/report-sheet';
-import { ActionSheet } from '@/components/ui/action-sheet';
-import { IconButton } from '@/components/ui/icon-button';
+import { MenuButton } from '@/components/ui/menu-button';
 import { useBlockUser } from '@/hooks/people/use-block-user';
 import { navigateBack } from '@/lib/navigation';
 
 export function ProfileMenu({ user }: { user: UserSummary }) {
   const { t } = useTranslation();
   const { blockUser } = useBlockUser();
-  const [isOpen, setIsOpen] = useState(false);
   const [reportTarget, setReportTarget] = useState<ReportSheetTarget | null>(null);
 
   async function blockAndLeave() {
@@ -19,15 +17,8 @@ export function ProfileMenu({ user }: { user: UserSummary }) {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
+      <MenuButton
         title={user.displayName}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
         actions={[
           {
             label: t('common.report'),

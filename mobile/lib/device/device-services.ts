@@ -6,6 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { connectSocket } from '../realtime/socket-connection';
 import type { AppServices, SharedFile } from '../services';
+import { SHARED_FILES_DIRECTORY } from '../storage/account-storage';
 import { deviceCallServices } from './call-services';
 import { startCrashReporter } from './crash-reporter';
 import { DeviceDateTimePicker } from './date-time-picker';
@@ -14,8 +15,8 @@ import { deviceMapServices } from './map-services';
 import { clearVideoCache, limitVideoCache } from './video-cache';
 
 async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.document, SHARED_FILES_DIRECTORY, name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType });
 }

@@ -1,5 +1,8 @@
 import { getServices } from '../services';
 
+/** Holds the files handed to the share sheet, such as a data export, until the account signs out. */
+export const SHARED_FILES_DIRECTORY = 'shared-files';
+
 /** Storage keys and file paths under this prefix are deleted when the account signs out. */
 export function buildAccountKey(accountId: string, name: string): string {
   return `accounts/${accountId}/${name}`;
@@ -24,4 +27,5 @@ export async function deleteAccountData(accountId: string): Promise<void> {
   const prefix = buildAccountKey(accountId, '');
   await Promise.all((await listStorageKeys(prefix)).map((key) => storage.removeItem(key)));
   await files.deleteDirectory(prefix);
+  await files.deleteDirectory(SHARED_FILES_DIRECTORY);
 }
