@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import { mountApp } from '@/components/app/mount-app';
 import { createBrowserServices } from './browser-services';
+import { enableCameraRecording } from './camera-recording';
 import { mountDevPanel } from './dev-panel';
 import { fixMediaQuirks } from './media-quirks';
 import { enableScopedThemes } from './scoped-themes';
@@ -12,6 +13,7 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 const apiUrl = sessionStorage.getItem('api-url') ?? process.env.EXPO_PUBLIC_API_URL ?? '';
 
 enableScopedThemes();
+enableCameraRecording();
 fixMediaQuirks();
 mountDevPanel(apiUrl);
 mountApp(createBrowserServices(apiUrl));
