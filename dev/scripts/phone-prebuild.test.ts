@@ -114,6 +114,8 @@ describe('the release prebuild', () => {
       'RECORD_AUDIO',
       'VIBRATE',
       'WAKE_LOCK',
+      // expo-image-picker's camera needs it before Android 10.
+      'WRITE_EXTERNAL_STORAGE',
     ]);
   });
 

@@ -7,6 +7,7 @@ import {
   openCallDevices,
   sendCandidatesFirst,
 } from '../support/calls';
+import { getMessageLog } from '../support/chats';
 import { expect, test } from '../support/fixtures';
 
 test('two browsers exchange audio and video, then release their devices', async ({
@@ -30,7 +31,7 @@ test('two browsers exchange audio and video, then release their devices', async 
     await expect(page.getByRole('dialog')).toBeHidden();
     expect(await listLiveTrackKinds(page)).toEqual([]);
   }
-  await expect(caller.getByText(/video call/i)).toBeVisible();
+  await expect(getMessageLog(caller).getByText('Video call')).toBeVisible();
 });
 
 test('three browsers exchange audio and video, and two go on', async ({ openApp, server }) => {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -6,6 +5,7 @@ import { Text } from '@/components/ui/text';
 import { type AppErrorCode, translateError } from '@/lib/api/app-error';
 import { hangUpCall, startCall } from '@/lib/calls/call-commands';
 import type { CallState, UnsuccessfulOutcome } from '@/lib/calls/call-state';
+import { requestVoiceNote } from '@/lib/calls/voice-note-request';
 import { CallIdentity } from './call-identity';
 import { CloseCallButton } from './close-call-button';
 
@@ -28,7 +28,7 @@ export function CallOutcome({ call: { chat, mode }, outcome, errorCode }: CallOu
 
   function recordVoiceNote() {
     hangUpCall();
-    router.navigate(`/chats/${chat.threadId}?voiceNote=${Date.now()}`);
+    requestVoiceNote(chat.threadId);
   }
 
   return (

@@ -13,6 +13,8 @@ const VIBRATION_PATTERN = [0, ...Array<number>(RING_TIMEOUT_SEC).fill(SECOND_MS)
 const RINGTONE = Platform.OS === 'ios' ? '_BUNDLE_' : '_DEFAULT_';
 const RINGBACK = Platform.OS === 'ios' ? '_BUNDLE_' : '_DTMF_';
 
+let isSpeakerDefault = false;
+
 export const deviceCallAudio: CallAudioService = {
   startRingtone() {
     InCallManager.startRingtone(RINGTONE, VIBRATION_PATTERN, 'default', RING_TIMEOUT_SEC);
@@ -25,7 +27,7 @@ export const deviceCallAudio: CallAudioService = {
   },
 
   startSession(mode, notificationTitle) {
-    // A video session starts on the speaker, and an audio session on the earpiece.
+    isSpeakerDefault = mode === 'video';
     InCallManager.start({ media: mode === 'video' ? 'video' : 'audio' });
     const stopService =
       Platform.OS === 'android' ? startOngoingCallService(notificationTitle) : undefined;
@@ -35,5 +37,10 @@ export const deviceCallAudio: CallAudioService = {
     };
   },
 
-  setSpeakerOn: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
+  setSpeakerOn(isOn) {
+    // On Android `false` forces the earpiece, whereas the default route prefers a headset.
+    const forcedState = isOn || isSpeakerDefault ? isOn : null;
+    // @ts-expect-error -- The library documents null as the default route; its types omit it.
+    InCallManager.setForceSpeakerphoneOn(forcedState);
+  },
 };
