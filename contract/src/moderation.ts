@@ -24,6 +24,7 @@ export const caseDecisionSchema = z.discriminatedUnion('action', [
 export type CaseDecision = z.infer<typeof caseDecisionSchema>;
 
 const reportedMediaSchema = z.object({
+  key: z.string(),
   kind: z.enum(MEDIA_KINDS),
   url: z.string(),
   thumbnailUrl: z.string().nullable(),

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/components/app/more-screen';
+export { MarketplaceScreen as default } from '@/components/listings/marketplace-screen';

@@ -2,6 +2,7 @@ import type { Listing, ListingCategory } from '@eloba/contract/listings';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { RemoteImage } from '@/components/ui/image';
+import { Text } from '@/components/ui/text';
 
 export const CATEGORY_ICONS: Record<ListingCategory, IconName> = {
   hospitality: 'restaurant-outline',
@@ -37,6 +38,18 @@ export function ListingCover({ listing, className }: { listing: Listing; classNa
           className="absolute inset-0"
         />
       )}
+    </View>
+  );
+}
+
+/** A dark pill in the top right corner of a photo. */
+export function PhotoCounter({ text }: { text: string }) {
+  return (
+    <View aria-hidden className="absolute right-2.5 top-2.5 flex-row items-center gap-1 rounded-full bg-black/70 px-2 py-0.5">
+      <Icon name="images-outline" size={12} tone="onMedia" />
+      <Text variant="caption" tone="onMedia">
+        {text}
+      </Text>
     </View>
   );
 }

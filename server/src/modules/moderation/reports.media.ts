@@ -22,6 +22,7 @@ export async function loadCaseReportConverter(context: ServerContext, rows: Repo
     const baseUrl = `${context.config.PUBLIC_URL}/moderation/reports/${reportId}/files/${key}`;
     const hasThumbnail = kind === 'image' || kind === 'video';
     return {
+      key,
       kind,
       url: `${baseUrl}/${MEDIA_FILES[kind].name}`,
       thumbnailUrl: hasThumbnail ? `${baseUrl}/${MEDIA_FILES.thumbnail.name}` : null,

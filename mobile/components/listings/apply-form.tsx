@@ -1,0 +1,61 @@
+import { createApplicationSchema, MAX_APPLICATION_NOTE_LENGTH } from '@eloba/contract/applications';
+import type { Listing } from '@eloba/contract/listings';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@/components/form/text-field';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ErrorNotice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { useAccount } from '@/hooks/common/use-account';
+import { useFormDraft } from '@/hooks/common/use-form-draft';
+import { useZodForm } from '@/hooks/common/use-zod-form';
+import { showToast } from '@/lib/toast';
+import { useCreateApplicationMutation } from '@/store/api/listings-api';
+import { ApplicantDetails } from './applicant-details';
+
+export function ApplyForm({ listing, onClose }: { listing: Listing; onClose(): void }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const [createApplication] = useCreateApplicationMutation();
+  const { form, control, submit, submitError, isSubmitting } = useZodForm(
+    createApplicationSchema,
+    { note: '', clientId: randomUUID() },
+    async (values): Promise<void> => {
+      await createApplication({ ...values, listingId: listing.id }).unwrap();
+      await deleteDraft();
+      showToast(t('listings.apply.sent'));
+      onClose();
+    },
+  );
+  const { deleteDraft } = useFormDraft(form, { key: `applications/${listing.id}` });
+
+  function openProfileEditor() {
+    onClose();
+    router.push('/people/edit');
+  }
+
+  return (
+    <>
+      <Text tone="muted">{t('listings.apply.sharing', { name: listing.poster.displayName })}</Text>
+      <Card>
+        <ApplicantDetails
+          profile={account}
+          subtitle={t(account.cvUrl ? 'listings.apply.editProfile' : 'listings.apply.addCv')}
+          onPress={openProfileEditor}
+        />
+      </Card>
+      <TextField
+        control={control}
+        name="note"
+        label={t('listings.apply.note')}
+        isOptional
+        multiline
+        maxCharacters={MAX_APPLICATION_NOTE_LENGTH}
+      />
+      <ErrorNotice error={submitError} />
+      <Button label={t('listings.apply.send')} isLoading={isSubmitting} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import type { Listing, ListingKind } from '@eloba/contract/listings';
+import { router, useNavigation } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/common/screen';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { PillSwitch } from '@/components/ui/pill-switch';
+import { useFormDraft } from '@/hooks/common/use-form-draft';
+import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useSubmitListing } from '@/hooks/listings/use-submit-listing';
+import { requestConfirmation } from '@/lib/confirmation';
+import { showSubmittedToast } from '@/lib/listings/listing-status';
+import { navigateBack } from '@/lib/navigation';
+import { showErrorToast } from '@/lib/toast';
+import { deleteLocalFile } from '@/lib/upload/local-files';
+import { listingFormSchema, type ListingFormValues } from '@/schema/listing.schema';
+import { ListingFields } from './listing-fields';
+import { getKindOptions } from './listing-options';
+import { RejectReason } from './listing-status';
+
+interface ListingEditorProps {
+  initialValues: ListingFormValues;
+  /** The listing to change. Without it, the editor creates one. */
+  listing?: Listing;
+}
+
+export function ListingEditor({ initialValues, listing }: ListingEditorProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { submitListing, uploadProgress } = useSubmitListing(listing?.id);
+  const { form, control, submit, submitError, isSubmitting } = useZodForm(
+    listingFormSchema,
+    initialValues,
+    async (values): Promise<void> => {
+      const savedListing = await submitListing(values);
+      await deleteDraftAndPhotos();
+      showSubmittedToast(savedListing);
+      // The member can leave the editor during a slow upload.
+      if (!navigation.isFocused()) return;
+      if (listing) navigateBack();
+      else router.replace(`/listings/${savedListing.id}`);
+    },
+  );
+  const { deleteDraft } = useFormDraft(form, { key: `listings/${listing?.id ?? 'new'}` });
+  const kind = useWatch({ control, name: 'kind' });
+  const { isDirty, errors } = form.formState;
+  const fieldsError = Object.keys(errors).length > 0 && { code: 'invalid_request' };
+  const needsReview = kind === 'job' || listing?.isHeld || listing?.status === 'rejected';
+
+  async function deleteDraftAndPhotos(): Promise<void> {
+    await deleteDraft();
+    for (const photo of form.getValues('photos')) {
+      if ('path' in photo) await deleteLocalFile(photo);
+    }
+  }
+
+  async function confirmDiscarding() {
+    const isConfirmed = await requestConfirmation({
+      title: t('listings.editor.discardTitle'),
+      confirmLabel: t('listings.editor.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deleteDraftAndPhotos().then(navigateBack, showErrorToast);
+  }
+
+  function selectKind(selectedKind: ListingKind) {
+    if (selectedKind === kind) return;
+    form.setValue('category', null);
+    form.setValue('pricePeriod', 'month');
+    form.setValue('kind', selectedKind, { shouldDirty: true });
+  }
+
+  function getSubmitLabel(): string {
+    if (uploadProgress) return t('listings.editor.uploading', uploadProgress);
+    if (needsReview) return t('listings.editor.sendForReview');
+    return t(listing ? 'common.save' : 'listings.editor.publish');
+  }
+
+  return (
+    <Screen
+      title={t(listing ? 'listings.editor.editTitle' : 'listings.editor.newTitle')}
+      isScrollable
+      actions={
+        isDirty && (
+          <IconButton
+            icon="trash-outline"
+            label={t('listings.editor.discard')}
+            isDisabled={isSubmitting}
+            onPress={confirmDiscarding}
+          />
+        )
+      }
+      footer={
+        <>
+          <ErrorNotice error={submitError ?? fieldsError} />
+          <Button label={getSubmitLabel()} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      {!listing && <PillSwitch options={getKindOptions()} value={kind} onChange={selectKind} />}
+      {listing && <RejectReason listing={listing} />}
+      {kind === 'job' && (
+        <Notice
+          icon="shield-checkmark-outline"
+          message={t(listing?.status === 'live' ? 'listings.editor.liveJobHint' : 'listings.editor.jobHint')}
+        />
+      )}
+      <ListingFields control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { MAX_QUEUE_COUNT } from '@eloba/contract/moderation';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen } from '@/components/common/screen';
+import { UnderlineTabs } from '@/components/ui/underline-tabs';
+import { useGetQueueCountsQuery } from '@/store/api/moderation-api';
+import { AuditLog } from './audit-log';
+import { BannedUsers } from './banned-users';
+import { ListingQueue } from './listing-queue';
+import { QueueSheets } from './queue-sheets';
+import { ReportQueue } from './report-queue';
+
+const TAB_CONTENTS = { listings: ListingQueue, reports: ReportQueue, bans: BannedUsers, log: AuditLog };
+type Tab = keyof typeof TAB_CONTENTS;
+
+export function QueueScreen() {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<Tab>('listings');
+  const { data: counts, refetch: refetchCounts } = useGetQueueCountsQuery();
+  const TabContent = TAB_CONTENTS[tab];
+
+  function buildOption(value: Tab, count = 0) {
+    const title = t(`moderation.tabs.${value}.title`);
+    const countText = count < MAX_QUEUE_COUNT ? count : `${MAX_QUEUE_COUNT - 1}+`;
+    return { value, label: count > 0 ? `${title} (${countText})` : title };
+  }
+
+  function selectTab(selectedTab: Tab) {
+    setTab(selectedTab);
+    void refetchCounts();
+  }
+
+  return (
+    <Screen title={t('common.menu.queue.title')}>
+      <View className="pb-1">
+        <UnderlineTabs
+          options={[
+            buildOption('listings', counts?.listingCount),
+            buildOption('reports', counts?.caseCount),
+            buildOption('bans'),
+            buildOption('log'),
+          ]}
+          value={tab}
+          onChange={selectTab}
+        />
+      </View>
+      <QueueSheets>{(sheets) => <TabContent sheets={sheets} />}</QueueSheets>
+    </Screen>
+  );
+}
