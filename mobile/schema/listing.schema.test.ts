@@ -31,7 +31,10 @@ it.each([
   ['1.500', 1500],
   ['', null],
 ])('reads "%s" as %p in every price field', (text, amount) => {
-  expect(parseListing({ price: text, deposit: text }).data).toMatchObject({ price: amount, deposit: amount });
+  expect(parseListing({ price: text, deposit: text }).data).toMatchObject({
+    price: amount,
+    deposit: amount,
+  });
   expect(parseFilter(text, text).data).toMatchObject({ minPrice: amount, maxPrice: amount });
 });
 

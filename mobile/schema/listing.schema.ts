@@ -15,7 +15,10 @@ import { localFileSchema } from './photo.schema';
 const { category, rooms } = listingContentSchema.shape;
 
 /** A photo that the listing already has, or a newly picked file. */
-const listingPhotoSchema = z.union([z.object({ key: z.string(), url: z.string() }), localFileSchema]);
+const listingPhotoSchema = z.union([
+  z.object({ key: z.string(), url: z.string() }),
+  localFileSchema,
+]);
 export type ListingPhoto = z.infer<typeof listingPhotoSchema>;
 
 const fieldsSchema = listingContentSchema.omit({ cityId: true }).extend({

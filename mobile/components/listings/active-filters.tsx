@@ -17,7 +17,9 @@ export function ActiveFilters({ filter, onChange }: ActiveFiltersProps) {
 
   function formatBound(name: 'minPrice' | 'maxPrice') {
     if (filter[name] === null) return null;
-    return t(`listings.filter.bounds.${name}`, { amount: formatMoney(filter[name], filter.currency) });
+    return t(`listings.filter.bounds.${name}`, {
+      amount: formatMoney(filter[name], filter.currency),
+    });
   }
 
   const labels = {

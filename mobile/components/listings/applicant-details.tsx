@@ -15,7 +15,12 @@ export function ApplicantDetails({ profile, ...rowProps }: ApplicantDetailsProps
   const { displayName, avatarUrl, bio, skills } = profile;
   return (
     <>
-      <Row className="-my-2" title={displayName} leading={<Avatar name={displayName} url={avatarUrl} size={48} />} {...rowProps} />
+      <Row
+        className="-my-2"
+        title={displayName}
+        leading={<Avatar name={displayName} url={avatarUrl} size={48} />}
+        {...rowProps}
+      />
       {bio ? <Text tone="muted">{bio}</Text> : null}
       {skills.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5">

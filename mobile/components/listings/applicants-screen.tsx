@@ -26,7 +26,13 @@ function ApplicantCard({ application }: { application: ReceivedApplication }) {
         onPress={() => router.push(`/people/${applicant.id}`)}
       />
       <Quote text={application.note} />
-      <Button isCompact icon="chatbubble-outline" label={t('listings.applicants.reply')} isLoading={isOpening} onPress={openChat} />
+      <Button
+        isCompact
+        icon="chatbubble-outline"
+        label={t('listings.applicants.reply')}
+        isLoading={isOpening}
+        onPress={openChat}
+      />
     </Card>
   );
 }

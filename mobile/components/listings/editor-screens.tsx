@@ -1,8 +1,7 @@
 import { listingContentSchema } from '@eloba/contract/listings';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { getVisibleData, QueryPlaceholder } from '@/components/common/query-view';
-import { Screen } from '@/components/common/screen';
+import { QueryScreen } from '@/components/common/query-screen';
 import { useAccount } from '@/hooks/common/use-account';
 import { createEmptyListingForm, toListingForm } from '@/schema/listing.schema';
 import { useGetListingQuery } from '@/store/api/listings-api';
@@ -18,15 +17,16 @@ export function EditListingScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const account = useAccount();
   const query = useGetListingQuery(id);
-  const listing = getVisibleData(query);
-  if (!listing) {
-    return (
-      <Screen title={t('listings.editor.editTitle')} isScrollable>
-        <QueryPlaceholder query={query} />
-      </Screen>
-    );
-  }
-  if (listing.posterId !== account.id) return <Redirect href={`/listings/${id}`} />;
-  // The key replaces a form that was filled from an outdated cached copy.
-  return <ListingEditor key={listing.revision} listing={listing} initialValues={toListingForm(listing)} />;
+  return (
+    <QueryScreen title={t('listings.editor.editTitle')} query={query}>
+      {(listing) =>
+        listing.posterId === account.id ? (
+          // The key replaces a form that was filled from an outdated cached copy.
+          <ListingEditor key={listing.revision} listing={listing} initialValues={toListingForm(listing)} />
+        ) : (
+          <Redirect href={`/listings/${id}`} />
+        )
+      }
+    </QueryScreen>
+  );
 }

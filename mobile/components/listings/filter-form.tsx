@@ -33,7 +33,12 @@ export function FilterForm({ kind, filter, onApply, onReset }: FilterFormProps) 
       <View className="flex-row gap-3">
         {(['minPrice', 'maxPrice'] as const).map((name) => (
           <View key={name} className="flex-1">
-            <AmountField control={control} name={name} label={t(`listings.filter.${name}`)} currency={currency} />
+            <AmountField
+              control={control}
+              name={name}
+              label={t(`listings.filter.${name}`)}
+              currency={currency}
+            />
           </View>
         ))}
       </View>

@@ -45,7 +45,10 @@ export function ListingCover({ listing, className }: { listing: Listing; classNa
 /** A dark pill in the top right corner of a photo. */
 export function PhotoCounter({ text }: { text: string }) {
   return (
-    <View aria-hidden className="absolute right-2.5 top-2.5 flex-row items-center gap-1 rounded-full bg-black/70 px-2 py-0.5">
+    <View
+      aria-hidden
+      className="absolute right-2.5 top-2.5 flex-row items-center gap-1 rounded-full bg-black/70 px-2 py-0.5"
+    >
       <Icon name="images-outline" size={12} tone="onMedia" />
       <Text variant="caption" tone="onMedia">
         {text}

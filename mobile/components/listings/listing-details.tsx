@@ -34,7 +34,10 @@ export function ListingDetails({ listing }: { listing: Listing }) {
           <Text selectable>{listing.description}</Text>
         </Card>
       ) : null}
-      <PersonRow user={listing.poster} subtitle={t('listings.memberSince', { date: formatLongDate(listing.poster.memberSince) })} />
+      <PersonRow
+        user={listing.poster}
+        subtitle={t('listings.memberSince', { date: formatLongDate(listing.poster.memberSince) })}
+      />
     </>
   );
 }

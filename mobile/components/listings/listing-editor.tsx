@@ -104,7 +104,9 @@ export function ListingEditor({ initialValues, listing }: ListingEditorProps) {
       {kind === 'job' && (
         <Notice
           icon="shield-checkmark-outline"
-          message={t(listing?.status === 'live' ? 'listings.editor.liveJobHint' : 'listings.editor.jobHint')}
+          message={t(
+            listing?.status === 'live' ? 'listings.editor.liveJobHint' : 'listings.editor.jobHint',
+          )}
         />
       )}
       <ListingFields control={control} />

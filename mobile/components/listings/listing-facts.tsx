@@ -27,7 +27,10 @@ export function ListingFacts({ listing }: { listing: Listing }) {
       availableFrom && t('listings.facts.availableFrom', { date: formatLongDate(availableFrom) }),
     ],
     ['id-card-outline', listing.allowsRegistration && t('listings.facts.registration')],
-    ['close-circle-outline', listing.allowsRegistration === false && t('listings.facts.noRegistration')],
+    [
+      'close-circle-outline',
+      listing.allowsRegistration === false && t('listings.facts.noRegistration'),
+    ],
     ['sparkles-outline', condition && t(`listings.conditions.${condition}`)],
   ];
   const badges = facts.flatMap(([icon, label]) =>

@@ -40,7 +40,10 @@ export function ListingFields({ control }: { control: ListingControl }) {
       {details.has('employmentType') && (
         <ChoiceField
           {...bindField('employmentType')}
-          options={EMPLOYMENT_TYPES.map((value) => ({ value, label: t(`listings.employmentTypes.${value}`) }))}
+          options={EMPLOYMENT_TYPES.map((value) => ({
+            value,
+            label: t(`listings.employmentTypes.${value}`),
+          }))}
         />
       )}
       {details.has('condition') && (
@@ -65,11 +68,24 @@ export function ListingFields({ control }: { control: ListingControl }) {
         isOptional
         currency={currency}
       />
-      <ChoiceField control={control} name="currency" label={t('common.currency')} options={CURRENCY_OPTIONS} />
-      {details.has('pricePeriod') && <ChoiceField {...bindField('pricePeriod')} options={getPeriodOptions(kind)} />}
-      {details.has('deposit') && <AmountField {...bindField('deposit')} isOptional currency={currency} />}
-      {details.has('rooms') && <TextField {...bindField('rooms')} isOptional keyboardType="number-pad" />}
-      {details.has('availableFrom') && <DateTimeField {...bindField('availableFrom')} isOptional mode="date" />}
+      <ChoiceField
+        control={control}
+        name="currency"
+        label={t('common.currency')}
+        options={CURRENCY_OPTIONS}
+      />
+      {details.has('pricePeriod') && (
+        <ChoiceField {...bindField('pricePeriod')} options={getPeriodOptions(kind)} />
+      )}
+      {details.has('deposit') && (
+        <AmountField {...bindField('deposit')} isOptional currency={currency} />
+      )}
+      {details.has('rooms') && (
+        <TextField {...bindField('rooms')} isOptional keyboardType="number-pad" />
+      )}
+      {details.has('availableFrom') && (
+        <DateTimeField {...bindField('availableFrom')} isOptional mode="date" />
+      )}
       {details.has('allowsRegistration') && (
         <ChoiceField
           {...bindField('allowsRegistration')}

@@ -20,12 +20,24 @@ export function ListingFooter({ listing, isOwn }: { listing: Listing; isOwn: boo
     return (
       <>
         <PosterButtons listing={listing} onShowAll={openSheet} />
-        <PosterActionSheet listing={listing} isOpen={isOpen} onClose={closeSheet} onDeleted={navigateBack} />
+        <PosterActionSheet
+          listing={listing}
+          isOpen={isOpen}
+          onClose={closeSheet}
+          onDeleted={navigateBack}
+        />
       </>
     );
   }
   if (listing.kind !== 'job') {
-    return <Button icon="chatbubble-outline" label={t('listings.message')} isLoading={isOpening} onPress={openChat} />;
+    return (
+      <Button
+        icon="chatbubble-outline"
+        label={t('listings.message')}
+        isLoading={isOpening}
+        onPress={openChat}
+      />
+    );
   }
   return (
     <>

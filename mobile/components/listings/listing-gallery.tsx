@@ -23,17 +23,27 @@ export function ListingGallery({ media }: { media: VisualMedia[] }) {
           pagingEnabled
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))}
+          onScroll={({ nativeEvent }) =>
+            setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
+          }
         >
           {media.map(({ url, thumbnailUrl, placeholder }, index) => (
             <View key={url} style={pageSize} className="overflow-hidden">
               {/* Only neighbouring photos load, to save data. */}
               {Math.abs(index - currentIndex) <= 1 && (
                 <>
-                  <RemoteImage url={thumbnailUrl} placeholder={placeholder} blurRadius={24} className="absolute inset-0" />
+                  <RemoteImage
+                    url={thumbnailUrl}
+                    placeholder={placeholder}
+                    blurRadius={24}
+                    className="absolute inset-0"
+                  />
                   <RemoteImage
                     accessible
-                    accessibilityLabel={t('listings.photos.position', { position: index + 1, total: media.length })}
+                    accessibilityLabel={t('listings.photos.position', {
+                      position: index + 1,
+                      total: media.length,
+                    })}
                     url={url}
                     contentFit="contain"
                     className="absolute inset-0"

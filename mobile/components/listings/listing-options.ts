@@ -30,5 +30,8 @@ export function getCategoryOptions(kind: ListingKind) {
 }
 
 export function getPeriodOptions(kind: ListingKind) {
-  return PERIODS_BY_KIND[kind].map((value) => ({ value, label: i18n.t(`listings.periods.${value}`) }));
+  return PERIODS_BY_KIND[kind].map((value) => ({
+    value,
+    label: i18n.t(`listings.periods.${value}`),
+  }));
 }

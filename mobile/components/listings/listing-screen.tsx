@@ -36,9 +36,19 @@ function HeaderActions({ listing, isOwn }: { listing: Listing; isOwn: boolean })
         />
       )}
       {listing.status === 'live' && (
-        <IconButton icon="share-social-outline" label={t('common.share')} onPress={() => setOpenSheet('share')} />
+        <IconButton
+          icon="share-social-outline"
+          label={t('common.share')}
+          onPress={() => setOpenSheet('share')}
+        />
       )}
-      {!isOwn && <IconButton icon="flag-outline" label={t('common.report')} onPress={() => setOpenSheet('report')} />}
+      {!isOwn && (
+        <IconButton
+          icon="flag-outline"
+          label={t('common.report')}
+          onPress={() => setOpenSheet('report')}
+        />
+      )}
       <ShareSheet target={openSheet === 'share' ? target : null} onClose={closeSheet} />
       <ReportSheet target={openSheet === 'report' ? target : null} onClose={closeSheet} />
     </View>
@@ -70,7 +80,10 @@ export function ListingScreen() {
           {(isOwn || !isLive) && <ListingStatus listing={listing} />}
           <ListingDetails listing={listing} />
           {!isOwn && listing.scamSigns.length === 0 && (
-            <Notice icon="shield-checkmark-outline" message={t(`listings.safetyTips.${listing.kind}`)} />
+            <Notice
+              icon="shield-checkmark-outline"
+              message={t(`listings.safetyTips.${listing.kind}`)}
+            />
           )}
         </>
       ) : (

@@ -33,7 +33,9 @@ export function ListingStatus({ listing }: { listing: Listing }) {
   const hint =
     status === 'pending'
       ? t(isHeld ? 'listings.heldHint' : 'listings.pendingHint')
-      : status === 'live' && expiresAt && t('listings.liveUntil', { date: formatLongDate(expiresAt) });
+      : status === 'live' &&
+        expiresAt &&
+        t('listings.liveUntil', { date: formatLongDate(expiresAt) });
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -27,8 +27,8 @@ export function MarketplaceScreen() {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(emptyFilter);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const { city, ...priceFilter } = filter;
-  const filterCount = [city, filter.minPrice, filter.maxPrice, filter.pricePeriod].filter(
+  const { city, pricePeriod, ...priceRange } = filter;
+  const filterCount = [city, filter.minPrice, filter.maxPrice, pricePeriod].filter(
     (value) => value !== null,
   ).length;
   const isFiltered = filterCount > 0 || category !== undefined;
@@ -67,8 +67,17 @@ export function MarketplaceScreen() {
 
   const actions = (
     <>
-      <IconButton icon="pricetags-outline" label={t('common.menu.listings.title')} onPress={() => router.push('/listings/mine')} />
-      <IconButton icon="add" tone="onAccent" label={t('listings.editor.newTitle')} onPress={openEditor} />
+      <IconButton
+        icon="pricetags-outline"
+        label={t('common.menu.listings.title')}
+        onPress={() => router.push('/listings/mine')}
+      />
+      <IconButton
+        icon="add"
+        tone="onAccent"
+        label={t('listings.editor.newTitle')}
+        onPress={openEditor}
+      />
     </>
   );
   const listHeader = (
@@ -76,7 +85,10 @@ export function MarketplaceScreen() {
       <ChipGroup
         isScrollable
         label={t('listings.fields.category')}
-        options={[{ value: undefined, label: t('listings.allCategories') }, ...getCategoryOptions(kind)]}
+        options={[
+          { value: undefined, label: t('listings.allCategories') },
+          ...getCategoryOptions(kind),
+        ]}
         value={category}
         onChange={setCategory}
       />
@@ -102,11 +114,15 @@ export function MarketplaceScreen() {
         </View>
       </View>
       <ListingResults
-        filter={{ ...priceFilter, kind, category, cityId: city?.id, q: searchText }}
+        filter={{ ...priceRange, pricePeriod: pricePeriod ?? undefined, kind, category, cityId: city?.id, q: searchText }}
         header={listHeader}
         empty={isFiltered || searchText ? noMatchState : emptyState}
       />
-      <Sheet title={t('listings.filter.title')} isOpen={isFilterOpen} onClose={() => setIsFilterOpen(false)}>
+      <Sheet
+        title={t('listings.filter.title')}
+        isOpen={isFilterOpen}
+        onClose={() => setIsFilterOpen(false)}
+      >
         <FilterForm kind={kind} filter={filter} onApply={applyFilter} onReset={resetFilter} />
       </Sheet>
     </Screen>

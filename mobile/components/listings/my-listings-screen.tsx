@@ -14,7 +14,10 @@ import { Row } from '@/components/ui/row';
 import type { EmptyStateProps } from '@/components/ui/states';
 import { UnderlineTabs } from '@/components/ui/underline-tabs';
 import { formatTimeAgo } from '@/lib/format-time';
-import { useListOwnApplicationsInfiniteQuery, useListSavedListingsInfiniteQuery } from '@/store/api/listings-api';
+import {
+  useListOwnApplicationsInfiniteQuery,
+  useListSavedListingsInfiniteQuery,
+} from '@/store/api/listings-api';
 import { ListingRow } from './listing-row';
 import { StatusBadge } from './listing-status';
 import { PostedListings } from './posted-listings';
@@ -38,7 +41,9 @@ function SavedListings() {
       query={query}
       empty={useEmptyState('saved', 'bookmark-outline')}
       renderItem={({ item }) => (
-        <ListingRow listing={item}>{item.status !== 'live' && <StatusBadge listing={item} />}</ListingRow>
+        <ListingRow listing={item}>
+          {item.status !== 'live' && <StatusBadge listing={item} />}
+        </ListingRow>
       )}
     />
   );
@@ -56,7 +61,9 @@ function ApplicationCard({ application }: { application: SentApplication }) {
         subtitle={t('listings.mine.appliedAt', { time: formatTimeAgo(createdAt) })}
         onPress={jobStatus === 'hidden' ? undefined : () => router.push(`/listings/${listingId}`)}
       />
-      {jobStatus !== 'live' && <Badge tone="default" label={t(`listings.mine.jobStatuses.${jobStatus}`)} />}
+      {jobStatus !== 'live' && (
+        <Badge tone="default" label={t(`listings.mine.jobStatuses.${jobStatus}`)} />
+      )}
       <Quote text={note} />
     </Card>
   );
@@ -80,7 +87,12 @@ export function MyListingsScreen() {
     <Screen
       title={t('common.menu.listings.title')}
       actions={
-        <IconButton icon="add" tone="onAccent" label={t('listings.editor.newTitle')} onPress={() => router.push('/listings/new')} />
+        <IconButton
+          icon="add"
+          tone="onAccent"
+          label={t('listings.editor.newTitle')}
+          onPress={() => router.push('/listings/new')}
+        />
       }
     >
       <View className="pb-1">

@@ -29,7 +29,9 @@ export function PhotosField({ control }: { control: ListingControl }) {
 
   async function addPhotos() {
     setIsPicking(true);
-    const files = await pickPhotos(account.id, MAX_LISTING_PHOTOS - photos.length).catch(showErrorToast);
+    const files = await pickPhotos(account.id, MAX_LISTING_PHOTOS - photos.length).catch(
+      showErrorToast,
+    );
     if (files?.length) onChange([...photos, ...files]);
     setIsPicking(false);
   }

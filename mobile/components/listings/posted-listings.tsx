@@ -25,7 +25,11 @@ export function PostedListings() {
           icon: 'pricetags-outline',
           title: t('listings.mine.posted.empty'),
           message: t('listings.mine.posted.emptyHint'),
-          action: { label: t('listings.postFirst'), icon: 'add', onPress: () => router.push('/listings/new') },
+          action: {
+            label: t('listings.postFirst'),
+            icon: 'add',
+            onPress: () => router.push('/listings/new'),
+          },
         }}
         renderItem={({ item }) => (
           <Card className="px-3 py-3">
@@ -38,7 +42,11 @@ export function PostedListings() {
         )}
       />
       {sheetListing && (
-        <PosterActionSheet listing={sheetListing} isOpen={selectedListing !== null} onClose={() => setSelectedListing(null)} />
+        <PosterActionSheet
+          listing={sheetListing}
+          isOpen={selectedListing !== null}
+          onClose={() => setSelectedListing(null)}
+        />
       )}
     </>
   );

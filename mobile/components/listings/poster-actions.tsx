@@ -19,9 +19,19 @@ export function PosterButtons({ listing, isCompact, onShowAll }: PosterButtonsPr
   return (
     <View className="flex-row items-center gap-2">
       {mainAction && (
-        <Button {...mainAction} className="flex-1" isCompact={isCompact} variant={isCompact ? 'tinted' : 'primary'} />
+        <Button
+          {...mainAction}
+          className="flex-1"
+          isCompact={isCompact}
+          variant={isCompact ? 'tinted' : 'primary'}
+        />
       )}
-      <IconButton icon="ellipsis-horizontal" size={isCompact ? 44 : 52} label={t('common.moreActions')} onPress={onShowAll} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        size={isCompact ? 44 : 52}
+        label={t('common.moreActions')}
+        onPress={onShowAll}
+      />
     </View>
   );
 }

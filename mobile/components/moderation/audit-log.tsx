@@ -26,7 +26,9 @@ function AuditEntryCard({ entry }: { entry: AuditEntry }) {
       <Row
         {...ACTION_STYLES[action]}
         title={t(`moderation.outcomes.${action}`)}
-        subtitle={[t(`moderation.targets.${targetType}`), owner?.displayName].filter(Boolean).join(' · ')}
+        subtitle={[t(`moderation.targets.${targetType}`), owner?.displayName]
+          .filter(Boolean)
+          .join(' · ')}
       />
       <Quote text={entry.excerpt} />
       {reason ? <Text>{t('moderation.givenReason', { reason })}</Text> : null}
@@ -43,7 +45,11 @@ export function AuditLog() {
   return (
     <PagedList
       query={query}
-      empty={{ icon: 'reader-outline', title: t('moderation.tabs.log.empty'), message: t('moderation.tabs.log.emptyHint') }}
+      empty={{
+        icon: 'reader-outline',
+        title: t('moderation.tabs.log.empty'),
+        message: t('moderation.tabs.log.emptyHint'),
+      }}
       renderItem={({ item }) => <AuditEntryCard entry={item} />}
     />
   );

@@ -29,12 +29,25 @@ export function BannedUsers() {
   return (
     <PagedList
       query={query}
-      empty={{ icon: 'people-outline', title: t('moderation.tabs.bans.empty'), message: t('moderation.tabs.bans.emptyHint') }}
+      empty={{
+        icon: 'people-outline',
+        title: t('moderation.tabs.bans.empty'),
+        message: t('moderation.tabs.bans.emptyHint'),
+      }}
       renderItem={({ item }) => (
         <Card>
-          <Row className="-my-2" title={item.displayName} leading={<IconCircle name="ban-outline" tone="danger" />} />
+          <Row
+            className="-my-2"
+            title={item.displayName}
+            leading={<IconCircle name="ban-outline" tone="danger" />}
+          />
           <Quote text={item.banReason ?? ''} />
-          <Button isCompact variant="tinted" label={t('moderation.unban.button')} onPress={() => confirmUnban(item).catch(showErrorToast)} />
+          <Button
+            isCompact
+            variant="tinted"
+            label={t('moderation.unban.button')}
+            onPress={() => confirmUnban(item).catch(showErrorToast)}
+          />
         </Card>
       )}
     />

@@ -25,7 +25,13 @@ import type { QueueSheetControls } from './queue-sheets';
 import { CaseReports } from './report-details';
 
 /** Shows the whole text and every photo, because a decision covers this exact revision. */
-function QueuedListingCard({ listing, sheets }: { listing: QueuedListing; sheets: QueueSheetControls }) {
+function QueuedListingCard({
+  listing,
+  sheets,
+}: {
+  listing: QueuedListing;
+  sheets: QueueSheetControls;
+}) {
   const { t } = useTranslation();
   const [approveListing, approval] = useApproveListingMutation();
   const [rejectListing] = useRejectListingMutation();
@@ -34,7 +40,9 @@ function QueuedListingCard({ listing, sheets }: { listing: QueuedListing; sheets
   const name = poster.displayName;
 
   const sendApproval = () =>
-    approveListing({ id, revision }).unwrap().then(() => showToast(t('moderation.outcomes.approve')), showErrorToast);
+    approveListing({ id, revision })
+      .unwrap()
+      .then(() => showToast(t('moderation.outcomes.approve')), showErrorToast);
   const sendRejection = (reason: string) => rejectListing({ id, revision, reason }).unwrap();
   const sendBan = (reason: string) => banUser({ id: poster.id, reason }).unwrap();
 
@@ -86,7 +94,11 @@ export function ListingQueue({ sheets }: { sheets: QueueSheetControls }) {
   return (
     <PagedList
       query={query}
-      empty={{ icon: 'checkmark-done-outline', title: t('moderation.tabs.listings.empty'), message: t('moderation.tabs.listings.emptyHint') }}
+      empty={{
+        icon: 'checkmark-done-outline',
+        title: t('moderation.tabs.listings.empty'),
+        message: t('moderation.tabs.listings.emptyHint'),
+      }}
       renderItem={({ item }) => <QueuedListingCard listing={item} sheets={sheets} />}
     />
   );

@@ -22,7 +22,9 @@ export function OwnerRow({ user, subtitle, onBan }: OwnerRowProps) {
       title={user.displayName}
       subtitle={subtitle}
       leading={<Avatar name={user.displayName} url={user.avatarUrl} size={48} />}
-      trailing={onBan && <IconButton icon="ban-outline" tone="danger" label={banLabel} onPress={onBan} />}
+      trailing={
+        onBan && <IconButton icon="ban-outline" tone="danger" label={banLabel} onPress={onBan} />
+      }
       onPress={() => router.push(`/people/${user.id}`)}
     />
   );

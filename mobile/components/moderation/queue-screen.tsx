@@ -11,7 +11,12 @@ import { ListingQueue } from './listing-queue';
 import { QueueSheets } from './queue-sheets';
 import { ReportQueue } from './report-queue';
 
-const TAB_CONTENTS = { listings: ListingQueue, reports: ReportQueue, bans: BannedUsers, log: AuditLog };
+const TAB_CONTENTS = {
+  listings: ListingQueue,
+  reports: ReportQueue,
+  bans: BannedUsers,
+  log: AuditLog,
+};
 type Tab = keyof typeof TAB_CONTENTS;
 
 export function QueueScreen() {

@@ -46,14 +46,28 @@ export function QueueSheets({ children }: { children(sheets: QueueSheetControls)
     <>
       {children(sheets)}
       {lastRequest && (
-        <Sheet title={t(`moderation.${lastRequest.action}.title`)} isOpen={request !== null} onClose={() => setRequest(null)}>
+        <Sheet
+          title={t(`moderation.${lastRequest.action}.title`)}
+          isOpen={request !== null}
+          onClose={() => setRequest(null)}
+        >
           <ReasonForm request={lastRequest} onDone={() => setRequest(null)} />
         </Sheet>
       )}
-      <Sheet title={t('moderation.allReports')} height="86%" isOpen={caseId !== null} onClose={() => setCaseId(null)}>
+      <Sheet
+        title={t('moderation.allReports')}
+        height="86%"
+        isOpen={caseId !== null}
+        onClose={() => setCaseId(null)}
+      >
         {lastCaseId ? <AllCaseReports caseId={lastCaseId} sheets={sheets} /> : null}
       </Sheet>
-      <Sheet title={t('moderation.reportedFile')} height="86%" isOpen={media !== null} onClose={() => setMedia(null)}>
+      <Sheet
+        title={t('moderation.reportedFile')}
+        height="86%"
+        isOpen={media !== null}
+        onClose={() => setMedia(null)}
+      >
         {media && <MediaViewer media={media} />}
       </Sheet>
     </>

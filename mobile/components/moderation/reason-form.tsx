@@ -30,9 +30,20 @@ export function ReasonForm({ request, onDone }: { request: ReasonRequest; onDone
   return (
     <>
       <Text tone="muted">{t(`moderation.${action}.effect`, { name })}</Text>
-      <TextField control={control} name="reason" label={t('moderation.reason')} maxCharacters={MAX_DECISION_REASON_LENGTH} multiline />
+      <TextField
+        control={control}
+        name="reason"
+        label={t('moderation.reason')}
+        maxCharacters={MAX_DECISION_REASON_LENGTH}
+        multiline
+      />
       <ErrorNotice error={submitError} />
-      <Button variant="danger" label={t(`moderation.${action}.title`)} isLoading={isSubmitting} onPress={submit} />
+      <Button
+        variant="danger"
+        label={t(`moderation.${action}.title`)}
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
     </>
   );
 }

@@ -27,7 +27,11 @@ function ReportedContent({ report, onOpenMedia }: ReportDetailsProps) {
       </Text>
       <Quote text={report.text} />
       {report.media.length > 0 ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-2"
+        >
           {report.media.map((media, index) =>
             media.thumbnailUrl ? (
               <Touchable
@@ -36,7 +40,11 @@ function ReportedContent({ report, onOpenMedia }: ReportDetailsProps) {
                 onPress={() => onOpenMedia(media)}
                 className="size-20 items-center justify-center overflow-hidden rounded-[14px] bg-tint"
               >
-                <RemoteImage url={media.thumbnailUrl} cachePolicy="memory" className="absolute inset-0" />
+                <RemoteImage
+                  url={media.thumbnailUrl}
+                  cachePolicy="memory"
+                  className="absolute inset-0"
+                />
                 {media.kind === 'video' && <IconCircle name="play" size={32} tone="onMedia" />}
               </Touchable>
             ) : (
@@ -51,7 +59,8 @@ function ReportedContent({ report, onOpenMedia }: ReportDetailsProps) {
   );
 }
 
-const getContentKey = ({ text, media }: CaseReport) => [text, ...media.map(({ key }) => key)].join();
+const getContentKey = ({ text, media }: CaseReport) =>
+  [text, ...media.map(({ key }) => key)].join();
 
 export function ReportDetails(props: ReportDetailsProps) {
   const { t } = useTranslation();
@@ -73,16 +82,32 @@ export function ReportDetails(props: ReportDetailsProps) {
   );
 }
 
-export function CaseReports({ reportCase, sheets }: { reportCase: ReportCase; sheets: QueueSheetControls }) {
+export function CaseReports({
+  reportCase,
+  sheets,
+}: {
+  reportCase: ReportCase;
+  sheets: QueueSheetControls;
+}) {
   const { t } = useTranslation();
   const { id, reports, reportCount } = reportCase;
   return (
     <>
       {reports.map((report, index) => (
-        <ReportDetails key={report.id} report={report} previousReport={reports[index - 1]} onOpenMedia={sheets.openMedia} />
+        <ReportDetails
+          key={report.id}
+          report={report}
+          previousReport={reports[index - 1]}
+          onOpenMedia={sheets.openMedia}
+        />
       ))}
       {reportCount > reports.length && (
-        <Button isCompact variant="tinted" label={t('moderation.allReports')} onPress={() => sheets.openCaseReports(id)} />
+        <Button
+          isCompact
+          variant="tinted"
+          label={t('moderation.allReports')}
+          onPress={() => sheets.openCaseReports(id)}
+        />
       )}
     </>
   );

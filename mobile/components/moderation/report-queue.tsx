@@ -22,7 +22,13 @@ const TARGET_ROUTES: Partial<Record<ReportTargetType, string>> = {
   event: 'events',
 };
 
-function ReportCaseCard({ reportCase, sheets }: { reportCase: ReportCase; sheets: QueueSheetControls }) {
+function ReportCaseCard({
+  reportCase,
+  sheets,
+}: {
+  reportCase: ReportCase;
+  sheets: QueueSheetControls;
+}) {
   const { t } = useTranslation();
   const [decideCase, decision] = useDecideCaseMutation();
   const { id, targetType, targetId, owner, canRemove, canBan } = reportCase;
@@ -30,7 +36,9 @@ function ReportCaseCard({ reportCase, sheets }: { reportCase: ReportCase; sheets
   const mainAction = canRemove ? 'remove' : 'ban';
 
   const sendDismissal = () =>
-    decideCase({ id, action: 'dismiss' }).unwrap().then(() => showToast(t('moderation.outcomes.dismiss')), showErrorToast);
+    decideCase({ id, action: 'dismiss' })
+      .unwrap()
+      .then(() => showToast(t('moderation.outcomes.dismiss')), showErrorToast);
 
   function requestDecision(action: 'remove' | 'ban') {
     sheets.requestReason({
@@ -52,10 +60,17 @@ function ReportCaseCard({ reportCase, sheets }: { reportCase: ReportCase; sheets
       <View className="flex-row items-center">
         <View className="flex-1 flex-row flex-wrap gap-1.5">
           {!owner && <Badge label={t(`moderation.targets.${targetType}`)} />}
-          <Badge tone="danger" label={t('moderation.reportCount', { count: reportCase.reportCount })} />
+          <Badge
+            tone="danger"
+            label={t('moderation.reportCount', { count: reportCase.reportCount })}
+          />
         </View>
         {route ? (
-          <IconButton icon="open-outline" label={t('moderation.openTarget')} onPress={() => router.push(`/${route}/${targetId}`)} />
+          <IconButton
+            icon="open-outline"
+            label={t('moderation.openTarget')}
+            onPress={() => router.push(`/${route}/${targetId}`)}
+          />
         ) : null}
       </View>
       <CaseReports reportCase={reportCase} sheets={sheets} />
@@ -88,7 +103,11 @@ export function ReportQueue({ sheets }: { sheets: QueueSheetControls }) {
   return (
     <PagedList
       query={query}
-      empty={{ icon: 'flag-outline', title: t('moderation.tabs.reports.empty'), message: t('moderation.tabs.reports.emptyHint') }}
+      empty={{
+        icon: 'flag-outline',
+        title: t('moderation.tabs.reports.empty'),
+        message: t('moderation.tabs.reports.emptyHint'),
+      }}
       renderItem={({ item }) => <ReportCaseCard reportCase={item} sheets={sheets} />}
     />
   );

@@ -6,5 +6,7 @@ const COUNTRY_CURRENCIES: Record<string, Currency> = { AZ: 'AZN', GB: 'GBP', RU:
 /** The supported currency that a member in `city` most likely thinks in. */
 export function getLocalCurrency(city: City | null): Currency {
   if (!city) return 'AZN';
-  return COUNTRY_CURRENCIES[city.countryCode] ?? (city.timeZone.startsWith('Europe/') ? 'EUR' : 'USD');
+  return (
+    COUNTRY_CURRENCIES[city.countryCode] ?? (city.timeZone.startsWith('Europe/') ? 'EUR' : 'USD')
+  );
 }

@@ -18,7 +18,10 @@ const DECISION_TAGS = ['Moderation', 'Listing'] as const;
 function defineModerationList(url: string) {
   return {
     infiniteQueryOptions: CURSOR_PAGING,
-    query: ({ pageParam }: { pageParam: string | null }) => ({ url, params: { cursor: pageParam } }),
+    query: ({ pageParam }: { pageParam: string | null }) => ({
+      url,
+      params: { cursor: pageParam },
+    }),
     providesTags: ['Moderation'] as const,
   };
 }
@@ -33,10 +36,18 @@ const moderationApi = baseApi.enhanceEndpoints({ addTagTypes: DECISION_TAGS }).i
       query: () => ({ url: '/moderation/counts' }),
       providesTags: ['Moderation'],
     }),
-    listQueuedListings: build.infiniteQuery<Page<QueuedListing>, void, string | null>(defineModerationList('/moderation/listings')),
-    listReportCases: build.infiniteQuery<Page<ReportCase>, void, string | null>(defineModerationList('/moderation/cases')),
-    listBannedUsers: build.infiniteQuery<Page<BannedUser>, void, string | null>(defineModerationList('/moderation/bans')),
-    listAuditEntries: build.infiniteQuery<Page<AuditEntry>, void, string | null>(defineModerationList('/moderation/audit-log')),
+    listQueuedListings: build.infiniteQuery<Page<QueuedListing>, void, string | null>(
+      defineModerationList('/moderation/listings'),
+    ),
+    listReportCases: build.infiniteQuery<Page<ReportCase>, void, string | null>(
+      defineModerationList('/moderation/cases'),
+    ),
+    listBannedUsers: build.infiniteQuery<Page<BannedUser>, void, string | null>(
+      defineModerationList('/moderation/bans'),
+    ),
+    listAuditEntries: build.infiniteQuery<Page<AuditEntry>, void, string | null>(
+      defineModerationList('/moderation/audit-log'),
+    ),
     listCaseReports: build.infiniteQuery<Page<CaseReport>, string, string | null>({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg: caseId, pageParam }) => ({
@@ -45,15 +56,27 @@ const moderationApi = baseApi.enhanceEndpoints({ addTagTypes: DECISION_TAGS }).i
       }),
     }),
     approveListing: build.mutation<Listing, { id: string; revision: number }>({
-      query: ({ id, ...data }) => ({ url: `/moderation/listings/${id}/approve`, method: 'POST', data }),
+      query: ({ id, ...data }) => ({
+        url: `/moderation/listings/${id}/approve`,
+        method: 'POST',
+        data,
+      }),
       invalidatesTags: DECISION_TAGS,
     }),
     rejectListing: build.mutation<Listing, RejectListingInput & { id: string }>({
-      query: ({ id, ...data }) => ({ url: `/moderation/listings/${id}/reject`, method: 'POST', data }),
+      query: ({ id, ...data }) => ({
+        url: `/moderation/listings/${id}/reject`,
+        method: 'POST',
+        data,
+      }),
       invalidatesTags: DECISION_TAGS,
     }),
     decideCase: build.mutation<void, CaseDecision & { id: string }>({
-      query: ({ id, ...data }) => ({ url: `/moderation/cases/${id}/decision`, method: 'POST', data }),
+      query: ({ id, ...data }) => ({
+        url: `/moderation/cases/${id}/decision`,
+        method: 'POST',
+        data,
+      }),
       invalidatesTags: DECISION_TAGS,
     }),
     banUser: build.mutation<void, { id: string; reason: string }>({
