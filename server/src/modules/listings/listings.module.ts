@@ -5,13 +5,13 @@ import { exportListingData } from './listings.export';
 import { closeExpiredListings } from './listings.jobs';
 import { holdReportedListing, listingReportTarget } from './listings.review';
 import { registerListingRoutes } from './listings.routes';
-import { registerShareRoutes } from './share.routes';
+import { registerPreviewRoutes } from './preview.routes';
 
 export const listingsModule: ServerModule = {
   registerRoutes(app, context) {
     registerListingRoutes(app, context);
     registerApplicationRoutes(app, context);
-    registerShareRoutes(app, context);
+    registerPreviewRoutes(app, context);
   },
   jobs: [{ name: 'listings_close_expired', schedule: '*/10 * * * *', run: closeExpiredListings }],
   listeners: { reportCreated: holdReportedListing },

@@ -58,7 +58,7 @@ export function toListing(context: ServerContext, selection: ListingSelection): 
     status: closedReason ? 'closed' : listing.reviewStatus,
     closedReason,
     isHeld: listing.heldRevision !== null,
-    shareUrl: `${context.config.PUBLIC_URL}/share/listings/${listing.id}`,
+    shareUrl: `${context.config.PUBLIC_URL}/l/${listing.id}`,
     isSaved: selection.savedAt !== null,
     hasApplied: selection.hasApplied,
     applicationCount: selection.applicationCount,

@@ -19,9 +19,9 @@ const SCAM_WARNINGS: LocalizedNames = {
 };
 
 /** The page behind a shared link. Anyone can open it, so it does not name the poster. */
-export function registerShareRoutes(app: HttpApp, context: ServerContext): void {
+export function registerPreviewRoutes(app: HttpApp, context: ServerContext): void {
   app.get(
-    '/share/listings/:id',
+    '/l/:id',
     { config: { access: 'public' }, schema: { params: idParamsSchema } },
     async (request, reply) => {
       const language = getPageLanguage(request);
