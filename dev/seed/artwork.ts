@@ -5,10 +5,10 @@ export type { ArtworkScene };
 
 /** Renders a scene as a JPEG. Its subject fills a centred square, and its ground fills the rest. */
 export function renderArtwork(
-  scene: ArtworkScene,
+  scene: ArtworkScene | { sky: string[]; shapes: string },
   { width = 720, height = 1280 } = {},
 ): Promise<Buffer> {
-  const { sky, shapes } = ARTWORK_SCENES[scene];
+  const { sky, shapes } = typeof scene === 'string' ? ARTWORK_SCENES[scene] : scene;
   const scale = Math.min(width, height) / 100;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <linearGradient id="sky" x2="0" y2="0.7"><stop stop-color="${sky[0]}"/><stop offset="1" stop-color="${sky[1]}"/></linearGradient>

@@ -22,7 +22,8 @@ function drawLamp(x: number): string {
     <circle r="3" fill="#ffe9a8"/><path d="M-9 0A9 9 0 0 1 9 0Z" fill="#d9902f"/></g>`;
 }
 
-const FLOOR = drawRectangle(-200, 24, 400, 3, '#fff') + drawRectangle(-200, 26, 400, 200, '#c99a66');
+const FLOOR =
+  drawRectangle(-200, 24, 400, 3, '#fff') + drawRectangle(-200, 26, 400, 200, '#c99a66');
 
 export const LISTING_SCENES = {
   livingRoom: {

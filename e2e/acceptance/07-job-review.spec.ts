@@ -25,7 +25,10 @@ test('a rejected job shows its reason to the poster', async ({ openApp, server }
   const posterPage = await openApp(poster, '/listings/mine');
   await expect(posterPage.getByText('Pending', { exact: true })).toBeVisible();
 
-  const moderatorPage = await openApp(await server.createMember({ role: 'moderator' }), '/admin/queue');
+  const moderatorPage = await openApp(
+    await server.createMember({ role: 'moderator' }),
+    '/admin/queue',
+  );
   await moderatorPage.getByRole('button', { name: 'Reject' }).tap();
   await moderatorPage.getByLabel('Reason').fill('Name the restaurant.');
   await moderatorPage.getByRole('button', { name: 'Reject listing' }).tap();

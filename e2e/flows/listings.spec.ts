@@ -6,7 +6,10 @@ import { submitJob } from '../support/listings';
 
 const tapButton = (page, name) => page.getByRole('button', { name }).tap();
 
-test('a poster hires: from posting a job to answering an applicant', async ({ openApp, server }) => {
+test('a poster hires: from posting a job to answering an applicant', async ({
+  openApp,
+  server,
+}) => {
   const poster = await server.createMember();
   const posterPage = await openApp(poster, '/marketplace');
   await submitJob(posterPage, 'Pastry cook');
@@ -42,7 +45,9 @@ test('a draft with photos survives a failed save and a restart', async ({ openAp
   await page.getByRole('radio', { name: 'Flatshare' }).tap();
   const fileChooser = page.waitForEvent('filechooser');
   await tapButton(page, 'Add photos');
-  await (await fileChooser).setFiles({ name: 'room.jpg', mimeType: 'image/jpeg', buffer: await createPhoto() });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'room.jpg', mimeType: 'image/jpeg', buffer: await createPhoto() });
   await expect(page.getByText('1/10', { exact: true })).toBeVisible();
   await page.getByLabel('Rent', { exact: true }).fill('1.500');
   await expect(page.getByText('Read as 1,500.00 EUR')).toBeVisible();
@@ -59,10 +64,15 @@ test('a draft with photos survives a failed save and a restart', async ({ openAp
   await expect(page.getByRole('img', { name: 'Photo 1 of 1' })).toBeVisible();
 });
 
-test('a retry after a lost response gives one listing, with the latest text', async ({ openApp, server }) => {
+test('a retry after a lost response gives one listing, with the latest text', async ({
+  openApp,
+  server,
+}) => {
   const poster = await server.createMember();
   const page = await openApp(poster, '/listings/new?kind=classified');
-  await page.route(`${server.url}/listings`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route(`${server.url}/listings`, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await page.getByLabel('Title').fill('Samovar');
   await page.getByRole('radio', { name: 'Other' }).tap();
   await tapButton(page, 'Publish');
@@ -78,7 +88,10 @@ test('a reader filters by city and price, and saves a listing', async ({ openApp
   const poster = await server.createMember();
   await createListing(poster, { title: 'Affordable flat', price: 1400 });
   await createListing(poster, { title: 'Expensive flat', price: 2500 });
-  await createListing(poster, { title: 'Distant flat', cityId: (await server.findCity('Baku')).id });
+  await createListing(poster, {
+    title: 'Distant flat',
+    cityId: (await server.findCity('Baku')).id,
+  });
   const page = await openApp(await server.createMember(), '/marketplace');
   await page.getByRole('tab', { name: 'Housing' }).tap();
   await tapButton(page, 'Filters');

@@ -26,5 +26,8 @@ test('a moderator removes, bans and unbans, and the log shows it', async ({ open
   await expect(page.getByText('Nobody is banned')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Log' }).tap();
-  await expect(page.getByText(/^Reason: /)).toHaveText(['Reason: Repeated fraud.', 'Reason: Stolen photos.']);
+  await expect(page.getByText(/^Reason: /)).toHaveText([
+    'Reason: Repeated fraud.',
+    'Reason: Stolen photos.',
+  ]);
 });

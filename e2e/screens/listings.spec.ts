@@ -6,7 +6,10 @@ import { test } from '../support/tour';
 test('marketplace and my listings', async ({ openApp, server, t, captureScreen }) => {
   const seed = await createSeedContext(server);
   await seedListings(seed);
-  await createListing(seed.members.tural, { title: 'Cheap loft', description: 'Send the deposit before viewing.' });
+  await createListing(seed.members.tural, {
+    title: 'Cheap loft',
+    description: 'Send the deposit before viewing.',
+  });
   const page = await openApp(seed.members.aysel, '/marketplace');
   const tapButton = (name) => page.getByRole('button', { name }).first().tap();
   const tapTab = (key) => page.getByRole('tab', { name: t(key), exact: true }).tap();

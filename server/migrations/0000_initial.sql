@@ -615,6 +615,8 @@ CREATE INDEX "listings_poster_id_created_at_id_index" ON "listings" USING btree 
 CREATE INDEX "listings_browse_index" ON "listings" USING btree ("published_at","id") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
 CREATE INDEX "listings_kind_index" ON "listings" USING btree ("kind","published_at","id") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
 CREATE INDEX "listings_city_index" ON "listings" USING btree ("city_id","kind","published_at","id") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
+CREATE INDEX "listings_category_index" ON "listings" USING btree ("category","published_at","id") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
+CREATE INDEX "listings_price_index" ON "listings" USING btree ("kind","currency","price") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
 CREATE INDEX "listings_search_index" ON "listings" USING gin ("search_text" gin_trgm_ops) WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
 CREATE INDEX "listings_queue_index" ON "listings" USING btree ("queued_at","id") WHERE queued_at is not null and closed_reason is null;--> statement-breakpoint
 CREATE INDEX "listings_expiry_index" ON "listings" USING btree ("expires_at") WHERE closed_reason is null;--> statement-breakpoint

@@ -22,7 +22,11 @@ export function EditListingScreen() {
       {(listing) =>
         listing.posterId === account.id ? (
           // The key replaces a form that was filled from an outdated cached copy.
-          <ListingEditor key={listing.revision} listing={listing} initialValues={toListingForm(listing)} />
+          <ListingEditor
+            key={listing.revision}
+            listing={listing}
+            initialValues={toListingForm(listing)}
+          />
         ) : (
           <Redirect href={`/listings/${id}`} />
         )

@@ -114,7 +114,14 @@ export function MarketplaceScreen() {
         </View>
       </View>
       <ListingResults
-        filter={{ ...priceRange, pricePeriod: pricePeriod ?? undefined, kind, category, cityId: city?.id, q: searchText }}
+        filter={{
+          ...priceRange,
+          pricePeriod: pricePeriod ?? undefined,
+          kind,
+          category,
+          cityId: city?.id,
+          q: searchText,
+        }}
         header={listHeader}
         empty={isFiltered || searchText ? noMatchState : emptyState}
       />

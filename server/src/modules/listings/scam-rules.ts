@@ -13,7 +13,7 @@ interface ScamRule {
 /** Any word ending. */
 const SUFFIX = String.raw`\p{L}*`;
 /** A space, or a few words of the same clause. */
-const GAP = '(?:[ :][^,]{0,45})? ';
+const GAP = '(?:(?=[ :])(?:(?! [-–—] )[^,]){1,45})? ';
 
 const DEPOSIT_EN =
   '(?:deposits?|prepayment|payment|money|booking fee|(?:pay|send|transfer) .{0,20}rent)';
@@ -28,7 +28,8 @@ const VIEWING_RU = `(?:просмотр|осмотр|показ|покаж)${SUF
 const FEE_AZ = `(?:(?<!emek )haqq(?:i|ini)?|pul|(?:odenis|rusum|komissiya|odemeli|odeyin)${SUFFIX})`;
 const FEE_RU = `(?:плат|оплат|заплат|взнос|комисси|сбор)${SUFFIX}`;
 
-const PASSPORT_RU = `(?:загран)?паспорт(?:а|ов)?`;
+// "Технический паспорт" is a vehicle's registration document.
+const PASSPORT_RU = `(?<!технический )(?:загран)?паспорт(?:а|ов)?`;
 const HANDOVER_RU = `(?:сдать|сдайте|отдать|отда[ею]|отдайте|остави|оставля|оставьте|забира|забер|изыма)${SUFFIX}`;
 
 export const SCAM_RULES: ScamRule[] = [
@@ -78,12 +79,12 @@ export const SCAM_RULES: ScamRule[] = [
   {
     type: 'passportHandover',
     patterns: [
-      '(?:hand(?:ing)? (?:over|in)|surrender|leave|give us|give me)(?: your| their| the| original)* passports?',
+      '(?:hand(?:ing)? (?:over|in)|surrender|leave your|give us|give me)(?: your| their| the| original)* passports?',
       'hand(?: your| their| the| original)* passports? (?:over|in|to)',
       '(?:we|employer|company|agency|landlord|owner|manager)(?: will)? (?:keep|hold|take|retain|collect)s?(?: your| their| the| original)* passports?',
       `passports?${GAP}(?:kept|held|retained|collected|handed over|(?:stays?|remains?) with (?:us|me|the))`,
-      `pasport${SUFFIX}${GAP}(?:tehvil|girov|(?:bizde|ofisde|sirketde|isegoturende) (?:qal|saxla)|goturul)${SUFFIX}`,
-      `${HANDOVER_RU}${GAP}${PASSPORT_RU}`,
+      `pasport${SUFFIX}(?! ucun)${GAP}(?:tehvil|girov|(?:bizde|ofisde|sirketde|isegoturende) (?:qal|saxla)|goturul)${SUFFIX}`,
+      `${HANDOVER_RU}(?: нам| мне| работодателю| свой| ваш| оригинал)* ${PASSPORT_RU}`,
       `${PASSPORT_RU}${GAP}(?:${HANDOVER_RU}|сда[ею]тся|в залог|(?:хран|оста)${SUFFIX} (?:у (?:нас|работодателя|хозяина)|в офисе))`,
     ],
   },
@@ -91,7 +92,8 @@ export const SCAM_RULES: ScamRule[] = [
 
 /** Wording that makes a matching clause harmless, as in "no deposit before viewing". */
 export const NEGATION_PATTERNS = [
-  'no|not|never|none|without|zero|dont|doesnt|wont|isnt|free|beware|copy',
+  'no|not|never|none|without|zero|dont|doesnt|wont|isnt|(?:is|are) free|free of|beware|copy',
+  `(?:call|write|text|message|ask)(?: me| us)? before|(?:evvel|once) (?:zeng|yazin)|${SUFFIX}(?:звоните|пишите) (?:до|перед)`,
   '(?:we|employer|company) (?:pay|cover)s?|(?:paid|covered) by (?:us|the employer|the company)',
   `(?:olun|edil|et|al|alin|iste|istenil|gotur|goturul|saxla|saxlanil|qal|ver|veril|gonder|ode|odenil|tutul|kocur)m(?:[iu]r|[ae]yin|[ae]y[ae]c)${SUFFIX}`,
   `(?:yox|deyil|pulsuz|odenissiz|behsiz|depozitsiz|suret)${SUFFIX}`,
