@@ -1,10 +1,10 @@
 import { approveListing, createListing } from '@eloba/server/test/listings';
 import { createPhoto } from '@eloba/server/test/media-files';
 import { uploadProcessedMedia } from '@eloba/server/test/uploads';
+import { getMessageLog, sendText } from '../support/chats';
+import { tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { submitJob } from '../support/listings';
-
-const tapButton = (page, name) => page.getByRole('button', { name }).tap();
 
 test('a poster hires: from posting a job to answering an applicant', async ({
   openApp,
@@ -30,12 +30,11 @@ test('a poster hires: from posting a job to answering an applicant', async ({
   await expect(posterPage.getByText('I can start on Monday.')).toBeVisible();
   await expect(posterPage.getByRole('button', { name: 'CV' })).toBeVisible();
   await tapButton(posterPage, 'Reply in chat');
-  await posterPage.getByRole('textbox', { name: 'Message' }).fill('Come by at ten.');
-  await tapButton(posterPage, /^Send$/);
+  await sendText(posterPage, 'Come by at ten.');
 
   await applicantPage.goto('/chats');
   await tapButton(applicantPage, /Test Member.*Come by at ten/);
-  await expect(applicantPage.getByText('Pastry cook')).toBeVisible();
+  await expect(getMessageLog(applicantPage).getByText('Pastry cook')).toBeVisible();
 });
 
 test('a draft with photos survives a failed save and a restart', async ({ openApp, server }) => {
@@ -61,7 +60,7 @@ test('a draft with photos survives a failed save and a restart', async ({ openAp
   await tapButton(page, 'Publish');
 
   await expect(page.getByText('1,500 EUR / month')).toBeVisible();
-  await expect(page.getByRole('img', { name: 'Photo 1 of 1' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
 });
 
 test('a retry after a lost response gives one listing, with the latest text', async ({

@@ -3,10 +3,9 @@ import type { Listing } from '@eloba/contract/listings';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/common/use-account';
 import { useFormDraft } from '@/hooks/common/use-form-draft';
@@ -19,7 +18,7 @@ export function ApplyForm({ listing, onClose }: { listing: Listing; onClose(): v
   const { t } = useTranslation();
   const account = useAccount();
   const [createApplication] = useCreateApplicationMutation();
-  const { form, control, submit, submitError, isSubmitting } = useZodForm(
+  const { form, control, ...formState } = useZodForm(
     createApplicationSchema,
     { note: '', clientId: randomUUID() },
     async (values): Promise<void> => {
@@ -54,8 +53,7 @@ export function ApplyForm({ listing, onClose }: { listing: Listing; onClose(): v
         multiline
         maxCharacters={MAX_APPLICATION_NOTE_LENGTH}
       />
-      <ErrorNotice error={submitError} />
-      <Button label={t('listings.apply.send')} isLoading={isSubmitting} onPress={submit} />
+      <SubmitButton label={t('listings.apply.send')} formState={formState} />
     </>
   );
 }

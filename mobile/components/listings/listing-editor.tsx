@@ -74,7 +74,7 @@ export function ListingEditor({ initialValues, listing }: ListingEditorProps) {
 
   function getSubmitLabel(): string {
     if (uploadProgress) return t('listings.editor.uploading', uploadProgress);
-    if (needsReview) return t('listings.editor.sendForReview');
+    if (needsReview && listing?.status !== 'closed') return t('listings.editor.sendForReview');
     return t(listing ? 'common.save' : 'listings.editor.publish');
   }
 

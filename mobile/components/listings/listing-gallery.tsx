@@ -2,7 +2,9 @@ import type { VisualMedia } from '@eloba/contract/media';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ImageViewer } from '@/components/common/image-viewer';
 import { RemoteImage } from '@/components/ui/image';
+import { Touchable } from '@/components/ui/touchable';
 import { GUTTER } from '@/constants/layout';
 import { PhotoCounter } from './listing-cover';
 
@@ -11,6 +13,7 @@ const MAX_GALLERY_HEIGHT = 320;
 export function ListingGallery({ media }: { media: VisualMedia[] }) {
   const { t } = useTranslation();
   const [currentIndex, setCurrentIndex] = useState(0);
+  const [zoomedImage, setZoomedImage] = useState<VisualMedia | null>(null);
   const width = useWindowDimensions().width - 2 * GUTTER;
   const pageSize = { width, height: Math.min(width * 0.8, MAX_GALLERY_HEIGHT) };
   if (media.length === 0) return null;
@@ -27,30 +30,30 @@ export function ListingGallery({ media }: { media: VisualMedia[] }) {
             setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
           }
         >
-          {media.map(({ url, thumbnailUrl, placeholder }, index) => (
-            <View key={url} style={pageSize} className="overflow-hidden">
+          {media.map((image, index) => (
+            <Touchable
+              key={image.url}
+              aria-label={t('listings.photos.position', {
+                position: index + 1,
+                total: media.length,
+              })}
+              style={pageSize}
+              className="overflow-hidden active:opacity-90"
+              onPress={() => setZoomedImage(image)}
+            >
               {/* Only neighbouring photos load, to save data. */}
               {Math.abs(index - currentIndex) <= 1 && (
                 <>
                   <RemoteImage
-                    url={thumbnailUrl}
-                    placeholder={placeholder}
+                    url={image.thumbnailUrl}
+                    placeholder={image.placeholder}
                     blurRadius={24}
                     className="absolute inset-0"
                   />
-                  <RemoteImage
-                    accessible
-                    accessibilityLabel={t('listings.photos.position', {
-                      position: index + 1,
-                      total: media.length,
-                    })}
-                    url={url}
-                    contentFit="contain"
-                    className="absolute inset-0"
-                  />
+                  <RemoteImage url={image.url} contentFit="contain" className="absolute inset-0" />
                 </>
               )}
-            </View>
+            </Touchable>
           ))}
         </ScrollView>
         {media.length > 1 && <PhotoCounter text={`${currentIndex + 1}/${media.length}`} />}
@@ -65,6 +68,7 @@ export function ListingGallery({ media }: { media: VisualMedia[] }) {
           ))}
         </View>
       )}
+      {zoomedImage && <ImageViewer image={zoomedImage} onClose={() => setZoomedImage(null)} />}
     </View>
   );
 }

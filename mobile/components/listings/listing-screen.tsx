@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ShareSheet } from '@/components/chats/share-sheet';
 import { getVisibleData, QueryPlaceholder } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { ReportSheet } from '@/components/moderation/report-sheet';
@@ -34,6 +35,13 @@ function HeaderActions({ listing, isOwn }: { listing: Listing; isOwn: boolean })
           onPress={() => setListingSaved({ id, isSaved: !isSaved }).unwrap().catch(showErrorToast)}
         />
       )}
+      {listing.status === 'live' && (
+        <IconButton
+          icon="share-social-outline"
+          label={t('common.share')}
+          onPress={() => setOpenSheet('share')}
+        />
+      )}
       {!isOwn && (
         <IconButton
           icon="flag-outline"
@@ -41,6 +49,7 @@ function HeaderActions({ listing, isOwn }: { listing: Listing; isOwn: boolean })
           onPress={() => setOpenSheet('report')}
         />
       )}
+      <ShareSheet target={openSheet === 'share' ? target : null} onClose={closeSheet} />
       <ReportSheet target={openSheet === 'report' ? target : null} onClose={closeSheet} />
     </View>
   );

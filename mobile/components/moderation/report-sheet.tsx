@@ -6,9 +6,8 @@ import {
 } from '@eloba/contract/reports';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/form/choice-field';
+import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useLastPresentValue } from '@/hooks/common/use-last-present-value';
@@ -24,7 +23,7 @@ export interface ReportSheetTarget {
 function ReportForm({ target, onSent }: { target: ReportSheetTarget; onSent(): void }) {
   const { t } = useTranslation();
   const [createReport] = useCreateReportMutation();
-  const { control, submit, submitError, isSubmitting } = useZodForm(
+  const { control, ...formState } = useZodForm(
     reportReasonSchema,
     { reason: '' },
     async (values) => {
@@ -53,8 +52,7 @@ function ReportForm({ target, onSent }: { target: ReportSheetTarget; onSent(): v
         maxCharacters={MAX_REPORT_REASON_LENGTH}
         multiline
       />
-      <ErrorNotice error={submitError} />
-      <Button label={t('moderation.report.send')} isLoading={isSubmitting} onPress={submit} />
+      <SubmitButton label={t('moderation.report.send')} formState={formState} />
     </>
   );
 }

@@ -2,7 +2,11 @@ import type { Listing } from '@eloba/contract/listings';
 import { useState } from 'react';
 import { uploadAndProcessFile } from '@/lib/upload/upload-and-process';
 import type { ListingFormOutput, ListingPhoto } from '@/schema/listing.schema';
-import { useCreateListingMutation, useUpdateListingMutation } from '@/store/api/listings-api';
+import {
+  useCreateListingMutation,
+  useRelistListingMutation,
+  useUpdateListingMutation,
+} from '@/store/api/listings-api';
 
 function hasContent(listing: Record<string, unknown>, content: object): boolean {
   return Object.entries(content).every(([name, value]) => String(listing[name]) === String(value));
@@ -12,6 +16,7 @@ function hasContent(listing: Record<string, unknown>, content: object): boolean 
 export function useSubmitListing(listingId: string | undefined) {
   const [createListing] = useCreateListingMutation();
   const [updateListing] = useUpdateListingMutation();
+  const [relistListing] = useRelistListingMutation();
   const [uploadProgress, setUploadProgress] = useState<{ position: number; total: number }>();
 
   async function uploadPhotos(photos: ListingPhoto[]): Promise<string[]> {
@@ -30,7 +35,11 @@ export function useSubmitListing(listingId: string | undefined) {
   async function submitListing(values: ListingFormOutput): Promise<Listing> {
     const { clientId, city, photos, ...fields } = values;
     const content = { ...fields, cityId: city.id, photos: await uploadPhotos(photos) };
-    if (listingId) return updateListing({ ...content, id: listingId }).unwrap();
+    if (listingId) {
+      const listing = await updateListing({ ...content, id: listingId }).unwrap();
+      // A save without changes leaves a rejected listing as it is.
+      return listing.status === 'rejected' ? relistListing(listingId).unwrap() : listing;
+    }
 
     const listing = await createListing({ ...content, clientId }).unwrap();
     // After a lost response, a retry returns the first attempt's listing, without later edits.
