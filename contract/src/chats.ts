@@ -12,7 +12,7 @@ export const MAX_GROUP_CHAT_MEMBERS = 200;
 export const THREAD_KINDS = ['direct', 'group', 'city'] as const;
 export const THREAD_ROLES = ['member', 'admin'] as const;
 
-const presenceSchema = z.object({ isOnline: z.boolean(), lastSeenAt: z.string() });
+const presenceSchema = z.object({ isOnline: z.boolean(), lastSeenAt: z.string().nullable() });
 export type Presence = z.infer<typeof presenceSchema>;
 
 /** A thread as one of its members sees it. */

@@ -38,6 +38,11 @@ export function MessageList({ thread, onSelectMessage }: MessageListProps) {
     setIsFarFromEnd(contentSize.height - contentOffset.y > 1.5 * layoutMeasurement.height);
   }
 
+  /** The keyboard, a reply or a growing input shrinks the list from below. */
+  function keepEndVisible() {
+    if (!isFarFromEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   if (items.length === 0 && !hasOlderMessages) {
     return (
       <View className="flex-1 justify-center overflow-hidden px-gutter">
@@ -64,7 +69,7 @@ export function MessageList({ thread, onSelectMessage }: MessageListProps) {
   );
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
         role="log"

@@ -32,7 +32,7 @@ export function formatThreadTime(time: string): string {
 /** A direct thread's presence, when the viewer may see it, or a group's member count. */
 export function formatThreadStatus({ kind, presence, memberCount }: Thread): string {
   if (kind !== 'direct') return i18n.t('chats.memberCount', { count: memberCount });
-  if (!presence) return '';
+  if (!presence?.lastSeenAt) return '';
   if (presence.isOnline) return i18n.t('chats.online');
   return i18n.t('chats.lastSeen', { time: formatThreadTime(presence.lastSeenAt).toLowerCase() });
 }

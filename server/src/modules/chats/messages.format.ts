@@ -16,7 +16,7 @@ export function toMessage(
   const { id, threadId, seq, details } = row;
   const sentAt = row.sentAt.toISOString();
   if (!sender || row.deletionSeq !== null) return toDeletedMessage({ id, threadId, seq, sentAt });
-  return {
+  const message: Message = {
     id,
     threadId,
     seq,
@@ -27,9 +27,13 @@ export function toMessage(
     body: row.body,
     sentAt,
     readBy,
-    replyToSeq: row.replyToSeq ?? undefined,
-    image: details?.image && toVisualMedia(context, details.image),
-    voice: details?.voice && { ...details.voice, url: buildMediaUrl(context, row.body, 'audio') },
-    call: details?.call,
   };
+  // Absent fields are left out, because the PostgreSQL adapter can turn undefined into null.
+  if (row.replyToSeq) message.replyToSeq = row.replyToSeq;
+  if (details?.call) message.call = details.call;
+  if (details?.image) message.image = toVisualMedia(context, details.image);
+  if (details?.voice) {
+    message.voice = { ...details.voice, url: buildMediaUrl(context, row.body, 'audio') };
+  }
+  return message;
 }

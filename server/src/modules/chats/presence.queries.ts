@@ -26,10 +26,10 @@ export function toPresence({ showsPresence, isOnline, lastSeenAt }: PresenceRow)
   return showsPresence && lastSeenAt ? { isOnline, lastSeenAt: lastSeenAt.toISOString() } : null;
 }
 
-/** Sends the presence of `userIds` to the online partners of their accepted direct threads. */
-export async function publishPresence(transaction: ServerContext, userIds: string[]) {
+/** Reads the presence of `userIds`, with the online partners of their accepted direct threads. */
+function listAudiences(transaction: ServerContext, userIds: string[]) {
   const partner = alias(threadMembers, 'partner');
-  const rows = await transaction.db
+  return transaction.db
     .select({
       ...presenceColumns,
       userId: users.id,
@@ -49,10 +49,20 @@ export async function publishPresence(transaction: ServerContext, userIds: strin
       ),
     )
     .groupBy(users.id);
+}
 
-  for (const { userId, partnerIds, ...row } of rows) {
+export async function publishPresence(transaction: ServerContext, userIds: string[]) {
+  for (const { userId, partnerIds, ...row } of await listAudiences(transaction, userIds)) {
     const presence = toPresence(row);
-    if (presence)
-      await publishEvent(transaction, partnerIds, presenceEvent, { userId, ...presence });
+    if (!presence) continue;
+    await publishEvent(transaction, partnerIds, presenceEvent, { userId, ...presence });
   }
+}
+
+/** Shows or clears a member's presence on their partners' screens after `showsPresence` changes. */
+export async function publishPresenceChoice(transaction: ServerContext, userId: string) {
+  const [row] = await listAudiences(transaction, [userId]);
+  if (!row) return;
+  const presence = toPresence(row) ?? { isOnline: false, lastSeenAt: null };
+  await publishEvent(transaction, row.partnerIds, presenceEvent, { userId, ...presence });
 }

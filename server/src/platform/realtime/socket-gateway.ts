@@ -40,6 +40,8 @@ export class SocketGateway {
       maxHttpBufferSize: MAX_EVENT_BYTES,
       cors: { origin: context.config.CORS_ORIGINS },
     });
+    // Socket.IO's advice on memory: nothing needs the handshake's HTTP request afterwards.
+    this.io.engine.on('connection', (connection) => (connection.request = null));
     this.io.use(async (socket, next) => {
       try {
         socket.data.viewer = await authenticate(socket.handshake.auth.token);
