@@ -30,6 +30,7 @@ export function createOutbox(options: OutboxOptions) {
   const deliveriesByThread = new Map<string, { clientId: string; controller: AbortController }>();
   let entries: OutboxEntry[] | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let flushCount = 0;
   let isClosed = false;
 
   /** A change takes effect only once it is stored. */
@@ -66,19 +67,26 @@ export function createOutbox(options: OutboxOptions) {
 
   async function startDelivery(entry: OutboxEntry): Promise<void> {
     const controller = new AbortController();
+    const initialFlushCount = flushCount;
     deliveriesByThread.set(entry.threadId, { clientId: entry.clientId, controller });
     const isSettled = await attemptDelivery(entry, controller.signal).catch(options.reportError);
     deliveriesByThread.delete(entry.threadId);
-    if (isSettled) return flushEntries();
+    // A flush during the attempt, as after a reconnection, makes a retry worthwhile at once.
+    if (isSettled || flushCount !== initialFlushCount) return startNextDeliveries();
     clearTimeout(retryTimer);
-    if (!isClosed) retryTimer = setTimeout(flushEntries, RETRY_DELAY_MS);
+    if (!isClosed) retryTimer = setTimeout(startNextDeliveries, RETRY_DELAY_MS);
   }
 
-  function flushEntries(): void {
+  function startNextDeliveries(): void {
     if (isClosed) return;
     for (const entry of entries ?? []) {
       if (!entry.refusalCode && !deliveriesByThread.has(entry.threadId)) void startDelivery(entry);
     }
+  }
+
+  function flushEntries(): void {
+    flushCount += 1;
+    startNextDeliveries();
   }
 
   changeEntries((storedEntries) => storedEntries).then(flushEntries, options.reportError);
