@@ -67,8 +67,17 @@ test('chats of a new member', async ({ server, openApp, t, captureScreen }) => {
 
   const post = await publishPost(server, peer, { caption: 'İçərişəhərdə axşam gəzintisi' });
   const listing = await createListing(peer);
-  await sendMessage(peer, threadId, post.id, { type: 'post' });
-  await sendMessage(member, threadId, listing.id, { type: 'listing' });
+  await page.goto(`/posts/${post.id}`);
+  await tapButton(page, t('common.share'));
+  await captureScreen(page, 'chats-16-share');
+  await page.getByRole('checkbox', { name: 'Məhəmmədəli' }).tap();
+  await captureScreen(page, 'chats-17-share-selected');
+  await tapButton(page, t('chats.share.send', { total: 1 }));
+  await page.getByText(t('chats.status.sent')).waitFor();
+
+  await page.goto(`/chats/${threadId}`);
+  await page.getByText(post.caption).waitFor();
+  await sendMessage(peer, threadId, listing.id, { type: 'listing' });
   const call = { mode: 'video', outcome: 'missed', durationSec: 0 } as const;
   await appendMessage(server.context, {
     threadId,
@@ -83,5 +92,5 @@ test('chats of a new member', async ({ server, openApp, t, captureScreen }) => {
   await page.getByRole('textbox', { name: t('chats.message') }).fill('Metrodayam: www.example.com');
   await tapButton(page, t('chats.send'));
   await tapButton(page, t('chats.voice.record'));
-  await captureScreen(page, 'chats-16-cards-offline-recording');
+  await captureScreen(page, 'chats-18-cards-offline-recording');
 });

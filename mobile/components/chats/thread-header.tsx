@@ -6,6 +6,7 @@ import { CallButtons } from '@/components/calls/call-buttons';
 import { BackButton } from '@/components/ui/header';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsPeerOnline } from '@/hooks/chats/use-is-peer-online';
 import { useTypingLabel } from '@/hooks/chats/use-typing-label';
 import { formatThreadStatus, formatThreadTitle } from '@/lib/chats/format-chat';
 import { ThreadAvatar } from './thread-avatar';
@@ -22,8 +23,9 @@ function getDetailsPath({ id, kind, peer }: Thread) {
 export function ThreadHeader({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const isOnline = useIsPeerOnline(thread);
   const typingLabel = useTypingLabel(thread);
-  const status = typingLabel ?? formatThreadStatus(thread);
+  const status = typingLabel ?? formatThreadStatus(thread, isOnline);
   const detailsPath = getDetailsPath(thread);
   const openDetails = detailsPath ? () => router.push(detailsPath) : undefined;
 
@@ -45,7 +47,7 @@ export function ThreadHeader({ thread }: { thread: Thread }) {
             <Text
               variant="caption"
               numberOfLines={1}
-              tone={typingLabel || thread.presence?.isOnline ? 'accent' : 'muted'}
+              tone={typingLabel || isOnline ? 'accent' : 'muted'}
             >
               {status}
             </Text>

@@ -7,6 +7,7 @@ import { CountBadge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsPeerOnline } from '@/hooks/chats/use-is-peer-online';
 import { useTypingLabel } from '@/hooks/chats/use-typing-label';
 import { useAccount } from '@/hooks/common/use-account';
 import {
@@ -25,6 +26,7 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
   const { t } = useTranslation();
   const { id, lastMessage, unreadCount, isMuted } = thread;
   const account = useAccount();
+  const isOnline = useIsPeerOnline(thread);
   const typingLabel = useTypingLabel(thread);
   const unsentEntry = useAppSelector((state) =>
     selectOutbox(state).findLast(({ threadId }) => threadId === id),
@@ -38,7 +40,7 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
 
   return (
     <Touchable
-      accessibilityHint={formatThreadStatus(thread)}
+      accessibilityHint={formatThreadStatus(thread, isOnline)}
       className="flex-row items-center gap-3 pl-gutter"
       onPress={() => router.push(`/chats/${id}`)}
     >

@@ -1,9 +1,11 @@
 import type { Thread } from '@eloba/contract/chats';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { buildMessageItems } from '@/lib/chats/message-items';
+import { RETRY_DELAY_MS } from '@/lib/chats/outbox';
 import { getLastSeq } from '@/lib/chats/thread-history';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectMessages, selectOutbox } from '@/store/slices/chats';
+import { selectIsOffline } from '@/store/slices/connection';
 import { getChatSession, markThreadRead } from '@/store/thunks/chat-session';
 import { useAccount } from '../common/use-account';
 import { useIsScreenVisible } from '../common/use-is-screen-visible';
@@ -19,7 +21,9 @@ export function useThreadMessages({ id: threadId, readSeq, unreadCount, lastSeq 
   const [request, setRequest] = useState<{ isFetching: boolean; error?: unknown }>({
     isFetching: true,
   });
+  const isOffline = useAppSelector(selectIsOffline);
   const loadedSeq = getLastSeq(messages);
+  const needsRetry = isVisible && !isOffline && !request.isFetching && loadedSeq < lastSeq;
 
   const runRequest = useCallback(
     (name: 'catchUp' | 'loadOlderMessages') => {
@@ -45,6 +49,13 @@ export function useThreadMessages({ id: threadId, readSeq, unreadCount, lastSeq 
     runRequest('catchUp');
     return () => void visibleThreadIds.delete(threadId);
   }, [dispatch, threadId, isVisible, runRequest]);
+
+  // On a weak network a catch-up can time out while the socket stays up.
+  useEffect(() => {
+    if (!needsRetry) return;
+    const timer = setTimeout(() => runRequest('catchUp'), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [needsRetry, request, runRequest]);
 
   useEffect(() => {
     if (isVisible && loadedSeq > readSeq) void dispatch(markThreadRead(threadId, loadedSeq));

@@ -3,6 +3,7 @@ import type { Language } from '@eloba/contract/common';
 import type { CallLine, Message } from '@eloba/contract/messages';
 import dayjs from 'dayjs';
 import { formatClockTime, formatDuration, formatLongDate } from '../format-time';
+import { formatMemberCount } from '../groups/format-member-count';
 import { i18n } from '../i18n';
 
 const MAX_PREVIEW_CODE_POINTS = 120;
@@ -30,11 +31,17 @@ export function formatThreadTime(time: string): string {
 }
 
 /** A direct thread's presence, when the viewer may see it, or a group's member count. */
-export function formatThreadStatus({ kind, presence, memberCount }: Thread): string {
-  if (kind !== 'direct') return i18n.t('chats.memberCount', { count: memberCount });
+export function formatThreadStatus(
+  { kind, presence, memberCount }: Thread,
+  isOnline = false,
+): string {
+  if (kind !== 'direct') return formatMemberCount(memberCount);
   if (!presence?.lastSeenAt) return '';
-  if (presence.isOnline) return i18n.t('chats.online');
-  return i18n.t('chats.lastSeen', { time: formatThreadTime(presence.lastSeenAt).toLowerCase() });
+  if (isOnline) return i18n.t('chats.online');
+  const time = formatThreadTime(presence.lastSeenAt).toLowerCase();
+  return i18n.t(countDaysSince(presence.lastSeenAt) < 1 ? 'chats.seenAt' : 'chats.seenOn', {
+    time,
+  });
 }
 
 export function formatCallOutcome({ outcome, durationSec }: CallLine, isOwn: boolean): string {

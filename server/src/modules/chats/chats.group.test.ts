@@ -122,6 +122,15 @@ describe('a city thread', () => {
     expect(await member.get(path)).toMatchObject({ kind: 'city', isMuted: true });
   });
 
+  it('writes no member row for a message', async () => {
+    const { member, threadId } = await createCityChat('Paris');
+    const listRowVersions = async () =>
+      (await server.context.pool.query('select ctid from thread_members order by ctid')).rows;
+    const initialVersions = await listRowVersions();
+    await member.send(threadId, 'Salam');
+    expect(await listRowVersions()).toEqual(initialVersions);
+  });
+
   it('reveals no member who has not written', async () => {
     const { admin, member, threadId, path } = await createCityChat('London');
     await admin.send(threadId, 'Salam');

@@ -92,13 +92,10 @@ const insertedQuery = sql`
 // A message from the recipient of a request accepts it.
 const advancedQuery = sql`
   update ${threads} thread
-  set last_seq = latest.seq, last_message_at = latest.sent_at,
-    is_accepted = is_accepted or (creator_id <> any(latest.sender_ids)) is true
-  from (
-    select thread_id, max(seq) as seq, max(sent_at) as sent_at, array_agg(sender_id) as sender_ids
-    from inserted group by thread_id
-  ) latest
-  where thread.id = latest.thread_id and thread.id = any(array(select id from locked))`;
+  set (last_seq, last_message_at, is_accepted) = (
+    select max(seq), max(sent_at), is_accepted or bool_or(sender_id <> creator_id) is true
+    from inserted where thread_id = thread.id)
+  where id = any(array(select thread_id from inserted))`;
 
 /** Checks, numbers and stores a batch of drafts in one statement. Results are in draft order. */
 export const getInsertMessagesQuery = definePreparedQuery((db) =>
