@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
+import { useVoiceNoteRequest } from '@/hooks/calls/use-voice-note-request';
 import { useMessageDraft } from '@/hooks/chats/use-message-draft';
 import { useMessageSender } from '@/hooks/chats/use-message-sender';
 import { useRecorder } from '@/hooks/sounds/use-recorder';
@@ -26,6 +27,7 @@ export function MessageComposer({ thread, repliedMessage, onClearReply }: Messag
   const { text, changeText } = useMessageDraft(thread);
   const { listingId, clearListing, sendMessages } = useMessageSender(thread.id);
   const recorder = useRecorder();
+  useVoiceNoteRequest(thread.id, () => recorder.startRecording().catch(showComposerError));
   const body = text.trim();
   const textErrorCode = body && messageTextSchema.safeParse(body).error?.issues[0]?.message;
   const hasContent = body !== '' || recorder.isRecording;
