@@ -3,6 +3,28 @@ import path from 'node:path';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Chromium reads only the last --disable-features, so this list replaces Playwright's.
+const DISABLED_FEATURES = [
+  // Each of these starts a renderer per browser context, which costs about a second of CPU.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  // These make background network requests.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These interfere with automation.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
 function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = PROGRAM_NAMES.flatMap((name) =>
@@ -16,6 +38,7 @@ function findChromium(): string {
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: [
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
     '--disable-gpu',
     '--disable-quic',
     '--autoplay-policy=no-user-gesture-required',
