@@ -1,17 +1,9 @@
 import type { City } from '@eloba/contract/cities';
 import { cityInputSchema } from '@eloba/contract/groups';
-import { z } from 'zod';
+import type { z } from 'zod';
+import { COORDINATE_TEXT_FIELDS } from './coordinates.schema';
 
-const coordinateTextSchema = z
-  .string()
-  .trim()
-  .min(1)
-  .transform((text) => Number(text.replace(',', '.')));
-
-export const cityFormSchema = cityInputSchema.extend({
-  lat: coordinateTextSchema.pipe(cityInputSchema.shape.lat),
-  lng: coordinateTextSchema.pipe(cityInputSchema.shape.lng),
-});
+export const cityFormSchema = cityInputSchema.extend(COORDINATE_TEXT_FIELDS);
 
 /** Returns the values of `city`, or those of an empty form. */
 export function toCityFormValues(city?: City): z.input<typeof cityFormSchema> {

@@ -30,6 +30,14 @@ describe('editing', () => {
     expect(await listNotificationKinds(attendee)).toEqual(expectedKinds);
   });
 
+  it("tells an attendee the venue's new time in their language, but not the venue", async () => {
+    const { event, organizer, path } = await createEvent(server);
+    const attendee = await createAttendee(server, event, { language: 'az' });
+    await organizer.patch(path, { startsAt: '2077-03-20T19:00' });
+    const [notification] = (await attendee.get('/notifications')).items;
+    expect(notification.body).toBe('Novruz evening · 20 mart, 19:00 GMT+1');
+  });
+
   it('keeps the instant when its wall-clock time is sent back unchanged', async () => {
     // The second 02:30 of the night on which daylight saving ends in Berlin.
     const startsAt = '2077-10-31T01:30:00.000Z';

@@ -52,14 +52,19 @@ const TITLES = {
 export type EventNotificationKind = keyof typeof TITLES;
 
 function formatVenueTime({ startsAt, tz }: EventRow, language: Language): string {
-  return startsAt.toLocaleString(DATE_LOCALES[language], {
+  const date = startsAt.toLocaleDateString(DATE_LOCALES[language], {
     timeZone: tz,
     day: 'numeric',
     month: 'long',
+  });
+  const time = startsAt.toLocaleTimeString(DATE_LOCALES[language], {
+    timeZone: tz,
     hour: '2-digit',
     minute: '2-digit',
     timeZoneName: 'shortOffset',
   });
+  // Intl's own Azerbaijani pattern joins the two with a slash.
+  return `${date}, ${time}`;
 }
 
 /** Selects the members who are going or waiting. */
