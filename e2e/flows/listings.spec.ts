@@ -4,7 +4,7 @@ import { uploadProcessedMedia } from '@eloba/server/test/uploads';
 import { getMessageLog, sendText } from '../support/chats';
 import { tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { submitJob } from '../support/listings';
+import { fillListing, submitJob } from '../support/listings';
 
 test('a poster hires: from posting a job to answering an applicant', async ({
   openApp,
@@ -40,8 +40,7 @@ test('a poster hires: from posting a job to answering an applicant', async ({
 test('a draft with photos survives a failed save and a restart', async ({ openApp, server }) => {
   const poster = await server.createMember();
   const page = await openApp(poster, '/listings/new?kind=housing');
-  await page.getByLabel('Title').fill('Sunny room');
-  await page.getByRole('radio', { name: 'Flatshare' }).tap();
+  await fillListing(page, 'Sunny room', 'Flatshare');
   const fileChooser = page.waitForEvent('filechooser');
   await tapButton(page, 'Add photos');
   await (
@@ -72,8 +71,7 @@ test('a retry after a lost response gives one listing, with the latest text', as
   await page.route(`${server.url}/listings`, (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });
-  await page.getByLabel('Title').fill('Samovar');
-  await page.getByRole('radio', { name: 'Other' }).tap();
+  await fillListing(page, 'Samovar', 'Other');
   await tapButton(page, 'Publish');
   await expect(page.getByText('No connection')).toBeVisible();
 
@@ -106,6 +104,14 @@ test('a reader filters by city and price, and saves a listing', async ({ openApp
   await tapButton(page, 'My Listings');
   await page.getByRole('tab', { name: 'Saved' }).tap();
   await expect(page.getByRole('button', { name: 'Affordable flat' })).toBeVisible();
+});
+
+test('Message opens a chat that shows the listing', async ({ openApp, server }) => {
+  const { id, title } = await createListing(await server.createMember());
+  const page = await openApp(await server.createMember(), `/listings/${id}`);
+  await tapButton(page, 'Message');
+  await sendText(page, 'Is it still available?');
+  await expect(getMessageLog(page).getByText(title)).toBeVisible();
 });
 
 test('a poster edits, closes, relists and deletes a listing', async ({ openApp, server }) => {

@@ -34,6 +34,9 @@ test('marketplace and my listings', async ({ openApp, server, t, captureScreen }
   await closeSheet();
   await tapButton('Two-room flat');
   await captureWith('quiet courtyard', '05-housing');
+  await tapButton(t('common.share'));
+  await captureWith(t('chats.share.otherApps'), '05-share');
+  await closeSheet();
   await tapButton(t('common.back'));
   await tapButton('Cheap loft');
   await captureWith(t('listings.scam.depositBeforeViewing.title'), '06-scam-warning');

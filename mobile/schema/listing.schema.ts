@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { getLocalCurrency } from '@/lib/listings/local-currency';
 import { localFileSchema } from './photo.schema';
 
-const { category, rooms } = listingContentSchema.shape;
+const { category, rooms, availableFrom } = listingContentSchema.shape;
 
 /** A photo that the listing already has, or a newly picked file. */
 const listingPhotoSchema = z.union([
@@ -31,6 +31,10 @@ const fieldsSchema = listingContentSchema.omit({ cityId: true }).extend({
     .string()
     .transform((text) => (text.trim() === '' ? null : Number(text)))
     .pipe(rooms),
+  availableFrom: z
+    .string()
+    .transform((date) => date || null)
+    .pipe(availableFrom),
   photos: z.array(listingPhotoSchema),
 });
 export type ListingFormValues = z.input<typeof fieldsSchema>;
@@ -43,7 +47,7 @@ const EMPTY_DETAILS = {
   pricePeriod: null,
   rooms: '',
   deposit: '',
-  availableFrom: null,
+  availableFrom: '',
   allowsRegistration: null,
   condition: null,
 };
@@ -80,6 +84,7 @@ export function toListingForm(listing: Listing): ListingFormValues {
     price: String(listing.price ?? ''),
     deposit: String(listing.deposit ?? ''),
     rooms: String(listing.rooms ?? ''),
+    availableFrom: listing.availableFrom ?? '',
     photos: listing.photos.map((key, index) => ({
       key,
       url: listing.media[index]?.thumbnailUrl ?? '',

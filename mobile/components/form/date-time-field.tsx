@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
 import { formatLongDate } from '@/lib/format-time';
 import { getServices } from '@/lib/services';
 import { type FormFieldProps, PickerField } from './field';
@@ -12,6 +14,7 @@ export function DateTimeField<Values extends FieldValues>({
   mode,
   ...labelProps
 }: FormFieldProps<Values> & { mode: 'date' | 'time' }) {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const { DateTimePicker } = getServices();
@@ -27,6 +30,15 @@ export function DateTimeField<Values extends FieldValues>({
         error={fieldState.error}
         onPress={() => setIsOpen(true)}
       />
+      {labelProps.isOptional && value !== '' && (
+        <Button
+          isCompact
+          variant="ghost"
+          className="-my-3 self-end"
+          label={t('common.clear')}
+          onPress={() => field.onChange('')}
+        />
+      )}
       {isOpen && (
         <DateTimePicker
           mode={mode}

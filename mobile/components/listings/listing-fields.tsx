@@ -12,6 +12,7 @@ import { AmountField } from '@/components/form/amount-field';
 import { ChoiceField } from '@/components/form/choice-field';
 import { CityField } from '@/components/form/city-field';
 import { DateTimeField } from '@/components/form/date-time-field';
+import { SelectField } from '@/components/form/select-field';
 import { SwitchField } from '@/components/form/switch-field';
 import { TextField } from '@/components/form/text-field';
 import { CURRENCY_OPTIONS, getCategoryOptions, getPeriodOptions } from './listing-options';
@@ -34,7 +35,7 @@ export function ListingFields({ control }: { control: ListingControl }) {
         placeholder={t(`listings.editor.titleExamples.${kind}`)}
         maxCharacters={MAX_LISTING_TITLE_LENGTH}
       />
-      <ChoiceField {...bindField('category')} options={getCategoryOptions(kind)} />
+      <SelectField {...bindField('category')} options={getCategoryOptions(kind)} />
       {kind !== 'job' && <PhotosField control={control} />}
       {details.has('businessName') && <TextField {...bindField('businessName')} isOptional />}
       {details.has('employmentType') && (

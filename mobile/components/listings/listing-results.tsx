@@ -10,14 +10,12 @@ import { useListListingsInfiniteQuery } from '@/store/api/listings-api';
 import { ListingFacts } from './listing-facts';
 import { ListingRow } from './listing-row';
 import { ListingTile } from './listing-tile';
-import { ScamBadge } from './scam-warnings';
 
 function renderJob({ item }: ListRenderItemInfo<Listing>) {
   return (
     <View className="px-gutter pt-3">
       <ListingRow listing={item}>
         <ListingFacts listing={item} />
-        <ScamBadge listing={item} />
       </ListingRow>
     </View>
   );

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { formatListingPrice, formatListingSubtitle } from '@/lib/listings/format-listing';
 import { ListingCover } from './listing-cover';
+import { ScamBadge } from './scam-warnings';
 
 export function ListingSummary({ listing }: { listing: Listing }) {
   return (
@@ -32,6 +33,7 @@ export function ListingRow({ listing, children }: { listing: Listing; children?:
     <Card className="px-3 py-3" onPress={() => router.push(`/listings/${listing.id}`)}>
       <ListingSummary listing={listing} />
       {children}
+      <ScamBadge listing={listing} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { approveListing, createJob, createListing } from '../../../test/listings';
+import { createPdf } from '../../../test/people';
 import { uploadProcessedMedia } from '../../../test/uploads';
 import { useTestServer } from '../../../test/use-test-server';
 
@@ -117,7 +118,7 @@ it.each([
 });
 
 it('opens a CV file to the poster from the application until a block', async () => {
-  const cvKey = await uploadProcessedMedia(server, applicant, Buffer.from('%PDF-1.4\n%%EOF\n'));
+  const cvKey = await uploadProcessedMedia(server, applicant, await createPdf());
   const { cvUrl } = await applicant.patch('/me', { cvKey });
   const getCvStatus = async () => (await poster.request('GET', cvUrl)).status;
   expect(await getCvStatus()).toBe(404);

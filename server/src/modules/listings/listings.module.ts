@@ -3,6 +3,7 @@ import { registerApplicationRoutes } from './applications.routes';
 import { getApplicantCvAccess, getPhotoAccess } from './listings.access';
 import { exportListingData } from './listings.export';
 import { closeExpiredListings } from './listings.jobs';
+import { deletePosterNotifications } from './listings.notifications';
 import { holdReportedListing, listingReportTarget } from './listings.review';
 import { registerListingRoutes } from './listings.routes';
 import { registerPreviewRoutes } from './preview.routes';
@@ -14,7 +15,10 @@ export const listingsModule: ServerModule = {
     registerPreviewRoutes(app, context);
   },
   jobs: [{ name: 'listings_close_expired', schedule: '*/10 * * * *', run: closeExpiredListings }],
-  listeners: { reportCreated: holdReportedListing },
+  listeners: {
+    reportCreated: holdReportedListing,
+    accountDeleting: (transaction, { userId }) => deletePosterNotifications(transaction, userId),
+  },
   mediaAccess: { listing: getPhotoAccess, cv: getApplicantCvAccess },
   reportTargets: { listing: listingReportTarget },
   exportAccountData: exportListingData,

@@ -1,7 +1,12 @@
 import type { LocalizedNames } from '@eloba/contract/common';
+import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
-import { type NotificationInput, sendNotification } from '../notifications/notifications.service';
-import type { ListingRow } from './listings.tables';
+import {
+  deleteNotifications,
+  type NotificationInput,
+  sendNotification,
+} from '../notifications/notifications.service';
+import { type ListingRow, listings } from './listings.tables';
 
 const TITLES = {
   listing_approved: {
@@ -49,4 +54,12 @@ export function notifyPoster(
     texts: { az: { title: az, body }, en: { title: en, body }, ru: { title: ru, body } },
     ...overrides,
   });
+}
+
+/** They quote listing titles, so they are deleted with the poster's account. */
+export function deletePosterNotifications(context: ServerContext, posterId: string) {
+  return deleteNotifications(
+    context,
+    sql`select id from ${listings} where poster_id = ${posterId}`,
+  );
 }

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createChatRequest, emitMessage } from '../../../test/chats';
+import { createChatRequest, sendMessage } from '../../../test/chats';
 import { createJob, createListing } from '../../../test/listings';
 import { createPhoto } from '../../../test/media-files';
 import { createReport, decideCase, findOpenCase, reportListing } from '../../../test/moderation';
@@ -106,14 +106,12 @@ describe('a reported chat photo', () => {
 
   beforeEach(async () => {
     const thread = await createChatRequest(poster, reporter);
-    const socket = await poster.connect();
     const sendPhoto = async () => {
       const key = await uploadProcessedMedia(server, poster, await createPhoto());
-      return [key, (await emitMessage(socket, thread.id, key, { type: 'image' })).id];
+      return [key, (await sendMessage(poster, thread.id, key, { type: 'image' })).id];
     };
     [otherKey] = await sendPhoto();
     [reportedKey, messageId] = await sendPhoto();
-    socket.close();
     await createReport(reporter, 'message', messageId);
     reportedUrl = (await findOpenCase(moderator, messageId)).reports[0].media[0].url;
   });

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { ChoiceCard } from '@/components/ui/choice-card';
+import type { Option } from '@/components/ui/options';
+import { Sheet } from '@/components/ui/sheet';
+import { type FormFieldProps, PickerField } from './field';
+
+/** Like `ChoiceField`, for options that are too many or too long for chips. */
+export function SelectField<Values extends FieldValues>({
+  control,
+  name,
+  options,
+  ...labelProps
+}: FormFieldProps<Values> & { options: readonly Option<unknown>[] }) {
+  const { field, fieldState } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find(({ value }) => value === field.value);
+
+  return (
+    <>
+      <PickerField
+        {...labelProps}
+        icon={selectedOption?.icon ?? 'list-outline'}
+        valueText={selectedOption?.label}
+        error={fieldState.error}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title={labelProps.label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        {options.map((option) => (
+          <ChoiceCard
+            key={option.label}
+            title={option.label}
+            icon={option.icon}
+            isSelected={option === selectedOption}
+            onPress={() => {
+              field.onChange(option.value);
+              setIsOpen(false);
+            }}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}
