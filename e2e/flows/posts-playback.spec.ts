@@ -5,6 +5,7 @@ import { publishPost } from '@eloba/server/test/posts';
 import type { Page } from '@playwright/test';
 import { getActivePost, publishPlayableSound, swipeToPost } from '../support/feed';
 import { expect, test } from '../support/fixtures';
+import { swipeScreen } from '../support/swipe';
 
 const RAIL_BUTTON_NAMES = [/^Like/, /^Comments/, /^Share/, /^Save post/];
 
@@ -74,6 +75,15 @@ test('a two-photo slideshow shows dots 0, 1, 0 at 0, 4.5 and 9 s, and a long pre
   await expectPhotoAfter(5000, 1);
 });
 
+test('a sideways swipe shows the next photo', async ({ openApp, server }) => {
+  const member = await server.createMember();
+  await publishPost(server, member, { files: Array(3).fill(await createPhoto()) });
+  const page = await openObservedFeed(openApp, member, { isDataSaverOn: true });
+  await page.locator('img[src*="image.webp"]').waitFor();
+  await swipeScreen(page, { x: -170, durationMs: 100 });
+  await expect(page.getByRole('img', { name: 'Photo 2 of 3' })).toBeVisible();
+});
+
 test.describe('with audio and video', () => {
   test.skip(skipsFfmpegTests, 'ffmpeg is not installed.');
 
@@ -138,6 +148,16 @@ test.describe('with audio and video', () => {
     await expectAudiblePlayers(page, [{ type: 'video' }]);
   });
 
+  test('the disc spins unless motion is reduced', async ({ openApp, server }) => {
+    const page = await openObservedFeed(openApp, await createMixedFeed(server));
+    const disc = page.getByRole('button', { name: /^Sound/ }).locator('> div');
+    await expect(disc).toHaveAttribute('style', /rotate\([1-9]/);
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await page.reload();
+    await expectAudiblePlayers(page, [{ type: 'video', playedFromSec: 0 }]);
+    await expect(disc).toHaveAttribute('style', /rotate\(0deg/);
+  });
+
   test('mute is remembered after a restart', async ({ openApp, server }) => {
     const page = await openObservedFeed(openApp, await createMixedFeed(server));
     await page.getByRole('button', { name: 'Mute' }).tap();
@@ -166,16 +186,14 @@ test.describe('with audio and video', () => {
     });
     const [row] = await server.context.db.select().from(posts);
     const captions = Array.from({ length: 100 }, (_, index) => `Clip ${index + 1}`);
-    await server.context.db
-      .insert(posts)
-      .values(
-        captions.map((caption, index) => ({
-          ...row,
-          id: randomUUID(),
-          caption,
-          createdAt: new Date(row.createdAt.getTime() - index - 1),
-        })),
-      );
+    await server.context.db.insert(posts).values(
+      captions.map((caption, index) => ({
+        ...row,
+        id: randomUUID(),
+        caption,
+        createdAt: new Date(row.createdAt.getTime() - index - 1),
+      })),
+    );
 
     const page = await openApp(member);
     await getActivePost(page).waitFor();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-const MOVE_COUNT = 4;
+const START_POINT = { x: 180, y: 300 };
+const MOVE_FRACTIONS = [0.25, 0.5, 0.75, 1];
 
 interface SwipeOptions {
   x?: number;
@@ -9,23 +10,25 @@ interface SwipeOptions {
   durationMs?: number;
 }
 
-/** Drags a finger by `x` and `y`. The events carry their own times, so CPU load cannot slow it. */
+/**
+ * Drags by `x` and `y`. The events carry their own times, so CPU load cannot slow the drag.
+ * It uses the mouse, because Chromium drops the first tap after a touch flick.
+ */
 export async function swipeScreen(page: Page, { x = 0, y = 0, durationMs = 60 }: SwipeOptions) {
   const session = await page.context().newCDPSession(page);
   const startTime = Date.now() - durationMs;
-  const sendTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', fraction: number) => {
-    const point = { x: 180 + x * (fraction - 0.5), y: 380 + y * (fraction - 0.5) };
-    return session.send('Input.dispatchTouchEvent', {
+  const sendEvent = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', fraction: number) =>
+    session.send('Input.dispatchMouseEvent', {
       type,
-      touchPoints: type === 'touchEnd' ? [] : [point],
+      button: 'left',
+      x: START_POINT.x + x * fraction,
+      y: START_POINT.y + y * fraction,
       timestamp: (startTime + durationMs * fraction) / 1000,
     });
-  };
 
   // Sent together, because a delay between them would be a long press.
-  await Promise.all([sendTouch('touchStart', 0), sendTouch('touchMove', 0.1)]);
-  for (let index = 1; index <= MOVE_COUNT; index++)
-    await sendTouch('touchMove', index / MOVE_COUNT);
-  await sendTouch('touchEnd', 1);
+  await Promise.all([sendEvent('mousePressed', 0), sendEvent('mouseMoved', 0.1)]);
+  for (const fraction of MOVE_FRACTIONS) await sendEvent('mouseMoved', fraction);
+  await sendEvent('mouseReleased', 1);
   await session.detach();
 }

@@ -34,7 +34,7 @@ export function FeedHeader({ feed, onSelect }: { feed: FeedName; onSelect(feed: 
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
-              className={`text-[15px] ${name === feed ? 'font-bold' : 'font-medium'}`}
+              className={`font-semibold text-[15px] ${name === feed ? '' : 'opacity-75'}`}
             >
               {t(`posts.feeds.${name}`)}
             </Text>

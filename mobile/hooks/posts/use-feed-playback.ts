@@ -1,7 +1,7 @@
 import type { Post } from '@eloba/contract/posts';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useIsScreenVisible } from '@/hooks/common/use-is-screen-visible';
 import { usePreference } from '@/hooks/common/use-preference';
 import {
   claimAudioFocus,
@@ -10,12 +10,6 @@ import {
 } from '@/lib/playback/audio-focus';
 import { isAudiblePost, isPlayablePost } from '@/lib/posts/post-media';
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-const isAppInBackground = () => AppState.currentState === 'background';
 const isFocusTaken = () => (getAudioFocusKind() ?? 'feed') !== 'feed';
 
 /** Holds the audio focus while `isNeeded`, and returns true once the audio mode is set. */
@@ -37,7 +31,7 @@ function useFeedAudioFocus(isNeeded: boolean): boolean {
 export function useFeedPlayback(activePost: Post | undefined) {
   const isMuted = usePreference('isMuted');
   const isDataSaverOn = usePreference('isDataSaverOn');
-  const isInBackground = useSyncExternalStore(subscribeToAppState, isAppInBackground);
+  const isVisible = useIsScreenVisible();
   const isInterrupted = useSyncExternalStore(subscribeToAudioFocus, isFocusTaken);
   // On iOS, any state change of a video player takes the microphone from a call or a recording.
   const hasPlayers = useIsFocused() && !isInterrupted;
@@ -52,7 +46,7 @@ export function useFeedPlayback(activePost: Post | undefined) {
 
   const isPlayable = activePost !== undefined && isPlayablePost(activePost);
   const isPaused = isPlayable && isDataSaverOn !== toggle.isToggled;
-  const isPlaying = isPlayable && hasPlayers && !isInBackground && !isPaused;
+  const isPlaying = isPlayable && hasPlayers && isVisible && !isPaused;
   const isAudible = useFeedAudioFocus(isPlaying && !isMuted && isAudiblePost(activePost));
 
   return { hasPlayers, isPaused, isPlaying, isAudible, togglePause };
