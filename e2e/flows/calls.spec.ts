@@ -3,8 +3,10 @@ import {
   connectCall,
   expectInboundMedia,
   listLiveTrackKinds,
+  listStatistics,
   openCallDevice,
   openCallDevices,
+  overrideConnectionState,
   sendCandidatesFirst,
 } from '../support/calls';
 import { getMessageLog } from '../support/chats';
@@ -76,4 +78,31 @@ test('in a chat request, permissions come first and then the refusal', async ({
   await page.getByRole('button', { name: 'Video call' }).tap();
   await page.getByRole('button', { name: 'Continue with voice only' }).tap();
   await expect(page.getByText('They have not accepted your chat yet')).toBeVisible();
+});
+
+test('audio flows again after an ICE restart', async ({ openApp, server }) => {
+  const pages = await openCallDevices({ openApp, server });
+  const [caller, callee] = pages;
+  await connectCall(pages, 'Voice call');
+  await expect(caller.getByRole('timer')).toBeVisible();
+  const getIceUsername = async () =>
+    (await listStatistics(callee, 'transport'))[0].iceLocalUsernameFragment;
+  const firstUsername = await getIceUsername();
+
+  await overrideConnectionState(caller, 'disconnected');
+  await expect(caller.getByText('Reconnecting…')).toBeVisible();
+  await expect.poll(getIceUsername).not.toBe(firstUsername);
+  await overrideConnectionState(caller, null);
+
+  await expect(caller.getByRole('timer')).toBeVisible();
+  for (const page of pages) await expectInboundMedia(page, 'audio');
+});
+
+test('after a declined call, one tap starts a voice note', async ({ openApp, server }) => {
+  const [caller, callee] = await openCallDevices({ openApp, server });
+  await caller.getByRole('button', { name: 'Voice call' }).tap();
+  await callee.getByRole('button', { name: 'Decline' }).tap();
+  await caller.getByRole('button', { name: 'Send a voice note' }).tap();
+  await expect.poll(() => listLiveTrackKinds(caller)).toEqual(['audio']);
+  await expect(caller.getByRole('button', { name: 'Send', exact: true })).toBeVisible();
 });

@@ -116,3 +116,13 @@ export async function sendCandidatesFirst(page: Page) {
     };
   });
 }
+
+/** Makes the peer connection report `state`, as after a network change. Null undoes that. */
+export async function overrideConnectionState(page: Page, state: RTCPeerConnectionState | null) {
+  await page.evaluate((value) => {
+    const [connection] = window.observedWebRtc.connections;
+    if (value) Object.defineProperty(connection, 'connectionState', { value, configurable: true });
+    else delete connection.connectionState;
+    connection.dispatchEvent(new Event('connectionstatechange'));
+  }, state);
+}
