@@ -3,6 +3,13 @@ require('tsx/cjs');
 const { default: createAppConfig } = require('../../mobile/app.config.ts');
 const { expo } = require('../../mobile/app.json');
 
+const RELEASE_ONLY_PLUGINS = [
+  '../../mobile/plugins/without-dev-client',
+  '@sentry/react-native/expo',
+];
+
+const getPluginName = (plugin) => (Array.isArray(plugin) ? plugin[0] : plugin);
+
 const config = createAppConfig({
   config: JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../../mobile/')),
 });
@@ -21,5 +28,5 @@ module.exports = {
     },
   },
   android: { ...config.android, package: 'app.eloba.dev' },
-  plugins: config.plugins.filter(([name]) => name !== '@sentry/react-native/expo'),
+  plugins: config.plugins.filter((plugin) => !RELEASE_ONLY_PLUGINS.includes(getPluginName(plugin))),
 };

@@ -6,7 +6,14 @@ import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { REPOSITORY_ROOT } from '../server/dev-context';
 
-const PREBUILD_INPUTS = ['package.json', 'app.json', 'app.config.ts', 'assets', 'locales/native'];
+const PREBUILD_INPUTS = [
+  'package.json',
+  'app.json',
+  'app.config.ts',
+  'assets',
+  'locales/native',
+  'plugins',
+];
 const BUILD_SETTINGS = { GOOGLE_MAPS_API_KEY: 'maps-key', SENTRY_ORG: 'a', SENTRY_PROJECT: 'b' };
 const SETUP_TIMEOUT_MS = 240_000;
 const IOS_PERMISSIONS = [
@@ -190,6 +197,10 @@ describe('the development build', () => {
 
   test('may reach servers on the local network', () => {
     expect(config.ios.infoPlist.NSAppTransportSecurity.NSAllowsLocalNetworking).toBe(true);
+  });
+
+  test("has the development client's URL scheme", () => {
+    expect(JSON.stringify(config.ios.infoPlist.CFBundleURLTypes)).toContain('exp+eloba');
   });
 
   test('never uploads to Sentry', () => {

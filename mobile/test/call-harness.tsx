@@ -2,10 +2,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { HeroUINativeProvider } from 'heroui-native/provider';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { CallsRuntime } from '@/components/calls/calls-runtime';
-import { CodedError } from '@/lib/api/app-error';
 import { startCall } from '@/lib/calls/call-commands';
 import { realtime } from '@/lib/realtime/realtime';
 import { createFakeCallServices } from './fake-call-services';
+import { createRealtimeEmitter } from './realtime-emitter';
 import { installTestServices } from './test-services';
 
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
@@ -44,28 +44,20 @@ function buildCall(participants, fields = {}) {
 /** Mounts the calls runtime on fake devices and a scripted server. */
 export async function renderCalls() {
   const { services, ...devices } = createFakeCallServices();
-  const server = { call: null, isConnected: true, startReply: null };
+  const server = { call: null, startReply: null };
   const sentEvents = [];
-  let handlers;
-
-  async function send(name, payload) {
-    if (!server.isConnected) throw new CodedError('network_error');
+  const socket = createRealtimeEmitter((name, payload) => {
     sentEvents.push({ name, payload });
     if (name === 'call:start' && server.startReply) return server.startReply;
     if (name === 'call:start') server.call = buildCall([SELF]);
     if (name === 'call:accept') server.call = buildCall([PEER, SELF]);
     if (name === 'call:end') server.call = null;
     return { call: server.call };
-  }
-
-  installTestServices({
-    ...services,
-    connectRealtime(_url, _token, realtimeHandlers) {
-      handlers = realtimeHandlers;
-      return { send, isConnected: () => server.isConnected, close: jest.fn() };
-    },
   });
+
+  installTestServices({ ...services, connectRealtime: socket.connectRealtime });
   realtime.open('token', {});
+  socket.connect();
   render(
     <HeroUINativeProvider config={{ toast: false, devInfo: { stylingPrinciples: false } }}>
       <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>
@@ -77,7 +69,7 @@ export async function renderCalls() {
 
   function emitEvent(name: string, payload = {}) {
     const source = { meetingId: MEETING_ID, fromUserId: PEER.user.id };
-    return runAndSettle(() => handlers.onEvent(name, { ...source, ...payload }));
+    return runAndSettle(() => socket.emit(name, { ...source, ...payload }));
   }
 
   function updateCall(participants, fields = {}) {
@@ -100,10 +92,8 @@ export async function renderCalls() {
     ringDevice: () => updateCall([PEER], { isRinging: true }),
     listSent: (name: string) =>
       sentEvents.filter((event) => event.name === name).map(({ payload }) => payload),
-    reconnectSocket() {
-      server.isConnected = true;
-      return runAndSettle(handlers.onConnect);
-    },
+    disconnectSocket: socket.disconnect,
+    reconnectSocket: () => runAndSettle(socket.connect),
     async connectCall(mode = 'voice') {
       await dialPeer(mode);
       await updateCall([SELF, PEER]);

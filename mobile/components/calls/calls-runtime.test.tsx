@@ -111,7 +111,7 @@ describe('an incoming call', () => {
   });
 
   test('that is declined offline is declined on the next connection', async () => {
-    app.server.isConnected = false;
+    app.disconnectSocket();
     await pressControl('Decline');
     await app.reconnectSocket();
     expect(app.listSent('call:end')).toHaveLength(1);
@@ -172,7 +172,7 @@ describe('a connected call', () => {
   });
 
   test('repeats an offer that was lost with the socket', async () => {
-    app.server.isConnected = false;
+    app.disconnectSocket();
     await app.setLinkState('disconnected');
     await advanceTime(2000);
     await app.reconnectSocket();
