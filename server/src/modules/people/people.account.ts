@@ -5,6 +5,7 @@ import { runInTransaction, type ServerContext } from '../../platform/context';
 import { requireRow } from '../../platform/errors';
 import { dispatchDomainEvent } from '../../platform/module';
 import { disconnectSockets } from '../../platform/realtime/publisher';
+import { publishPresenceChoice } from '../chats/presence.queries';
 import { requireCity, toCity } from '../groups/cities.service';
 import { groups } from '../groups/cities.tables';
 import { attachReadyMedia, deleteAttachedMedia } from '../media/media.service';
@@ -83,6 +84,7 @@ export async function updateAccount(
     }
     if (cv) await replaceProfileMedia(transaction, userId, 'cv', cv.cvKey);
     if (homeCityId) await setPushTokenCity(transaction, userId, homeCityId);
+    if (input.showsPresence !== undefined) await publishPresenceChoice(transaction, userId);
     return getAccount(transaction, userId);
   });
 }
