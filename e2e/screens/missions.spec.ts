@@ -20,7 +20,7 @@ test('emergency card and consular directory', async ({ openApp, t, captureScreen
   await page.getByLabel(t('missions.search')).waitFor();
   await captureScreen(page, 'missions-3-directory');
   await tapButton('missions.types.embassy');
-  await page.getByText('Hubertusallee').waitFor();
+  await page.getByRole('button', { name: 'Hubertusallee' }).waitFor();
   await captureScreen(page, 'missions-4-mission');
   await tapButton('common.back');
   await page.getByLabel(t('missions.search')).fill('Atlantis');
