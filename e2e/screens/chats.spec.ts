@@ -58,7 +58,7 @@ test('chats of a new member', async ({ server, openApp, t, captureScreen }) => {
   await page.getByText(t('chats.empty.title')).waitFor();
   await captureScreen(page, 'chats-13-empty');
 
-  const threadId = await createDirectThread(peer, member);
+  const threadId = await createDirectThread(member, peer);
   await tapButton(page, t('chats.newChat'));
   await captureScreen(page, 'chats-14-new-chat');
   await tapButton(page, /Məhəmmədəli/);
