@@ -21,9 +21,9 @@ export const CATEGORIES_BY_KIND = {
   classified: ['electronics', 'furniture', 'clothing', 'vehicles', 'food', 'services', 'other'],
 } as const;
 export type ListingCategory = (typeof CATEGORIES_BY_KIND)[ListingKind][number];
-export const listingCategorySchema = z.enum(Object.values(CATEGORIES_BY_KIND).flat());
+const listingCategorySchema = z.enum(Object.values(CATEGORIES_BY_KIND).flat());
 
-export const LISTING_STATUSES = ['pending', 'live', 'rejected', 'closed'] as const;
+const LISTING_STATUSES = ['pending', 'live', 'rejected', 'closed'] as const;
 export const CLOSED_REASONS = ['poster', 'expired'] as const;
 export const EMPLOYMENT_TYPES = ['full', 'part', 'freelance'] as const;
 export const PRICE_PERIODS = ['hour', 'day', 'week', 'month', 'year', 'project'] as const;

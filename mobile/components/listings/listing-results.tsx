@@ -50,7 +50,7 @@ export function ListingResults({ filter, header, empty }: ListingResultsProps) {
 
   return (
     <PagedList
-      // New filters start at the top of the list.
+      // A new search starts at the top. A category change keeps the scroll position of its chips.
       key={JSON.stringify({ ...filter, category: undefined })}
       query={query}
       empty={empty}
