@@ -13,7 +13,6 @@ const CARD_TYPES = ['post', 'listing', 'help'] as const;
 export type CardType = (typeof CARD_TYPES)[number];
 
 export const MESSAGE_TYPES = ['text', 'image', 'voice', 'call', ...CARD_TYPES] as const;
-export type MessageType = (typeof MESSAGE_TYPES)[number];
 
 export const seqSchema = z.int32().min(0);
 

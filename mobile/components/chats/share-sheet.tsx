@@ -16,7 +16,7 @@ import { selectIsOffline } from '@/store/slices/connection';
 import { queueMessage } from '@/store/thunks/chat-session';
 import { ThreadPicker } from './thread-picker';
 
-export interface ShareTarget {
+interface ShareTarget {
   type: 'post' | 'listing';
   id: string;
   url: string;

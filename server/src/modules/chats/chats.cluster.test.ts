@@ -104,8 +104,10 @@ describe('presence', () => {
   });
 
   it('is hidden by showsPresence', async () => {
-    const { partner, getPresence } = await createOnlinePair();
+    const { partner, getPresence, waitForPresence } = await createOnlinePair();
+    const update = waitForPresence(false);
     await partner.patch('/me', { showsPresence: false });
+    expect(await update).toMatchObject({ lastSeenAt: null });
     expect(await getPresence()).toBeNull();
   });
 
