@@ -6,9 +6,6 @@ import sharp from 'sharp';
 import { getButton, pickFiles, publishDraft } from './support/composer';
 import { expect, test } from './support/fixtures';
 
-// On a scale of 0 to 255. A flipped or rotated photo differs by several times as much.
-const MAX_MEAN_PIXEL_DIFFERENCE = 12;
-
 /** Reads `media/MANIFEST.csv` under the directory that SAMPLES_DIR names. */
 function readSamples() {
   if (!process.env.SAMPLES_DIR) return [];
@@ -74,6 +71,22 @@ async function measureDifference(firstPicture, secondPicture) {
   );
 }
 
+/** A relative comparison, because tone mapping changes the levels of an upright copy too. */
+async function findClosestOrientation(reference, picture) {
+  const variants = {
+    upright: sharp(picture),
+    flipped: sharp(picture).flip(),
+    mirrored: sharp(picture).flop(),
+    upsideDown: sharp(picture).rotate(180),
+  };
+  const results = [];
+  for (const [name, image] of Object.entries(variants)) {
+    const difference = await measureDifference(reference, await image.png().toBuffer());
+    results.push({ name, difference });
+  }
+  return results.sort((first, second) => first.difference - second.difference)[0].name;
+}
+
 async function expectFaithfulCopy(client, sample, { url, thumbnailUrl, width, height }) {
   const { bytes: file } = await client.request('GET', url);
   const { bytes: thumbnail } = await client.request('GET', thumbnailUrl);
@@ -82,10 +95,7 @@ async function expectFaithfulCopy(client, sample, { url, thumbnailUrl, width, he
 
   const reference = readReferencePicture(sample);
   if (reference) {
-    const difference = await measureDifference(reference, thumbnail);
-    expect
-      .soft(difference, `orientation of ${sample.name}`)
-      .toBeLessThan(MAX_MEAN_PIXEL_DIFFERENCE);
+    expect.soft(await findClosestOrientation(reference, thumbnail), sample.name).toBe('upright');
   }
 
   for (const image of sample.kind === 'photo' ? [file, thumbnail] : [thumbnail]) {

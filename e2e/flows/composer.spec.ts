@@ -61,6 +61,8 @@ test('the camera adds photos to the draft', async ({ server, openApp }) => {
   const member = await server.createMember();
   const page = await openApp(member, '/posts/new', { permissions: ['camera'] });
   await getButton(page, 'Camera').tap();
+  // In a browser, expo-camera reports that it is ready before its first frame.
+  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0.2);
   for (const expectedCount of ['1', '2']) {
     await getButton(page, 'Take a photo').tap();
     await expect(getButton(page, 'Done')).toContainText(expectedCount);

@@ -4,7 +4,9 @@ import { useStopClipOnNavigation } from '@/hooks/sounds/use-stop-clip-on-navigat
 import { UploadPill } from './upload-pill';
 
 export function ComposerRuntime() {
-  useUploadRunner();
+  const pathname = usePathname();
+  const isOnFeed = pathname === '/';
+  useUploadRunner({ isStatusVisible: isOnFeed || pathname === '/posts/upload' });
   useStopClipOnNavigation();
-  return usePathname() === '/' ? <UploadPill /> : null;
+  return isOnFeed ? <UploadPill /> : null;
 }

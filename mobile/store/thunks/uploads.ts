@@ -20,7 +20,7 @@ import {
 } from '../slices/uploads';
 import { deletePostDraft } from './post-draft';
 
-type UploadOutcome = 'live' | 'failed' | 'stopped';
+export type UploadOutcome = 'live' | 'failed' | 'stopped';
 
 const { createPost, retryPost, deletePost } = postsApi.endpoints;
 

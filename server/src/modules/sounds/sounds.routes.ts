@@ -19,6 +19,12 @@ export function registerSoundRoutes(app: HttpApp, context: ServerContext): void 
     (request) => listSounds(context, request.viewer, request.query),
   );
 
+  app.get(
+    '/me/sounds',
+    { schema: { querystring: pageQuerySchema, response: pageResponse } },
+    (request) => listSavedSounds(context, request.viewer, request.query),
+  );
+
   app.post(
     '/sounds',
     { schema: { body: createSoundSchema, response: { 201: soundSchema } } },
@@ -46,12 +52,6 @@ export function registerSoundRoutes(app: HttpApp, context: ServerContext): void 
     await unsaveSound(context, request.viewer, request.params.id);
     return reply.status(204).send();
   });
-
-  app.get(
-    '/me/sounds',
-    { schema: { querystring: pageQuerySchema, response: pageResponse } },
-    (request) => listSavedSounds(context, request.viewer, request.query),
-  );
 
   app.get(
     '/moderation/sounds',

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createAudio, createPhoto, skipsFfmpegTests } from '../../../test/media-files';
+import { decideCase } from '../../../test/moderation';
 import { publishSound } from '../../../test/sounds';
 import { uploadMedia } from '../../../test/uploads';
 import { useTestServer } from '../../../test/use-test-server';
@@ -93,6 +94,15 @@ describe('finding a sound', () => {
 describe('losing a sound', () => {
   const removals = {
     'its owner withdraws it': ({ owner, sound }) => owner.delete(`/sounds/${sound.id}`),
+    'a moderator removes it after a report': async ({ listener, sound }) => {
+      await listener.post('/reports', {
+        targetType: 'sound',
+        targetId: sound.id,
+        reason: 'Stolen',
+      });
+      const moderator = await server.createMember({ role: 'moderator' });
+      await decideCase(moderator, sound.id, 'remove');
+    },
     'its owner is banned': ({ owner }) => setUserBanned(server.context, owner.id, true),
     'its owner deletes the account': ({ owner }) => owner.delete('/me'),
   };
