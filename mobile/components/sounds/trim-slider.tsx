@@ -20,7 +20,7 @@ interface TrimSliderProps {
 /** Chooses the second at which a sound starts, and plays it from there after every change. */
 export function TrimSlider({ sound, startSec, onChange }: TrimSliderProps) {
   const { t } = useTranslation();
-  const { isPlaying, positionSec, playFrom } = useAudioClip(sound.audioUrl);
+  const { playFrom } = useAudioClip(sound.audioUrl);
   const [width, setWidth] = useState(1);
   const [draggedSec, setDraggedSec] = useState<number>();
   const { durationSec } = sound;
@@ -64,11 +64,7 @@ export function TrimSlider({ sound, startSec, onChange }: TrimSliderProps) {
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || 1)}
           className="h-12 justify-center"
         >
-          <Waveform
-            peaks={sound.waveform}
-            startFraction={shownSec / durationSec}
-            endFraction={isPlaying && draggedSec === undefined ? positionSec / durationSec : 1}
-          />
+          <Waveform peaks={sound.waveform} startFraction={shownSec / durationSec} endFraction={1} />
           <View
             className="absolute inset-y-0 -ml-1 w-2.5 rounded-full border-2 border-surface bg-foreground"
             style={{ left: `${(shownSec / durationSec) * 100}%` }}
