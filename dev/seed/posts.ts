@@ -11,7 +11,8 @@ interface SeedPost {
   caption: string;
   scenes: ArtworkScene[];
   format?: 'video' | 'landscape';
-  hasSound?: boolean;
+  /** Selects one of the sample tunes. */
+  soundIndex?: number;
   /** Posts to the group of the author's home city. */
   isForGroup?: boolean;
   likeCount: number;
@@ -34,7 +35,7 @@ const POSTS: SeedPost[] = [
     author: 'narmin',
     caption: 'Посылка из Гёйчая доехала до Москвы. Весь офис сегодня ест гранаты #нар #осень',
     scenes: ['pomegranates', 'tea'],
-    hasSound: true,
+    soundIndex: 0,
     likeCount: 5,
     comments: [['elnur', 'Оставьте один для меня!']],
   },
@@ -62,7 +63,7 @@ const POSTS: SeedPost[] = [
     author: 'aysel',
     caption: 'First month in #Berlin: registered, enrolled, and I found a shop that sells qutab.',
     scenes: ['berlin', 'tea'],
-    hasSound: true,
+    soundIndex: 2,
     likeCount: 5,
     comments: [['gunel', 'Xoş gəlmisən, Aysel!']],
   },
@@ -77,7 +78,7 @@ const POSTS: SeedPost[] = [
     author: 'rashad',
     caption: 'İki ildən sonra evdə bir həftə. #Bakı #Azərbaycan',
     scenes: ['baku', 'sea', 'mountains'],
-    hasSound: true,
+    soundIndex: 0,
     likeCount: 7,
     comments: [
       ['farid', 'Bulvara məndən salam de.'],
@@ -89,7 +90,7 @@ const POSTS: SeedPost[] = [
     caption:
       'Berlində ilk #Novruz süfrəmiz. Səməni iki həftəyə cücərdi, paxlavanı isə anamla videozəngdə bişirdik.\nGələn il hamınızı gözləyirik! #Berlin',
     scenes: ['novruz', 'pomegranates', 'tea'],
-    hasSound: true,
+    soundIndex: 1,
     likeCount: 9,
     comments: [
       ['narmin', 'Какая красота! Поделитесь рецептом пахлавы.'],
@@ -108,12 +109,12 @@ export async function seedPosts(seed: SeedContext): Promise<void> {
   const { members } = seed;
   const { items: sounds } = await members.aysel.get('/sounds');
 
-  for (const [index, post] of POSTS.entries()) {
+  for (const post of POSTS) {
     const author = members[post.author];
     const { id } = await publishPost(seed, author, {
       caption: post.caption,
       files: await Promise.all(post.scenes.map((scene) => renderFile(scene, post.format))),
-      soundId: post.hasSound ? sounds[index % sounds.length]?.id : null,
+      soundId: post.soundIndex === undefined ? null : sounds[post.soundIndex]?.id,
       groupId: post.isForGroup ? author.account.homeCityId : null,
     });
     const otherMembers = Object.values(members).filter((member) => member !== author);

@@ -51,10 +51,12 @@ test('a double tap likes at once, and a failed request takes the like back', asy
   server,
 }) => {
   const { page } = await openFeed({ openApp, server }, ['First']);
-  const likeRequest = new Promise((resolve) => page.route('**/like', resolve));
+  const heldRoutes = [];
+  await page.route('**/like', (route) => heldRoutes.push(route));
   await page.mouse.dblclick(180, 300);
   await expect(getButton(page, 'Unlike: 1')).toBeVisible();
-  await (await likeRequest).abort();
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await heldRoutes[0].abort();
   await expect(getButton(page, 'Like: 0')).toBeVisible();
 });
 

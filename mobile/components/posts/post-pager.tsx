@@ -55,6 +55,7 @@ function SizedPager({
   }, [onRefresh, resetTouch]);
   const configurePanGesture = usePagerGesture({
     offset,
+    targetIndex: position.targetIndex,
     pageHeight,
     pageCount: posts.length,
     onRefresh: refreshPosts,
@@ -93,7 +94,12 @@ function SizedPager({
         )}
       />
       {playback.hasPlayers && (
-        <SoundPlayers posts={posts} activeIndex={activeIndex} isAudible={playback.isAudible} />
+        <SoundPlayers
+          posts={posts}
+          activeIndex={activeIndex}
+          targetIndex={position.targetIndex}
+          isAudible={playback.isAudible}
+        />
       )}
       <RefreshIndicator offset={offset} isRefreshing={isRefreshing} />
       <PostSheets

@@ -14,25 +14,29 @@ const MIN_FLICK_VELOCITY = 200;
 interface PagerGestureOptions {
   /** The carousel's scroll offset: 0 on the first page, negative further down. */
   offset: SharedValue<number>;
+  targetIndex: SharedValue<number>;
   pageHeight: number;
   pageCount: number;
   onRefresh(): void;
 }
 
-/** Returns the vertical carousel's `onConfigurePanGesture`, which adds pull to refresh. */
-export function usePagerGesture({ offset, pageHeight, pageCount, onRefresh }: PagerGestureOptions) {
+/**
+ * Returns the vertical carousel's `onConfigurePanGesture`. It adds pull to refresh, and replaces
+ * the carousel's snapping, which ignores a slow drag and reports its target only on arrival.
+ */
+export function usePagerGesture(options: PagerGestureOptions) {
+  const { offset, targetIndex, pageHeight, pageCount, onRefresh } = options;
   return useCallback(
     (gesture: CarouselPanGesture) => {
-      gesture.activeOffsetY([-10, 10]).onEnd(({ translationY, velocityY }) => {
+      gesture.activeOffsetY([-10, 10]).onEnd(({ velocityY }) => {
         'worklet';
         if (offset.get() > REFRESH_OFFSET) scheduleOnRN(onRefresh);
-        // The carousel turns a page only on a flick, however far the finger has dragged it.
-        if (Math.abs(translationY) > pageHeight / 2 && Math.abs(velocityY) < MIN_FLICK_VELOCITY) {
-          const index = clamp(Math.round(-offset.get() / pageHeight), 0, pageCount - 1);
-          offset.set(withTiming(-index * pageHeight, SNAP_ANIMATION));
-        }
+        const flickBias = Math.abs(velocityY) < MIN_FLICK_VELOCITY ? 0 : -Math.sign(velocityY) / 2;
+        const index = clamp(Math.round(-offset.get() / pageHeight + flickBias), 0, pageCount - 1);
+        targetIndex.set(index);
+        offset.set(withTiming(-index * pageHeight, SNAP_ANIMATION));
       });
     },
-    [offset, pageHeight, pageCount, onRefresh],
+    [offset, targetIndex, pageHeight, pageCount, onRefresh],
   );
 }

@@ -1,7 +1,7 @@
 import type { Post } from '@eloba/contract/posts';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useNearestIndex } from './use-nearest-index';
 
 function findPostIndex(posts: Post[], id: string | undefined, fallbackIndex: number): number {
@@ -18,6 +18,15 @@ export function usePagerPosition(posts: Post[], pageHeight: number, initialPostI
   const offset = useSharedValue(-initialIndex * pageHeight);
   const progress = useSharedValue(initialIndex);
   const nearestIndex = useNearestIndex(progress, initialIndex);
+  // The page that the pager will rest on. A flick sets it before `nearestIndex` changes.
+  const targetIndex = useSharedValue(initialIndex);
+  useAnimatedReaction(
+    () => Math.round(progress.get()),
+    (index, previousIndex) => {
+      if (index !== previousIndex) targetIndex.set(index);
+    },
+  );
+
   const previousPostsRef = useRef(posts);
   const isTouchedRef = useRef(false);
 
@@ -40,5 +49,5 @@ export function usePagerPosition(posts: Post[], pageHeight: number, initialPostI
   }
 
   const activeIndex = Math.min(nearestIndex, posts.length - 1);
-  return { initialIndex, activeIndex, offset, progress, handleTouchStart, resetTouch };
+  return { initialIndex, activeIndex, targetIndex, offset, progress, handleTouchStart, resetTouch };
 }

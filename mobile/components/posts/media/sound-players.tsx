@@ -2,8 +2,10 @@ import type { Post } from '@eloba/contract/posts';
 import { useEventListener } from 'expo';
 import { useAudioPlayer } from 'expo-audio';
 import { useEffect, useState } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 import { usePreference } from '@/hooks/common/use-preference';
 import { useRealtimeEvent } from '@/hooks/common/use-realtime-event';
+import { useNearestIndex } from '@/hooks/posts/use-nearest-index';
 import { getMediaSource } from '@/lib/api/http-client';
 import { getAddedSound } from '@/lib/posts/post-media';
 import { connectedEvent } from '@/lib/realtime/realtime';
@@ -50,13 +52,16 @@ function SoundPlayer({
 interface SoundPlayersProps {
   posts: Post[];
   activeIndex: number;
+  /** Following this starts a sound as the finger lifts, before the pages have re-rendered. */
+  targetIndex: SharedValue<number>;
   isAudible: boolean;
 }
 
 /** Plays the active post's added sound, and keeps those of its neighbours buffered at their start. */
-export function SoundPlayers({ posts, activeIndex, isAudible }: SoundPlayersProps) {
+export function SoundPlayers({ posts, activeIndex, targetIndex, isAudible }: SoundPlayersProps) {
   const isMuted = usePreference('isMuted');
   const isDataSaverOn = usePreference('isDataSaverOn');
+  const destinationIndex = useNearestIndex(targetIndex, activeIndex);
   if (isMuted || (isDataSaverOn && !isAudible)) return null;
 
   const bufferedPosts = isDataSaverOn
@@ -64,7 +69,7 @@ export function SoundPlayers({ posts, activeIndex, isAudible }: SoundPlayersProp
     : posts.slice(Math.max(0, activeIndex - 1), activeIndex + 1 + BUFFERED_NEXT_POSTS);
   return bufferedPosts.map((post) => {
     const sound = getAddedSound(post);
-    const isPlaying = isAudible && post === posts[activeIndex];
+    const isPlaying = isAudible && post === posts[destinationIndex];
     return (
       sound && (
         <SoundPlayer
