@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { idSchema } from './common';
 import type { ServerEvent } from './socket-events';
 
+/** The `path` of a notification that has no screen of its own. */
+export const INBOX_PATH = '/notifications';
+
 export const NOTIFICATION_CATEGORIES = [
   'social',
   'chats',

@@ -1,16 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createAttendee, createEvent } from '@eloba/server/test/events';
 import { createGroupAdmin, createGroupMember } from '@eloba/server/test/groups';
-import type { Page } from '@playwright/test';
+import { pickDateTime, tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-
-const tapButton = (page: Page, name: string) => page.getByRole('button', { name }).tap();
-
-async function pickValue(page: Page, label: string, value: string) {
-  await tapButton(page, `${label}:`);
-  await page.getByLabel(label, { exact: true }).fill(value);
-  await page.getByRole('button', { name: 'OK', exact: true }).tap();
-}
 
 test('a member organises an event, correcting a nonexistent time', async ({ openApp, server }) => {
   const member = await createGroupMember(server);
@@ -19,12 +11,12 @@ test('a member organises an event, correcting a nonexistent time', async ({ open
   await page.getByLabel('Title').fill('Night walk');
   await page.getByLabel('Venue').fill('Old bridge');
   await page.getByLabel('Capacity').fill('8');
-  await pickValue(page, 'Date', '2077-03-28');
-  await pickValue(page, 'Start time', '02:30');
+  await pickDateTime(page, 'Date', '2077-03-28');
+  await pickDateTime(page, 'Start time', '02:30');
   await tapButton(page, 'Publish event');
   await expect(page.getByText('the clocks go forward').first()).toBeVisible();
 
-  await pickValue(page, 'Start time', '03:30');
+  await pickDateTime(page, 'Start time', '03:30');
   await tapButton(page, 'Publish event');
   await expect(page.getByText('0 of 8 going')).toBeVisible();
   await tapButton(page, 'Back');

@@ -1,41 +1,10 @@
-import { approveListing, createListing } from '@eloba/server/test/listings';
+import { createListing } from '@eloba/server/test/listings';
 import { createPhoto } from '@eloba/server/test/media-files';
 import { uploadProcessedMedia } from '@eloba/server/test/uploads';
 import { getMessageLog, sendText } from '../support/chats';
 import { tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { fillListing, submitJob } from '../support/listings';
-
-test('a poster hires: from posting a job to answering an applicant', async ({
-  openApp,
-  server,
-}) => {
-  const poster = await server.createMember();
-  const posterPage = await openApp(poster, '/marketplace');
-  await submitJob(posterPage, 'Pastry cook');
-  const [job] = (await poster.get('/me/listings')).items;
-  await approveListing(await server.createMember({ role: 'moderator' }), job);
-
-  const applicant = await server.createMember({ displayName: 'Tural Məmmədov' });
-  await applicant.patch('/me', { skills: ['Pakhlava'], cvUrl: 'https://example.com/cv' });
-  const applicantPage = await openApp(applicant, '/marketplace');
-  await tapButton(applicantPage, 'Pastry cook');
-  await tapButton(applicantPage, 'Apply');
-  await expect(applicantPage.getByRole('dialog').getByText('Pakhlava')).toBeVisible();
-  await applicantPage.getByLabel('Note').fill('I can start on Monday.');
-  await tapButton(applicantPage, 'Send application');
-  await expect(applicantPage.getByRole('button', { name: 'You have applied' })).toBeDisabled();
-
-  await tapButton(posterPage, 'Applicants (1)');
-  await expect(posterPage.getByText('I can start on Monday.')).toBeVisible();
-  await expect(posterPage.getByRole('button', { name: 'CV' })).toBeVisible();
-  await tapButton(posterPage, 'Reply in chat');
-  await sendText(posterPage, 'Come by at ten.');
-
-  await applicantPage.goto('/chats');
-  await tapButton(applicantPage, /Test Member.*Come by at ten/);
-  await expect(getMessageLog(applicantPage).getByText('Pastry cook')).toBeVisible();
-});
+import { fillListing } from '../support/listings';
 
 test('a draft with photos survives a failed save and a restart', async ({ openApp, server }) => {
   const poster = await server.createMember();

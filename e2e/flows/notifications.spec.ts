@@ -27,6 +27,18 @@ test('a push that launches the app opens its target above the feed', async ({
   await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
 });
 
+test('an inbox entry without a target opens no second inbox', async ({ openApp, server }) => {
+  const member = await server.createMember();
+  const moderator = await server.createMember({ role: 'moderator' });
+  await moderator.put(`/moderation/users/${member.id}/ban`, { reason: 'Spam.' });
+  await moderator.delete(`/moderation/users/${member.id}/ban`);
+  const page = await openApp(member);
+  await tapButton(page, 'Notifications, unread: 1');
+  await tapButton(page, 'Your account is restored');
+  await tapButton(page, 'Back');
+  await expect(page.getByRole('button', { name: /^Notifications$/ })).toBeVisible();
+});
+
 test('opening an inbox entry marks it as read', async ({ openApp, server }) => {
   const member = await server.createMember();
   await (await server.createMember()).put(`/users/${member.id}/follow`);

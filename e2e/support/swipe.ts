@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 const START_POINT = { x: 180, y: 300 };
 const MOVE_FRACTIONS = [0.25, 0.5, 0.75, 1];
@@ -30,5 +30,22 @@ export async function swipeScreen(page: Page, { x = 0, y = 0, durationMs = 60 }:
   await Promise.all([sendEvent('mousePressed', 0), sendEvent('mouseMoved', 0.1)]);
   for (const fraction of MOVE_FRACTIONS) await sendEvent('mouseMoved', fraction);
   await sendEvent('mouseReleased', 1);
+  await session.detach();
+}
+
+/** Drags a finger from right to left across `target`. A scroll view ignores the mouse. */
+export async function swipeToNextPage(target: Locator) {
+  const { x, y, width, height } = await target.evaluate((node) => node.getBoundingClientRect());
+  const session = await target.page().context().newCDPSession(target.page());
+  const startTime = Date.now() / 1000;
+  // One second between the events prevents a flick.
+  for (const [index, fraction] of [0.95, 0.7, 0.4, 0.05].entries()) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + width * fraction, y: y + height / 2 }],
+      timestamp: startTime - 4 + index,
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/common/use-account';
 import { MenuCards, type MenuEntry } from './menu-cards';
+import { ModeratorMenu } from './moderator-menu';
 
 const MEMBER_ENTRIES: MenuEntry[] = [
   { name: 'help', icon: 'hand-left-outline', path: '/help' },
@@ -16,11 +17,6 @@ const MEMBER_ENTRIES: MenuEntry[] = [
   { name: 'missions', icon: 'business-outline', path: '/missions' },
   { name: 'listings', icon: 'pricetags-outline', path: '/listings/mine' },
   { name: 'settings', icon: 'settings-outline', path: '/settings' },
-];
-
-const MODERATOR_ENTRIES: MenuEntry[] = [
-  { name: 'queue', icon: 'shield-checkmark-outline', path: '/admin/queue' },
-  { name: 'admin', icon: 'library-outline', path: '/admin' },
 ];
 
 export function MoreScreen() {
@@ -50,7 +46,7 @@ export function MoreScreen() {
         />
       </Card>
       <MenuCards entries={MEMBER_ENTRIES} />
-      {account.role === 'moderator' && <MenuCards entries={MODERATOR_ENTRIES} />}
+      {account.role === 'moderator' && <ModeratorMenu />}
     </Screen>
   );
 }

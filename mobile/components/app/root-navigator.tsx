@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useAccountStage } from '@/hooks/auth/use-account-stage';
+import { useDeferredLink } from '@/hooks/auth/use-deferred-link';
 
 const MEMBER_ROUTES = [
   '(tabs)',
@@ -23,6 +24,7 @@ const SCREEN_OPTIONS = { headerShown: false };
 /** A route that is not listed here, such as the emergency card, is open to everyone. */
 export function RootNavigator() {
   const stage = useAccountStage();
+  useDeferredLink(stage === 'member');
   return (
     <Stack screenOptions={SCREEN_OPTIONS}>
       <Stack.Protected guard={stage === 'member'}>

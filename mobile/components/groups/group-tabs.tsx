@@ -8,6 +8,7 @@ import { EventCard } from '@/components/events/event-card';
 import { PostGrid } from '@/components/posts/post-grid';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/states';
+import { useRefreshOnReturn } from '@/hooks/common/use-refresh-on-return';
 import { useLiveEventList } from '@/hooks/events/use-live-events';
 
 /** Each tab is a whole-screen list, with which `header` scrolls. */
@@ -57,6 +58,7 @@ export function PostsTab({ group, header }: TabProps) {
 export function EventsTab({ group, header }: TabProps) {
   const { t } = useTranslation();
   const query = useLiveEventList({ groupId: group.id });
+  useRefreshOnReturn(query.refetch);
   return (
     <PagedList
       isEdgeToEdge

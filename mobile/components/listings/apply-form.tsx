@@ -30,11 +30,6 @@ export function ApplyForm({ listing, onClose }: { listing: Listing; onClose(): v
   );
   const { deleteDraft } = useFormDraft(form, { key: `applications/${listing.id}` });
 
-  function openProfileEditor() {
-    onClose();
-    router.push('/people/edit');
-  }
-
   return (
     <>
       <Text tone="muted">{t('listings.apply.sharing', { name: listing.poster.displayName })}</Text>
@@ -42,7 +37,7 @@ export function ApplyForm({ listing, onClose }: { listing: Listing; onClose(): v
         <ApplicantDetails
           profile={account}
           subtitle={t(account.cvUrl ? 'listings.apply.editProfile' : 'listings.apply.addCv')}
-          onPress={openProfileEditor}
+          onPress={() => router.push('/people/edit')}
         />
       </Card>
       <TextField

@@ -1,4 +1,5 @@
 import type { Listing } from '@eloba/contract/listings';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
@@ -13,6 +14,7 @@ export function ListingFooter({ listing, isOwn }: { listing: Listing; isOwn: boo
   const { t } = useTranslation();
   const { openChat, isOpening } = useOpenChat(listing.posterId, { listingId: listing.id });
   const [isOpen, setIsOpen] = useState(false);
+  const isFocused = useIsFocused();
   const openSheet = () => setIsOpen(true);
   const closeSheet = () => setIsOpen(false);
 
@@ -47,7 +49,8 @@ export function ListingFooter({ listing, isOwn }: { listing: Listing; isOwn: boo
         isDisabled={listing.hasApplied}
         onPress={openSheet}
       />
-      <Sheet title={t('listings.apply.title')} isOpen={isOpen} onClose={closeSheet}>
+      {/* Closes while the applicant edits their profile, and reopens on their return. */}
+      <Sheet title={t('listings.apply.title')} isOpen={isOpen && isFocused} onClose={closeSheet}>
         <ApplyForm listing={listing} onClose={closeSheet} />
       </Sheet>
     </>

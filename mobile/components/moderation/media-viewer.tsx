@@ -1,6 +1,7 @@
 import type { ReportedMedia } from '@eloba/contract/moderation';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RemoteImage } from '@/components/ui/image';
 import { useAudioFocus } from '@/hooks/posts/use-audio-focus';
@@ -16,6 +17,9 @@ function ReportedVideo({ url }: { url: string }) {
     if (isPlaying) void claimFocus();
     else releaseFocus();
   });
+  useEffect(() => {
+    player.play();
+  }, [player]);
 
   return <VideoView player={player} nativeControls contentFit="contain" style={VIDEO_STYLE} />;
 }

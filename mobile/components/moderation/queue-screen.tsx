@@ -1,9 +1,9 @@
-import { MAX_QUEUE_COUNT } from '@eloba/contract/moderation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/common/screen';
 import { UnderlineTabs } from '@/components/ui/underline-tabs';
+import { formatQueueCount } from '@/lib/moderation/format-queue-count';
 import { useGetQueueCountsQuery } from '@/store/api/moderation-api';
 import { AuditLog } from './audit-log';
 import { BannedUsers } from './banned-users';
@@ -27,8 +27,7 @@ export function QueueScreen() {
 
   function buildOption(value: Tab, count = 0) {
     const title = t(`moderation.tabs.${value}.title`);
-    const countText = count < MAX_QUEUE_COUNT ? count : `${MAX_QUEUE_COUNT - 1}+`;
-    return { value, label: count > 0 ? `${title} (${countText})` : title };
+    return { value, label: count > 0 ? `${title} (${formatQueueCount(count)})` : title };
   }
 
   function selectTab(selectedTab: Tab) {

@@ -5,6 +5,7 @@ import { PagedList } from '@/components/common/paged-list';
 import { Card } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { useLastPresentValue } from '@/hooks/common/use-last-present-value';
+import { usePagedItems } from '@/hooks/common/use-paged-items';
 import { useListCaseReportsInfiniteQuery } from '@/store/api/moderation-api';
 import { MediaViewer } from './media-viewer';
 import { ReasonForm, type ReasonRequest } from './reason-form';
@@ -19,13 +20,18 @@ export interface QueueSheetControls {
 function AllCaseReports({ caseId, sheets }: { caseId: string; sheets: QueueSheetControls }) {
   const { t } = useTranslation();
   const query = useListCaseReportsInfiniteQuery(caseId);
+  const reports = usePagedItems(query);
   return (
     <PagedList
       query={query}
       empty={{ icon: 'checkmark-done-outline', title: t('errors.already_decided') }}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <Card>
-          <ReportDetails report={item} onOpenMedia={sheets.openMedia} />
+          <ReportDetails
+            report={item}
+            previousReport={reports?.[index - 1]}
+            onOpenMedia={sheets.openMedia}
+          />
         </Card>
       )}
     />

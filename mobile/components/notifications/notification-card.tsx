@@ -1,4 +1,4 @@
-import type { Notification } from '@eloba/contract/notifications';
+import { INBOX_PATH, type Notification } from '@eloba/contract/notifications';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,7 +24,7 @@ export const NotificationCard = memo(function NotificationCard({
 
   function openNotification() {
     if (!isRead) void markRead({ id });
-    openNotificationPath(path);
+    if (path !== INBOX_PATH) openNotificationPath(path);
   }
 
   return (

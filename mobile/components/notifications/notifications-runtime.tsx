@@ -1,5 +1,6 @@
 import { notificationNewEvent, notificationReadEvent } from '@eloba/contract/notifications';
 import { useRealtimeEvent } from '@/hooks/common/use-realtime-event';
+import { useMarkSeenNotifications } from '@/hooks/notifications/use-mark-seen-notifications';
 import { usePushService } from '@/hooks/notifications/use-push-service';
 import { connectedEvent } from '@/lib/realtime/realtime';
 import { notificationsApi } from '@/store/api/notifications-api';
@@ -12,6 +13,7 @@ export function NotificationsRuntime() {
   const refreshInbox = () => dispatch(notificationsApi.util.invalidateTags(['Notification']));
 
   usePushService();
+  useMarkSeenNotifications();
   useRealtimeEvent(connectedEvent, refreshInbox);
   useRealtimeEvent(notificationReadEvent, refreshInbox);
   useRealtimeEvent(notificationNewEvent, ({ category, title, body, path }) => {

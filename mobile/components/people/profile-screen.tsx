@@ -11,6 +11,7 @@ import type { EmptyStateProps } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { UnderlineTabs } from '@/components/ui/underline-tabs';
 import { useAccount } from '@/hooks/common/use-account';
+import { useRefreshOnReturn } from '@/hooks/common/use-refresh-on-return';
 import { useGetProfileQuery } from '@/store/api/people-api';
 import { OtherProfileActions, OwnProfileActions } from './profile-actions';
 import { ProfileHeader } from './profile-header';
@@ -78,6 +79,7 @@ export function ProfileScreen() {
   const isOwn = useAccount().id === id;
   const query = useGetProfileQuery(id);
   const user = getVisibleData(query);
+  useRefreshOnReturn(query.refetch);
   const settingsButton = (
     <IconButton
       icon="settings-outline"

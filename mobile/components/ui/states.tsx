@@ -36,14 +36,16 @@ export function EmptyState({ icon, title, message, tone, action, children }: Emp
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t } = useTranslation();
-  const isOffline = toAppError(error).code === 'network_error';
+  const { code } = toAppError(error);
+  const isOffline = code === 'network_error';
+  const retryAction: ButtonProps = { label: t('common.retry'), icon: 'refresh', onPress: onRetry };
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={isOffline ? 'warning' : 'danger'}
       title={t(isRetryableError(error) ? 'common.loadFailed' : 'common.unavailable')}
       message={translateError(error)}
-      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+      action={code === 'not_found' ? undefined : retryAction}
     />
   );
 }

@@ -13,6 +13,8 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   return (
     <View
       role="alert"
+      // It can cover a screen's tabs, which must stay usable.
+      pointerEvents="none"
       className="max-w-[90%] flex-row items-center gap-3 rounded-card border border-border bg-overlay py-2.5 pl-3 pr-4 shadow-floating"
     >
       <IconCircle

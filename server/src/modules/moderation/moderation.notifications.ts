@@ -1,4 +1,5 @@
 import type { LocalizedNames } from '@eloba/contract/common';
+import { INBOX_PATH } from '@eloba/contract/notifications';
 import type { ReportTargetType } from '@eloba/contract/reports';
 import type { ServerContext } from '../../platform/context';
 import { sendNotification } from '../notifications/notifications.service';
@@ -29,7 +30,7 @@ export async function notifyContentRemoved(
     category: 'moderation',
     kind: 'content_removed',
     targetId,
-    path: targetType === 'listing' ? `/listings/${targetId}` : '/notifications',
+    path: targetType === 'listing' ? `/listings/${targetId}` : INBOX_PATH,
     texts: {
       az: { title: `Moderator ${names.az} sildi`, body: `Səbəb: ${reason}` },
       en: { title: `A moderator removed ${names.en}`, body: `Reason: ${reason}` },
@@ -43,7 +44,7 @@ export function notifyUnbannedUser(context: ServerContext, userId: string): Prom
     recipients: [userId],
     category: 'moderation',
     kind: 'account_unbanned',
-    path: '/',
+    path: INBOX_PATH,
     texts: {
       az: { title: 'Hesabınız bərpa olundu', body: 'Eloba-dan yenidən istifadə edə bilərsiniz.' },
       en: { title: 'Your account is restored', body: 'You can use Eloba again.' },
