@@ -27,7 +27,7 @@ export const CODES_PER_ADDRESS: RateLimit = {
 // Generous, because a whole dormitory can share one network address.
 const CODES_PER_NETWORK: RateLimit = { ...CODES_PER_ADDRESS, name: 'codes_per_network', max: 600 };
 
-function computeHmac(context: ServerContext, value: string): string {
+export function computeHmac(context: ServerContext, value: string): string {
   return createHmac('sha256', context.config.SECRET_KEY).update(value).digest('base64url');
 }
 

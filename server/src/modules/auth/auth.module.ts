@@ -1,5 +1,6 @@
 import type { ServerModule } from '../../platform/module';
 import { deleteExpiredRateLimits } from '../../platform/rate-limit';
+import { retainAddressBan, unbanAddressCommand } from './auth.bans';
 import { deleteExpiredCodes } from './auth.codes';
 import { registerAuthRoutes } from './auth.routes';
 import { registerDeviceRoutes } from './devices.routes';
@@ -9,6 +10,10 @@ export const authModule: ServerModule = {
   registerRoutes(app, context) {
     registerAuthRoutes(app, context);
     registerDeviceRoutes(app, context);
+  },
+  adminCommands: [unbanAddressCommand],
+  listeners: {
+    accountDeleting: (transaction, { userId }) => retainAddressBan(transaction, userId),
   },
   exportAccountData: exportDevices,
   jobs: [

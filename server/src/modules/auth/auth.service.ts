@@ -9,6 +9,7 @@ import type { Viewer } from '../../platform/viewer';
 import { findOrCreateAccount } from '../people/people.account';
 import { users } from '../people/people.tables';
 import { normalizeAddress } from './auth.address';
+import { isAddressBanned } from './auth.bans';
 import { consumeCode } from './auth.codes';
 import { sessions } from './auth.tables';
 
@@ -40,6 +41,7 @@ export async function createSession(
 ): Promise<Session> {
   const address = normalizeAddress(input.address).value;
   await consumeCode(context, 'signIn', address, input.code);
+  assertNotBanned({ banned: await isAddressBanned(context, address) });
   const user = await findOrCreateAccount(context, address);
   assertNotBanned(user);
   return { token: await issueToken(context, user.id, input.deviceName), user };

@@ -23,3 +23,6 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+/** The keyed hashes of the addresses whose accounts were deleted while banned. */
+export const bannedAddresses = pgTable('banned_addresses', { addressHash: text().primaryKey() });
