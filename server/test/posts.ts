@@ -19,7 +19,12 @@ export async function publishPost(
   for (const file of files ?? [await createPhoto({ width: 36, height: 64 })]) {
     mediaKeys.push(await uploadProcessedMedia(server, author, file));
   }
-  return author.post('/posts', { ...input, mediaKeys });
+  let post: Post = await author.post('/posts', { ...input, mediaKeys });
+  while (post.status === 'processing') {
+    await server.runQueuedJobs();
+    post = await author.get(`/posts/${post.id}`);
+  }
+  return post;
 }
 
 /** Returns the ids on the page at `path`. */

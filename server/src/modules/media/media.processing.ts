@@ -9,8 +9,9 @@ import { runInTransaction, type ServerContext } from '../../platform/context';
 import { dispatchDomainEvent } from '../../platform/module';
 import { enqueueJob, type Job } from '../../platform/queue/jobs';
 import { publishEvent } from '../../platform/realtime/publisher';
-import { MediaRejectedError } from '../../platform/transcoder/output';
+import { MEDIA_FILES, MediaRejectedError } from '../../platform/transcoder/output';
 import { transcodeFile } from '../../platform/transcoder/transcode-file';
+import { removeAudioTrack } from '../../platform/transcoder/video';
 import { media, type MediaRow } from './media.tables';
 
 export const processMediaJob: Job<{ key: string }> = { name: 'media_process', maxAttempts: 3 };
@@ -50,14 +51,25 @@ export async function settleMedia(context: ServerContext, current: MediaRow, out
   });
 }
 
-async function transcodeUpload(context: ServerContext, key: string): Promise<Outcome> {
+/** Processes a ready video again, to remove its audio track. */
+export function startAudioRemoval(context: ServerContext, key: string): Promise<void> {
+  return startProcessing(context, and(eq(media.key, key), eq(media.status, 'ready')));
+}
+
+async function transcodeUpload(context: ServerContext, { key, kind }: MediaRow): Promise<Outcome> {
+  // `kind` is null until the first pass has succeeded.
+  const isAudioRemoval = kind === 'video';
   const workDirectory = await mkdtemp(path.join(tmpdir(), 'eloba-media-'));
   try {
     const inputPath = path.join(workDirectory, 'upload');
     const outputDirectory = path.join(workDirectory, 'output');
     await mkdir(outputDirectory);
-    await pipeline(await context.storage.readUpload(key), createWriteStream(inputPath));
-    const result = await transcodeFile(inputPath, outputDirectory);
+    const source = isAudioRemoval
+      ? await context.storage.readFile(key, MEDIA_FILES.video.name)
+      : await context.storage.readUpload(key);
+    await pipeline(source, createWriteStream(inputPath));
+    const transcode = isAudioRemoval ? removeAudioTrack : transcodeFile;
+    const result = await transcode(inputPath, outputDirectory);
 
     const fileSizes: Record<string, number> = {};
     for (const fileName of await readdir(outputDirectory)) {
@@ -75,7 +87,7 @@ async function transcodeUpload(context: ServerContext, key: string): Promise<Out
 export async function processMedia(context: ServerContext, { key }: { key: string }) {
   const [row] = await context.db.select().from(media).where(eq(media.key, key));
   if (row?.status === 'processing') {
-    const outcome = await transcodeUpload(context, key).catch((err): Outcome => {
+    const outcome = await transcodeUpload(context, row).catch((err): Outcome => {
       if (err instanceof MediaRejectedError) return { status: 'failed', failureCode: err.code };
       context.logger.error({ err }, 'Media processing failed');
       return { status: 'failed', failureCode: 'processing_failed' };
@@ -87,5 +99,5 @@ export async function processMedia(context: ServerContext, { key }: { key: strin
   // The raw upload still holds location metadata.
   if (latestRow?.status === 'ready') await context.storage.deleteUpload(key);
   // The media was deleted while this job was writing its files.
-  if (!latestRow) await context.storage.deleteFiles(key);
+  if (!latestRow || latestRow.status === 'deleted') await context.storage.deleteFiles(key);
 }

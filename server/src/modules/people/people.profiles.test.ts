@@ -1,4 +1,4 @@
-import { PDFDocument, PDFRawStream } from 'pdf-lib';
+import { PDFDict, PDFDocument, PDFRawStream, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createPhoto } from '../../../test/media-files';
@@ -141,6 +141,8 @@ describe('served PDF', () => {
     page.drawImage(await source.embedJpg(new Uint8Array(photo)));
     const xmpPacket = source.context.register(source.context.stream(DEVICE_NAME));
     page.node.set(source.context.obj('Metadata'), xmpPacket);
+    const annotation = { Subtype: 'Text', Rect: [0, 0, 9, 9], T: PDFString.of(DEVICE_NAME) };
+    page.node.addAnnot(source.context.register(source.context.obj(annotation)));
 
     const owner = await server.createMember();
     const { bytes } = await owner.request(
@@ -163,6 +165,12 @@ describe('served PDF', () => {
   it('has no EXIF or XMP data', async () => {
     const { streams } = await fetchServedObjects();
     expect(streams.map((stream) => stream.getContentsString()).join()).not.toContain(DEVICE_NAME);
+  });
+
+  it('keeps an annotation without its author', async () => {
+    const { document } = await fetchServedObjects();
+    const annotation = document.getPage(0).node.Annots()?.lookup(0, PDFDict);
+    expect(annotation?.keys().map(String)).toEqual(['/Subtype', '/Rect']);
   });
 
   it('keeps a decodable photo', async () => {

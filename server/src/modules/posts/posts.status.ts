@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { dispatchDomainEvent } from '../../platform/module';
 import { publishEvent } from '../../platform/realtime/publisher';
+import { startAudioRemoval } from '../media/media.processing';
 import { listAttachedMedia } from '../media/media.service';
 import type { MediaRow } from '../media/media.tables';
 import { pickVisualFields } from '../media/media.urls';
@@ -39,12 +40,17 @@ export async function applyStatusChange(
   });
 }
 
+/** True for a video that still has the audio that its author replaced, which must not be served. */
+function hasReplacedAudio(post: PostRow, file: MediaRow): boolean {
+  return post.soundId !== null && file.kind === 'video' && file.hasAudio;
+}
+
 function deriveStatus(post: PostRow, files: MediaRow[], now: Date): StatusChange {
   const failureCodes = files.flatMap((file) => file.failureCode ?? []);
   const permanentCode = failureCodes.find((code) => !RETRYABLE_FAILURE_CODES.includes(code));
   const failureCode = permanentCode ?? failureCodes[0];
   if (failureCode) return { status: 'failed', failureCode };
-  if (files.some((file) => file.status !== 'ready'))
+  if (files.some((file) => file.status !== 'ready' || hasReplacedAudio(post, file)))
     return { status: 'processing', failureCode: null };
 
   const video = files.length === 1 ? files.find((file) => file.kind === 'video') : undefined;
@@ -69,6 +75,9 @@ export async function refreshPostStatus(transaction: ServerContext, id: string):
 
   const files = await listAttachedMedia(transaction, { type: 'post', id });
   files.sort((left, right) => post.mediaKeys.indexOf(left.key) - post.mediaKeys.indexOf(right.key));
+  for (const file of files) {
+    if (hasReplacedAudio(post, file)) await startAudioRemoval(transaction, file.key);
+  }
   const change = deriveStatus(post, files, transaction.clock.now());
   if (change.status === post.status && change.failureCode === post.failureCode) return;
 

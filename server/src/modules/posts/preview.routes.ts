@@ -38,7 +38,7 @@ export function registerPreviewRoutes(app: HttpApp, context: ServerContext): voi
 
       const { url, thumbnailUrl } = toVisualMedia(context, cover);
       const description = getExcerpt(row.post.caption);
-      // A browser would play the audio track that the author replaced with a sound.
+      // The page runs no script, so it cannot play an added sound with the video.
       const media = row.post.hasAudio
         ? html`<video
             src="${url}"

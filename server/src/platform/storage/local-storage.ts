@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream, mkdirSync } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { FileStore } from '@tus/file-store';
@@ -27,7 +28,10 @@ export function createLocalStorage(rootDirectory: string): Storage {
     async writeFile(key, fileName, sourcePath) {
       await mkdir(getFileDirectory(key), { recursive: true });
       const targetPath = path.join(getFileDirectory(key), fileName);
-      await pipeline(createReadStream(sourcePath), createWriteStream(targetPath, { flush: true }));
+      // The rename keeps a crash from truncating a file that is being replaced.
+      const partialPath = `${targetPath}.${randomUUID()}`;
+      await pipeline(createReadStream(sourcePath), createWriteStream(partialPath, { flush: true }));
+      await rename(partialPath, targetPath);
     },
 
     async readFile(key, fileName, range) {

@@ -15,6 +15,9 @@ import { MEDIA_FILES, MediaRejectedError, type TranscodeResult } from './output'
 
 // XMP packets, an editor's private data, and embedded files.
 const METADATA_KEYS = ['Metadata', 'PieceInfo', 'AF', 'EF'].map(PDFName.of);
+// An annotation's author and its times, which show a time zone.
+const ANNOTATION_METADATA_KEYS = ['T', 'M', 'CreationDate'].map(PDFName.of);
+const RECT_KEY = PDFName.of('Rect');
 const FILTER_KEY = PDFName.of('Filter');
 const JPEG_FILTER = PDFName.of('DCTDecode');
 
@@ -24,6 +27,8 @@ function deleteMetadataKeys(object: PDFObject): void {
   if (object instanceof PDFArray) object.asArray().forEach(deleteMetadataKeys);
   if (object instanceof PDFDict) {
     for (const key of METADATA_KEYS) object.delete(key);
+    // Every annotation has a Rect, whereas its Type is optional.
+    if (object.has(RECT_KEY)) ANNOTATION_METADATA_KEYS.forEach((key) => object.delete(key));
     object.values().forEach(deleteMetadataKeys);
   }
 }

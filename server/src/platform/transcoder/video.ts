@@ -97,6 +97,16 @@ async function writeSoundtrack(videoPath: string, outputDirectory: string): Prom
   return waveform;
 }
 
+/** Copies a transcoded video without its audio track. */
+export async function removeAudioTrack(
+  inputPath: string,
+  outputDirectory: string,
+): Promise<TranscodeResult> {
+  const outputPath = path.join(outputDirectory, MEDIA_FILES.video.name);
+  await runFfmpeg(inputPath, ['-an', '-c:v', 'copy', ...CLEAN_MP4_OPTIONS, outputPath]);
+  return { kind: 'video', hasAudio: false, waveform: [] };
+}
+
 export async function transcodeVideo(
   inputPath: string,
   outputDirectory: string,
