@@ -5,5 +5,12 @@ export interface Coordinates {
   lng: number;
 }
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+// About a centimetre. Smaller fractions can underflow in PostgreSQL's trigonometric functions.
+const COORDINATE_DECIMALS = 7;
+
+function roundCoordinate(degrees: number): number {
+  return Number(degrees.toFixed(COORDINATE_DECIMALS));
+}
+
+export const latitudeSchema = z.number().min(-90).max(90).overwrite(roundCoordinate);
+export const longitudeSchema = z.number().min(-180).max(180).overwrite(roundCoordinate);

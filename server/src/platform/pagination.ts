@@ -5,8 +5,11 @@ import { ApiError } from './errors';
 
 type SortKey = (string | number | boolean | Date)[];
 
-// PostgreSQL rejects year 0000, which ISO 8601 allows.
-export const cursorTimeSchema = z.iso.datetime().refine((time) => !time.startsWith('0000'));
+// PostgreSQL rejects year 0000 and very long fractions, which ISO 8601 allows.
+export const cursorTimeSchema = z.iso
+  .datetime()
+  .max('YYYY-MM-DDTHH:mm:ss.sssZ'.length)
+  .refine((time) => !time.startsWith('0000'));
 export const timeCursorSchema = z.tuple([cursorTimeSchema, idSchema]);
 
 export function encodeCursor(sortKey: SortKey): string {
