@@ -134,3 +134,10 @@ test('without TURN, the server names no ICE server', async () => {
   const { iceConfiguration } = await caller.startCall(threadId);
   expect(iceConfiguration).toEqual({ iceServers: [], iceTransportPolicy: 'all' });
 });
+
+test('a refused dial leaves the current call running', async () => {
+  const { caller, meetingId } = await createAnsweredCall(server);
+  const request = await createChatRequest(caller, await server.createMember());
+  await expect(caller.startCall(request.id)).rejects.toThrow();
+  expect(await caller.syncCall()).toMatchObject({ meetingId, endedAt: null });
+});

@@ -15,7 +15,7 @@ import { createIceConfiguration } from './calls.ice';
 import { getLeaseExpiry } from './calls.lease';
 import { removeParticipants, settleCall } from './calls.leave';
 import { getCall, getCallRow, listParticipants } from './calls.queries';
-import { createCall } from './calls.ring';
+import { createCall, listCalleeIds } from './calls.ring';
 import { callParticipants, type CallRow, calls } from './calls.tables';
 
 const START_LIMIT: RateLimit = { name: 'call_start', max: 20, windowMs: 10 * MINUTE_MS };
@@ -79,6 +79,8 @@ export async function startCall(
   const thread = await requireThreadAccess(context, userId, threadId);
   if (thread.kind === 'city') throw new ApiError('call_not_allowed', 'City threads have no calls.');
   await consumeRateLimit(context, START_LIMIT, userId);
+  // A refused dial must not end the member's current call.
+  await listCalleeIds(context, userId, thread);
 
   // A member is in one call at a time, and the one that they dial wins.
   const isOngoing = and(eq(calls.threadId, threadId), isNull(calls.endedAt));

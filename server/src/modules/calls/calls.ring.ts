@@ -17,8 +17,8 @@ const PUSH_BODIES: Record<CallMode, Record<Language, string>> = {
   video: { az: 'Gələn görüntülü zəng', en: 'Incoming video call', ru: 'Входящий видеозвонок' },
 };
 
-/** Lists the members whom `callerId` may ring. A muted group chat does not ring. */
-async function listCalleeIds(context: ServerContext, callerId: string, thread: ThreadRow) {
+/** Lists the members whom `callerId` may ring, or throws. A muted group chat does not ring. */
+export async function listCalleeIds(context: ServerContext, callerId: string, thread: ThreadRow) {
   const members = await context.db
     .select({
       id: users.id,
@@ -34,6 +34,9 @@ async function listCalleeIds(context: ServerContext, callerId: string, thread: T
   const reachable = members.filter(({ isReachable }) => isReachable);
   if (reachable.length === 0) {
     throw new ApiError('call_not_allowed', 'The thread has no other member who can be called.');
+  }
+  if (!thread.isAccepted && thread.creatorId === callerId) {
+    throw new ApiError('call_chat_not_accepted', 'The recipient has not accepted the thread.');
   }
   return reachable.filter(({ isMuted }) => isDirect || !isMuted).map(({ id }) => id);
 }
@@ -63,9 +66,6 @@ export async function createCall(
   mode: CallMode,
 ): Promise<CallRow> {
   const calleeIds = await listCalleeIds(transaction, callerId, thread);
-  if (!thread.isAccepted && thread.creatorId === callerId) {
-    throw new ApiError('call_chat_not_accepted', 'The recipient has not accepted the thread.');
-  }
   // Calling the sender of a request accepts it, as a reply does.
   if (!thread.isAccepted) await acceptThread(transaction, callerId, thread.id);
 

@@ -1,12 +1,12 @@
 import type { Page } from '@eloba/contract/common';
 import type { AttendeeQuery, RsvpResult } from '@eloba/contract/events';
 import type { UserSummary } from '@eloba/contract/people';
-import { and, eq, gt, not } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { z } from 'zod';
 import { runInTransaction, type ServerContext } from '../../platform/context';
-import { requireRow } from '../../platform/errors';
 import { buildPage, decodeCursor } from '../../platform/pagination';
 import type { Viewer } from '../../platform/viewer';
+import { lockActiveUser } from '../people/people.access';
 import { toUserSummary, userSummaryColumns } from '../people/people.summary';
 import { users } from '../people/people.tables';
 import { buildVisibleUserFilter } from '../people/people.visibility';
@@ -18,24 +18,14 @@ import { lockEvent, releaseSeat, requestSeat } from './rsvps.seats';
 
 const sequenceCursorSchema = z.tuple([z.int().min(0)]);
 
-/** Orders this transaction against a concurrent ban or account deletion, which frees all seats. */
-async function lockActiveUser(transaction: ServerContext, userId: string): Promise<void> {
-  const rows = await transaction.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, userId), not(users.banned)))
-    .for('share');
-  requireRow(rows, 'Account');
-}
-
 export async function createRsvp(
   context: ServerContext,
   viewer: Viewer,
   eventId: string,
 ): Promise<RsvpResult> {
-  await requireVisibleEvent(context, viewer, eventId);
   const state = await runInTransaction(context, async (transaction) => {
     await lockActiveUser(transaction, viewer.id);
+    await requireVisibleEvent(transaction, viewer, eventId);
     const event = await lockEvent(transaction, eventId);
     assertEventOpen(event, context.clock.now());
     return requestSeat(transaction, event, viewer.id);

@@ -9,6 +9,7 @@ import type { Viewer } from '../../platform/viewer';
 import { openDirectThread } from '../chats/chats.direct';
 import { appendMessage } from '../chats/messages.append';
 import { sendNotification } from '../notifications/notifications.service';
+import { lockActiveUser } from '../people/people.access';
 import { toUserSummary, userSummaryColumns } from '../people/people.summary';
 import { users } from '../people/people.tables';
 import { buildNotificationTarget, OFFER_TEXTS } from './help.messages';
@@ -73,6 +74,7 @@ export function createHelpOffer(
   requestId: string,
 ): Promise<HelpOffer> {
   return runInTransaction(context, async (transaction) => {
+    await lockActiveUser(transaction, viewer.id);
     await lockHelpRequest(transaction, requestId);
     const request = await getHelpRequest(transaction, viewer.id, requestId);
     if (request.authorId === viewer.id) {

@@ -41,3 +41,13 @@ export async function canViewCv(context: ServerContext, viewer: Viewer, userId: 
   }
   return false;
 }
+
+/** Orders this transaction against a concurrent ban, block or deletion of the member. */
+export async function lockActiveUser(transaction: ServerContext, userId: string): Promise<void> {
+  const rows = await transaction.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, userId), not(users.banned)))
+    .for('share');
+  requireRow(rows, 'Account');
+}

@@ -29,6 +29,7 @@ export class SocketGateway {
   private readonly connectListeners: ConnectionListener[] = [];
   private readonly disconnectListeners: ConnectionListener[] = [];
   private readonly closeListeners: (() => void)[] = [];
+  private disconnectCommandCount = 0;
 
   constructor(
     httpServer: HttpServer,
@@ -44,7 +45,12 @@ export class SocketGateway {
     this.io.engine.on('connection', (connection) => (connection.request = null));
     this.io.use(async (socket, next) => {
       try {
-        socket.data.viewer = await authenticate(socket.handshake.auth.token);
+        // A ban or sign-out that arrives during the check finds no socket to drop yet.
+        let commandCount;
+        do {
+          commandCount = this.disconnectCommandCount;
+          socket.data.viewer = await authenticate(socket.handshake.auth.token);
+        } while (commandCount !== this.disconnectCommandCount);
         next();
       } catch (error) {
         const body = convertToApiError(error, context.logger).toBody();
@@ -100,6 +106,7 @@ export class SocketGateway {
       this.io.local.to(command.userIds.map(getUserRoom)).emit(command.eventName, command.payload);
       return;
     }
+    this.disconnectCommandCount += 1;
     for (const socket of this.listLocalSockets(command.userId)) {
       const isTarget = !command.sessionId || command.sessionId === socket.data.viewer.sessionId;
       if (isTarget) socket.disconnect(true);
