@@ -80,7 +80,7 @@ export const auditEntrySchema = z.object({
   id: z.string(),
   action: z.enum(AUDIT_ACTIONS),
   targetType: z.enum(REPORT_TARGET_TYPES),
-  targetId: z.string(),
+  targetId: z.string().nullable(),
   /** Null, like `owner`, once that account is deleted. */
   moderator: userSummarySchema.nullable(),
   owner: userSummarySchema.nullable(),

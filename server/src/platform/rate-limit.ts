@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { ErrorCode } from '@eloba/contract/errors';
 import { lt, sql } from 'drizzle-orm';
 import { addMilliseconds } from './clock';
@@ -24,7 +25,8 @@ async function addHits(context: ServerContext, key: string, hitCount: number, re
   const isExpired = sql`${rateLimits.resetsAt} <= ${context.clock.now()}`;
   const rows = await context.db
     .insert(rateLimits)
-    .values({ key, hitCount, resetsAt })
+    // Hashed, because the row can outlive the account whose id is in `key`.
+    .values({ key: hash('sha256', key, 'base64url'), hitCount, resetsAt })
     .onConflictDoUpdate({
       target: rateLimits.key,
       set: {

@@ -1,11 +1,12 @@
 import { threadUpdatedEvent } from '@eloba/contract/chats';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { requireRow } from '../../platform/errors';
 import { publishEvent } from '../../platform/realtime/publisher';
 import { deleteMedia } from '../media/media.cleanup';
 import { deleteAttachedMedia } from '../media/media.service';
 import { media } from '../media/media.tables';
+import { users } from '../people/people.tables';
 import { buildMemberFilter, listThreadMemberIds, lockThreads } from './chats.access';
 import { messages, threadMembers, threads } from './chats.tables';
 
@@ -57,14 +58,15 @@ async function deleteThread(transaction: ServerContext, threadId: string): Promi
   await transaction.db.delete(threads).where(eq(threads.id, threadId));
 }
 
-/** Promotes the longest-standing member when a group has no admin. */
+/** Promotes the longest-standing member when a group has no admin. Banned members do not count. */
 export async function ensureGroupAdmin(
   transaction: ServerContext,
   threadId: string,
 ): Promise<void> {
   const [member] = await transaction.db
-    .select()
+    .select({ userId: threadMembers.userId, role: threadMembers.role })
     .from(threadMembers)
+    .innerJoin(users, and(eq(users.id, threadMembers.userId), not(users.banned)))
     .where(eq(threadMembers.threadId, threadId))
     .orderBy(sql`${threadMembers.role} <> 'admin'`, threadMembers.joinedAt, threadMembers.userId)
     .limit(1);

@@ -1,5 +1,5 @@
 import type { ServerModule } from '../../platform/module';
-import { exportChats, removeAccountFromChats } from './chats.account';
+import { exportChats, removeAccountFromChats, replaceBannedAdmin } from './chats.account';
 import { acceptRequestFrom, findDirectThreads } from './chats.direct';
 import { publishThreadUpdate } from './chats.membership';
 import { registerThreadRoutes } from './chats.routes';
@@ -24,6 +24,7 @@ export const chatsModule: ServerModule = {
   jobs: [{ name: 'chats_expire_presences', schedule: '* * * * *', run: expirePresences }],
   listeners: {
     accountDeleting: (transaction, { userId }) => removeAccountFromChats(transaction, userId),
+    userBanned: (transaction, { userId }) => replaceBannedAdmin(transaction, userId),
     userFollowed: (transaction, { followerId, followeeId }) =>
       acceptRequestFrom(transaction, followerId, followeeId),
     async userBlocked(transaction, { blockerId, blockedId }) {

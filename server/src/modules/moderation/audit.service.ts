@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@eloba/contract/common';
 import type { AuditEntry } from '@eloba/contract/moderation';
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../platform/context';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
@@ -24,11 +24,11 @@ export async function recordAuditEntry(
   });
 }
 
-/** Keeps the decisions about a member who deletes their account, but not what the member wrote. */
-export async function clearAuditExcerpts(transaction: ServerContext, ownerId: string) {
+/** Keeps the decisions about a member who deletes their account, but not their text or id. */
+export async function anonymizeAuditEntries(transaction: ServerContext, ownerId: string) {
   await transaction.db
     .update(auditEntries)
-    .set({ excerpt: '' })
+    .set({ excerpt: '', targetId: sql`nullif(${auditEntries.targetId}, ${ownerId})` })
     .where(eq(auditEntries.ownerId, ownerId));
 }
 

@@ -11,7 +11,8 @@ export const auditEntries = pgTable(
     moderatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     action: text({ enum: AUDIT_ACTIONS }).notNull(),
     targetType: text({ enum: REPORT_TARGET_TYPES }).notNull(),
-    targetId: uuid().notNull(),
+    /** Null when the target was an account that is now deleted. */
+    targetId: uuid(),
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     excerpt: text().notNull().default(''),
     reason: text().notNull().default(''),

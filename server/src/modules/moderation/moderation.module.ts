@@ -1,5 +1,5 @@
 import type { ServerModule } from '../../platform/module';
-import { clearAuditExcerpts } from './audit.service';
+import { anonymizeAuditEntries } from './audit.service';
 import { registerDecisionRoutes } from './decisions.routes';
 import { registerQueueRoutes } from './queue.routes';
 import { registerReportRoutes } from './reports.routes';
@@ -12,7 +12,7 @@ export const moderationModule: ServerModule = {
     registerDecisionRoutes(app, context);
   },
   listeners: {
-    accountDeleting: (transaction, { userId }) => clearAuditExcerpts(transaction, userId),
+    accountDeleting: (transaction, { userId }) => anonymizeAuditEntries(transaction, userId),
   },
   exportAccountData: async (context, userId) => ({
     reports: await listOwnReports(context, userId),

@@ -5,7 +5,7 @@ import {
   type Notification,
   notificationReadEvent,
 } from '@eloba/contract/notifications';
-import { and, desc, eq, inArray, lt, not, notInArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, not, notInArray, sql } from 'drizzle-orm';
 import { addMilliseconds } from '../../platform/clock';
 import type { ServerContext } from '../../platform/context';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
@@ -95,6 +95,15 @@ export async function deleteNotificationsByActor(context: ServerContext, actorId
   await context.db
     .delete(notifications)
     .where(and(eq(notifications.actorId, actorId), isRemovable));
+}
+
+/** Deletes the notifications that only `userId` received, because they quote that member's records. */
+export async function deletePersonalNotifications({ db }: ServerContext, userId: string) {
+  await db.delete(notifications).where(sql`${notifications.id} in (
+    select notification_id from ${inboxEntries} own
+    where user_id = ${userId} and not exists (
+      select from ${inboxEntries} other
+      where other.notification_id = own.notification_id and other.user_id <> own.user_id))`);
 }
 
 export async function deleteExpiredNotifications(context: ServerContext): Promise<void> {

@@ -4,6 +4,7 @@ import {
   deleteExpiredNotifications,
   deleteInboxEntries,
   deleteNotificationsByActor,
+  deletePersonalNotifications,
 } from './inbox.service';
 import { registerNotificationRoutes } from './notifications.routes';
 import { deliverPush, deliverPushJob } from './push.service';
@@ -19,6 +20,7 @@ export const notificationsModule: ServerModule = {
     },
   ],
   listeners: {
+    accountDeleting: (transaction, { userId }) => deletePersonalNotifications(transaction, userId),
     async userBlocked(transaction, { blockerId, blockedId }) {
       await deleteInboxEntries(transaction, blockerId, blockedId);
       await deleteInboxEntries(transaction, blockedId, blockerId);

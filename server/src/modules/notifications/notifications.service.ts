@@ -1,6 +1,7 @@
+import { hash } from 'node:crypto';
 import { type Language, LANGUAGES } from '@eloba/contract/common';
 import { type Notification, notificationNewEvent } from '@eloba/contract/notifications';
-import { type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { publishEvent } from '../../platform/realtime/publisher';
 import { users } from '../people/people.tables';
@@ -35,6 +36,8 @@ function truncateLiveText(text: string): string {
 /** Stores a notification and, on commit, delivers it to each recipient in their language. */
 export async function sendNotification(context: ServerContext, input: NotificationInput) {
   const { recipients, ...content } = input;
+  // Hashed, because the row can outlive an account whose id is in the key.
+  content.deduplicationKey &&= hash('sha256', content.deduplicationKey, 'base64url');
   const isRecipient = buildAudienceFilter({ recipients, actorId: content.actorId });
 
   await runInTransaction(context, async (transaction) => {
@@ -52,6 +55,12 @@ export async function sendNotification(context: ServerContext, input: Notificati
         insert into ${inboxEntries} (notification_id, user_id, created_at)
         select ${row.id}, id, ${row.createdAt} from recipient)
       select id, language from recipient`);
+
+    // Its text can quote a record that is being deleted.
+    if (members.length === 0) {
+      await transaction.db.delete(notifications).where(eq(notifications.id, row.id));
+      return;
+    }
 
     for (const language of LANGUAGES) {
       const userIds = members.filter((member) => member.language === language).map(({ id }) => id);

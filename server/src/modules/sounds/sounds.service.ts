@@ -44,7 +44,8 @@ export function createSound(
   viewer: SoundViewer,
   { title, artist, audioKey, clientId }: CreateSoundInput & { artist?: string },
 ): Promise<Sound> {
-  const idempotencyKey = `${viewer.id}:${clientId ?? audioKey}`;
+  // Licensed music outlives its moderator's account, so its key omits their id.
+  const idempotencyKey = `${artist ? 'licensed' : viewer.id}:${clientId ?? audioKey}`;
   return runInTransaction(context, async (transaction) => {
     const [created] = await transaction.db
       .insert(sounds)
