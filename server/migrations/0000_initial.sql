@@ -1,3 +1,7 @@
+CREATE TABLE "banned_addresses" (
+	"address_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -283,7 +287,7 @@ CREATE TABLE "audit_entries" (
 	"moderator_id" uuid,
 	"action" text NOT NULL,
 	"target_type" text NOT NULL,
-	"target_id" uuid NOT NULL,
+	"target_id" uuid,
 	"owner_id" uuid,
 	"excerpt" text DEFAULT '' NOT NULL,
 	"reason" text DEFAULT '' NOT NULL,
