@@ -22,7 +22,11 @@ const WHOLE_LIBRARIES = {
   regex: '^(heroui-native|@expo/vector-icons)$',
   message: 'Import one component by its path, to keep the bundle small.',
 };
-const MOBILE_PATTERNS = [SERVER_CODE, NATIVE_ONLY_MODULES, WHOLE_LIBRARIES];
+const ANY_ASCII_MODULES = {
+  regex: '^@eloba/contract/(search|hashtags)$',
+  message: 'Use contract/spelling or contract/captions: any-ascii adds 700 KB to the bundle.',
+};
+const MOBILE_PATTERNS = [SERVER_CODE, NATIVE_ONLY_MODULES, WHOLE_LIBRARIES, ANY_ASCII_MODULES];
 
 function forbidLayers(...layers) {
   return {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Language, LocalizedNames } from './common';
 import countryNames from './country-names.json' with { type: 'json' };
-import { foldSearchText } from './search';
+import { foldSpelling } from './spelling';
 
 const COUNTRY_NAMES: Record<string, LocalizedNames> = countryNames;
 
@@ -19,5 +19,5 @@ export function getCountryName(countryCode: string, language: Language): string 
 
 /** Returns the folded names of a country in all three languages. */
 export function getCountrySearchText(countryCode: string): string {
-  return foldSearchText(Object.values(COUNTRY_NAMES[countryCode] ?? {}).join(' '));
+  return foldSpelling(Object.values(COUNTRY_NAMES[countryCode] ?? {}).join(' '));
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { extractTags, getTagKey, splitCaption } from './hashtags';
+import { splitCaption } from './captions';
+import { extractTags, getTagKey } from './hashtags';
 
 describe('extractTags', () => {
   it.each([
@@ -8,7 +9,7 @@ describe('extractTags', () => {
     ['Salam #İstanbul, #Gəncə.', ['istanbul', 'gəncə']],
     ['#чай#пахлава', ['чай', 'пахлава']],
     ['#tea #TEA', ['tea']],
-    ['Room #12, # and #_', []],
+    ['Room #12, #, #ь and #_', []],
     ['https://example.com/page#section', []],
   ])('finds the tags of %s', (caption, expected) => {
     expect([...extractTags(caption).values()]).toEqual(expected);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { clientIdSchema, localizedNamesSchema } from './common';
 import { latitudeSchema, longitudeSchema } from './coordinates';
 import { countryCodeSchema, getCountrySearchText } from './countries';
-import { foldSearchText } from './search';
+import { foldSpelling } from './spelling';
 import { createTextSchema } from './text';
 
 export const MISSION_TYPES = ['embassy', 'consulate'] as const;
@@ -85,5 +85,5 @@ const COUNTRY_ALIASES: Record<string, string> = {
 /** Returns the folded names of a mission's country and city in all three languages. */
 export function getMissionSearchText(mission: Pick<Mission, 'countryCode' | 'cityNames'>): string {
   const names = [...Object.values(mission.cityNames), COUNTRY_ALIASES[mission.countryCode]];
-  return `${getCountrySearchText(mission.countryCode)} ${foldSearchText(names.join(' '))}`;
+  return `${getCountrySearchText(mission.countryCode)} ${foldSpelling(names.join(' '))}`;
 }

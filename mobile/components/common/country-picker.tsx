@@ -1,5 +1,5 @@
 import { COUNTRY_CODES, getCountryName, getCountrySearchText } from '@eloba/contract/countries';
-import { foldSearchText } from '@eloba/contract/search';
+import { foldSpelling } from '@eloba/contract/spelling';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,7 +33,7 @@ export function CountryPicker({ selectedCode, onSelect }: CountryPickerProps) {
         collator.compare(left.name, right.name),
     );
   }, [language, firstCode]);
-  const queryKey = foldSearchText(searchText);
+  const queryKey = foldSpelling(searchText);
 
   return (
     <>

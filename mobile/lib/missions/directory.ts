@@ -2,7 +2,7 @@ import type { Language } from '@eloba/contract/common';
 import type { Coordinates } from '@eloba/contract/coordinates';
 import { getCountryName } from '@eloba/contract/countries';
 import { getMissionSearchText, type Mission } from '@eloba/contract/missions';
-import { foldSearchText } from '@eloba/contract/search';
+import { foldSpelling } from '@eloba/contract/spelling';
 import emergencyData from '@/assets/emergency-data.json';
 import { getDistanceKm } from '../geography';
 import type { StorageRecord } from '../storage/versioned-storage';
@@ -23,7 +23,7 @@ export function listMissingDetails(mission: Mission) {
 
 export function searchMissions(missions: Mission[], query: string): Mission[] {
   if (!query) return missions;
-  const words = foldSearchText(query).split(' ');
+  const words = foldSpelling(query).split(' ');
   return missions.filter((mission) => {
     const searchText = ` ${getMissionSearchText(mission)}`;
     return words.every((word) => searchText.includes(` ${word}`));

@@ -1,4 +1,4 @@
-import { splitCaption } from '@eloba/contract/hashtags';
+import { splitCaption } from '@eloba/contract/captions';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
