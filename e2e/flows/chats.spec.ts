@@ -121,3 +121,22 @@ test('a thread of 10,000 messages opens at its end and pages back', async ({ ser
   await tapButton(page, 'Go to the newest message');
   await expect(log.getByText('Newest')).toBeInViewport();
 });
+
+test('a thread opens at its first unread message', async ({ server, openApp }) => {
+  const { aysel, rashad, threadId } = await createFriends(server);
+  await insertHistory(server.context, threadId, rashad.id, 40);
+  const page = await openApp(aysel, '/chats');
+  const log = getMessageLog(page);
+  await tapButton(page, /^Rəşad/);
+  await expect(log.getByText(/^Message 1\b/)).toBeInViewport();
+  await tapButton(page, 'Go to the newest message');
+  await expect(log.getByText('Message 40')).toBeInViewport();
+
+  await tapButton(page, 'Back');
+  await log.waitFor({ state: 'detached' });
+  for (let index = 1; index <= 40; index++) await sendMessage(rashad, threadId, `Unread ${index}.`);
+  await tapButton(page, /Unread 40/);
+  await expect(page.getByRole('button', { name: 'Go to the newest message' })).toBeVisible();
+  await expect(log.getByText('New messages')).toBeInViewport();
+  await expect(log.getByText('Unread 1.')).toBeInViewport();
+});

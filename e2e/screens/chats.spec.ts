@@ -45,6 +45,13 @@ test('chats of an active member', async ({ server, openApp, t, captureScreen }) 
   await captureScreen(page, 'chats-09-group-info');
   await captureSheet(t('chats.group.details'), 'chats-10-group-form');
   await captureSheet(/: Leyla Hüseynova$/, 'chats-11-member-actions');
+  await tapButton(page, new RegExp(t('chats.group.addMembers')));
+  await page.getByRole('checkbox').first().waitFor();
+  await captureScreen(page, 'chats-19-add-members');
+
+  await page.goto(`/chats/${seed.members.aysel.account.homeCityId}`);
+  await page.getByRole('log').waitFor();
+  await captureScreen(page, 'chats-20-city-thread');
 
   await page.goto('/chats/new-group');
   await page.getByRole('checkbox', { name: 'Leyla' }).tap();

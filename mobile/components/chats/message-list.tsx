@@ -12,6 +12,7 @@ import { type ChatMessage, isStoredMessage, type MessageItem } from '@/lib/chats
 import { MessageRow } from './message-row';
 
 const SCROLL_ANCHOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const NEAR_END_VIEWPORT_COUNT = 1.5;
 
 const getItemKey = ({ id }: MessageItem) => id;
 const getItemType = ({ message }: MessageItem) => message.type;
@@ -24,9 +25,10 @@ interface MessageListProps {
 export function MessageList({ thread, onSelectMessage }: MessageListProps) {
   const { t } = useTranslation();
   const history = useThreadMessages(thread);
-  const { items, hasOlderMessages, loadOlderMessages } = history;
+  const { items, unreadAnchorKey, hasOlderMessages, loadOlderMessages } = history;
+  const unreadIndex = unreadAnchorKey ? items.findIndex((item) => item.isFirstUnread) : -1;
   const listRef = useRef<FlashListRef<MessageItem>>(null);
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [endDistance, setEndDistance] = useState<'near' | 'far'>();
   const lastItem = items.at(-1);
   const queuedKey = lastItem && !isStoredMessage(lastItem.message) ? lastItem.id : undefined;
 
@@ -34,13 +36,27 @@ export function MessageList({ thread, onSelectMessage }: MessageListProps) {
     if (queuedKey) listRef.current?.scrollToEnd();
   }, [queuedKey]);
 
+  function trackEndDistance(remainingHeight: number, viewportHeight: number) {
+    setEndDistance(remainingHeight > NEAR_END_VIEWPORT_COUNT * viewportHeight ? 'far' : 'near');
+  }
+
+  /** A list that opens at offset 0 emits no scroll event. */
+  function trackInitialPosition() {
+    const list = listRef.current;
+    if (!list) return;
+    const contentHeight = list.getChildContainerDimensions().height;
+    const unreadOffset = unreadIndex >= 0 ? list.getLayout(unreadIndex)?.y : undefined;
+    trackEndDistance(contentHeight - (unreadOffset ?? contentHeight), list.getWindowSize().height);
+  }
+
   function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    setIsFarFromEnd(contentSize.height - contentOffset.y > 1.5 * layoutMeasurement.height);
+    trackEndDistance(contentSize.height - contentOffset.y, layoutMeasurement.height);
   }
 
   /** The keyboard, a reply or a growing input shrinks the list from below. */
   function keepEndVisible() {
-    if (!isFarFromEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    if (endDistance !== 'near') return;
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   if (items.length === 0 && !hasOlderMessages) {
@@ -71,13 +87,16 @@ export function MessageList({ thread, onSelectMessage }: MessageListProps) {
   return (
     <View className="flex-1" onLayout={keepEndVisible}>
       <FlashList
+        key={unreadAnchorKey}
         ref={listRef}
         role="log"
         data={items}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        initialScrollIndex={unreadIndex >= 0 ? unreadIndex : undefined}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
+        onLoad={trackInitialPosition}
         onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
@@ -92,7 +111,7 @@ export function MessageList({ thread, onSelectMessage }: MessageListProps) {
           />
         )}
       />
-      {isFarFromEnd && (
+      {endDistance === 'far' && (
         <View className="absolute bottom-2 right-3">
           <IconButton
             icon="chevron-down"

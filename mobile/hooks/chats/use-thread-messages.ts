@@ -9,17 +9,24 @@ import { selectIsOffline } from '@/store/slices/connection';
 import { getChatSession, markThreadRead } from '@/store/thunks/chat-session';
 import { useAccount } from '../common/use-account';
 import { useIsScreenVisible } from '../common/use-is-screen-visible';
+import { useUnreadBoundary } from './use-unread-boundary';
 
 /** Returns a thread's rows. While the screen is visible, keeps them current and marks them read. */
-export function useThreadMessages({ id: threadId, readSeq, unreadCount, lastSeq }: Thread) {
+export function useThreadMessages(thread: Thread) {
+  const { id: threadId, readSeq, lastSeq } = thread;
   const dispatch = useAppDispatch();
   const { id: accountId } = useAccount();
   const isVisible = useIsScreenVisible();
   const messages = useAppSelector((state) => selectMessages(state, threadId));
   const outbox = useAppSelector(selectOutbox);
-  const [unreadAfterSeq] = useState(unreadCount > 0 ? readSeq : Infinity);
   const [request, setRequest] = useState<{ isFetching: boolean; error?: unknown }>({
     isFetching: true,
+  });
+  const { unreadAfterSeq, unreadAnchorKey } = useUnreadBoundary({
+    thread,
+    messages,
+    accountId,
+    isFetching: request.isFetching,
   });
   const isOffline = useAppSelector(selectIsOffline);
   const loadedSeq = getLastSeq(messages);
@@ -69,6 +76,7 @@ export function useThreadMessages({ id: threadId, readSeq, unreadCount, lastSeq 
   return {
     ...request,
     items,
+    unreadAnchorKey,
     isLoaded: loadedSeq > 0 || lastSeq === 0,
     hasOlderMessages: (messages?.[0]?.seq ?? 1) > 1,
     refetch: () => runRequest('catchUp'),
