@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/states';
 import { type PagedQuery, usePagedItems } from '@/hooks/common/use-paged-items';
+import { useTrimPagesOnUnmount } from '@/hooks/common/use-trim-pages-on-unmount';
 import { List, type ListProps } from './list';
 import { getVisibleData, QueryPlaceholder } from './query-view';
 
@@ -23,10 +24,11 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = usePagedItems({ currentData: getVisibleData(query) });
+  useTrimPagesOnUnmount(query);
 
   async function refreshList() {
     setIsRefreshing(true);
-    await query.refetch();
+    await query.refetch({ refetchCachedPages: false });
     setIsRefreshing(false);
   }
 

@@ -4,11 +4,13 @@ import { useMemo } from 'react';
 /** The part of an RTK Query infinite query result that lists use. */
 export interface PagedQuery<Item> {
   currentData?: { pages: Page<Item>[] };
+  endpointName?: string;
+  originalArgs?: unknown;
   error?: unknown;
   isFetching: boolean;
   hasNextPage: boolean;
   fetchNextPage(): unknown;
-  refetch(): unknown;
+  refetch(options?: { refetchCachedPages: boolean }): unknown;
 }
 
 /** Returns the items of all loaded pages, or undefined before the first page. */

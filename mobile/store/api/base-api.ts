@@ -37,6 +37,9 @@ export const baseApi = createApi({
   endpoints: () => ({}),
 });
 
+/** The pages of a list that stay in memory and on the device after its screen closes. */
+export const MAX_CACHED_PAGES = 3;
+
 /** The `infiniteQueryOptions` of every `{items, nextCursor}` list. */
 export const CURSOR_PAGING = {
   initialPageParam: null as string | null,

@@ -1,10 +1,10 @@
 import { isRetryableError } from '@/lib/api/app-error';
 import { getReadCache } from '@/lib/storage/read-cache';
+import { MAX_CACHED_PAGES } from '../api/base-api';
 import { startListening } from '../listeners';
 import { cachedDataRestored } from '../restorable-api-reducer';
 
 const WRITE_DELAY_MS = 300;
-const MAX_CACHED_PAGES = 3;
 
 const unsavedData = new Map<string, unknown>();
 
