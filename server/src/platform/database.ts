@@ -1,5 +1,5 @@
 import { userInfo } from 'node:os';
-import { sql } from 'drizzle-orm';
+import { type Logger as QueryLogger, sql } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -29,8 +29,8 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
   return pool;
 }
 
-export function createDatabase(client: pg.Pool | pg.PoolClient) {
-  return drizzle({ client, casing: 'snake_case' });
+export function createDatabase(client: pg.Pool | pg.PoolClient, logger?: QueryLogger) {
+  return drizzle({ client, casing: 'snake_case', logger });
 }
 
 /** Serialises the transactions that use the same `key`. The lock ends with the transaction. */
