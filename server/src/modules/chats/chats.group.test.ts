@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@eloba/contract/durations';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import {
   connectDevice,
@@ -12,6 +13,8 @@ import { createGroupAdmin, createGroupMember } from '../../../test/groups';
 import { listItemIds } from '../../../test/listings';
 import { useTestServer } from '../../../test/use-test-server';
 import { runInTransaction } from '../../platform/context';
+import { users } from '../people/people.tables';
+import { MIN_FOLLOWERS_FOR_NAME_SCAN } from './chats.contacts';
 import { deleteMember } from './chats.membership';
 import { MAX_CITY_MESSAGES_PER_MINUTE } from './messages.statement';
 
@@ -70,8 +73,9 @@ describe('a group thread', () => {
     });
   });
 
-  it('pages the people whom a member can add, by name', async () => {
+  it.each([0, MIN_FOLLOWERS_FOR_NAME_SCAN])('pages contacts by name at %i followers', async (followerCount) => {
     const member = await server.createMember();
+    await server.context.db.update(users).set({ followerCount }).where(eq(users.id, member.id));
     const zaur = await server.createMember({ displayName: 'Zaur' });
     const anar = await server.createMember({ displayName: 'Anar' });
     await createDirectThread(member, zaur);

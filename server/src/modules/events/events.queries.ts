@@ -95,14 +95,14 @@ export function buildNotEndedFilter(now: Date): SQL | undefined {
 }
 
 /** Selects the ids of the events that a member organises or has an active RSVP for. */
-export function buildOwnEventIdsQuery(userId: string): SQL {
+export function buildOwnEventIdsQuery(userId: string, pageClause = sql`true`): SQL {
   return sql`
     select event_id from ${rsvps} where user_id = ${userId} and state <> 'cancelled'
-    union select id from ${events} where organizer_id = ${userId}`;
+    union (select id from ${events} where organizer_id = ${userId} and ${pageClause})`;
 }
 
 /** Reads at most one page per city, so that the cost does not grow with the number of events. */
-function buildCandidateIdsQuery(viewer: Viewer, query: EventQuery, pageFilter?: SQL): SQL {
+function buildCandidateIdsQuery(viewer: Viewer, pageClause: SQL): SQL {
   return sql`
     select city_event.id
     from (
@@ -110,15 +110,18 @@ function buildCandidateIdsQuery(viewer: Viewer, query: EventQuery, pageFilter?: 
       union select ${viewer.homeCityId}::uuid) city
     cross join lateral (
       select ${events.id} from ${events} join ${users} on ${buildVisibleOrganizerJoin(viewer.id)}
-      where ${events.groupId} = city.group_id and ${pageFilter}
-      order by ${events.startsAt}, ${events.id} limit ${query.limit + 1}) city_event
-    union ${buildOwnEventIdsQuery(viewer.id)}`;
+      where ${events.groupId} = city.group_id and ${pageClause}) city_event
+    union ${buildOwnEventIdsQuery(viewer.id, pageClause)}`;
 }
 
 function buildScopeFilter(viewer: Viewer, query: EventQuery, pageFilter?: SQL): SQL | undefined {
-  if (query.mine) return sql`${events.id} in (${buildOwnEventIdsQuery(viewer.id)})`;
-  if (query.groupId) return undefined;
-  return sql`${events.id} in (${buildCandidateIdsQuery(viewer, query, pageFilter)})`;
+  if (query.groupId && !query.mine) return undefined;
+  const pageClause = sql`${pageFilter}
+    order by ${events.startsAt}, ${events.id} limit ${query.limit + 1}`;
+  const idsQuery = query.mine
+    ? buildOwnEventIdsQuery(viewer.id, pageClause)
+    : buildCandidateIdsQuery(viewer, pageClause);
+  return sql`${events.id} = any(array(${idsQuery}))`;
 }
 
 /** Lists the events that have not ended, by ascending start. */

@@ -43,6 +43,7 @@ export const events = pgTable(
   },
   (table) => [
     index().on(table.groupId, table.startsAt, table.id),
+    index().on(table.organizerId, table.startsAt, table.id),
     uniqueIndex().on(table.organizerId, table.clientId),
     index('events_reminder_index')
       .on(table.remindsAt)

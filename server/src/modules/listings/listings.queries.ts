@@ -8,7 +8,7 @@ import { groups } from '../groups/cities.tables';
 import { toVisualMedia } from '../media/media.urls';
 import { toUserSummary, userSummaryColumns } from '../people/people.summary';
 import { users } from '../people/people.tables';
-import { buildVisibleUserFilter } from '../people/people.visibility';
+import { buildVisibleUserFilter, buildVisibleUserIdFilter } from '../people/people.visibility';
 import { applications, type ListingRow, listings, savedListings } from './listings.tables';
 
 /** Starts a query for listings with their poster, their city and the viewer's own state. */
@@ -23,8 +23,9 @@ export function selectListings(context: ServerContext, viewerId: string) {
         select from ${applications}
         where listing_id = ${listings.id} and applicant_id = ${viewerId})`,
       applicationCount: sql<number | null>`case when ${listings.posterId} = ${viewerId} then (
-        select count(*)::int from ${applications} join ${users} on ${users.id} = applicant_id
-        where listing_id = ${listings.id} and ${buildVisibleUserFilter(viewerId)}) end`,
+        select count(*)::int from ${applications}
+        where listing_id = ${listings.id}
+          and ${buildVisibleUserIdFilter(viewerId, applications.applicantId)}) end`,
     })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.posterId))

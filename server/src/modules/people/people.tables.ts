@@ -40,6 +40,7 @@ export const users = pgTable(
   (table) => [
     index().on(table.homeCityId, table.createdAt, table.id),
     index().on(table.createdAt, table.id),
+    index().on(table.searchText, table.id),
     index('users_banned_index')
       .on(table.createdAt, table.id)
       .where(sql`banned`),

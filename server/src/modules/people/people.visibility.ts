@@ -18,6 +18,12 @@ export function buildVisibleUserFilter(viewerId: UserIdOperand): SQL {
   return sql`(not ${users.banned} and ${buildNotBlockedFilter(viewerId, users.id)})`;
 }
 
+/** `buildVisibleUserFilter` without the join. Over many rows, it reads only the banned members. */
+export function buildVisibleUserIdFilter(viewerId: UserIdOperand, userId: AnyColumn): SQL {
+  return sql`(${buildNotBlockedFilter(viewerId, userId)}
+    and not exists (select from ${users} where ${users.id} = ${userId} and ${users.banned}))`;
+}
+
 /** Throws `blocked` when either member has blocked the other. */
 export async function assertNotBlocked(context: ServerContext, userId: string, otherId: string) {
   const blockCount = await context.db.$count(

@@ -12,14 +12,12 @@ import { decodeCursor, timeCursorSchema } from '../../platform/pagination';
 import { memberships } from '../groups/groups.tables';
 import { follows, users } from '../people/people.tables';
 import { buildVisibleUserFilter } from '../people/people.visibility';
-import { buildPostPage, selectPosts } from './posts.select';
+import { buildPostPage, selectPosts, VIEWER_ID_PARAMETER as viewerId } from './posts.select';
 import { posts } from './posts.tables';
 
 const SCANNED_POSTS_PER_ROW = 50;
 const FIRST_PAGE_CURSOR = ['infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
 
-// The subqueries hide the parameters' values from the planner, which therefore reuses one plan.
-const viewerId = sql`(select ${sql.placeholder('viewerId')}::uuid)`;
 const isLiveBeforeCursor = sql`status = 'live' and (created_at, id) <
   ((select ${sql.placeholder('cursorTime')}::timestamptz), (select ${sql.placeholder('cursorId')}::uuid))`;
 const isAuthorVisible = sql`(

@@ -57,11 +57,8 @@ export async function listTrendingFeed(
     ? await getStoredRanking(context, storedDigest)
     : await getCurrentRanking(context);
 
-  const visiblePosts: Post[] = [];
   const unreadIds = postIds.slice(startIndex);
-  while (visiblePosts.length <= limit && unreadIds.length > 0) {
-    visiblePosts.push(...(await listPostsByIds(context, viewerId, unreadIds.splice(0, limit + 1))));
-  }
+  const visiblePosts = await listPostsByIds(context, viewerId, unreadIds, limit + 1);
   const page = buildPage(
     visiblePosts,
     limit,

@@ -1,24 +1,40 @@
 import type { Page } from '@eloba/contract/common';
 import { getTagKey } from '@eloba/contract/hashtags';
 import type { Post, PostListQuery } from '@eloba/contract/posts';
-import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
+import { definePreparedQuery } from '../../platform/database';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
 import { findGroupRole } from '../groups/groups.access';
 import { users } from '../people/people.tables';
-import { selectPosts, toPost } from './posts.select';
+import { selectPosts, toPost, VIEWER_ID_PARAMETER } from './posts.select';
 import { posts, postTags, savedPosts } from './posts.tables';
 import { buildVisiblePostFilter } from './posts.visibility';
 
-/** Returns those of `ids` that the viewer may see, in the same order. */
+// The lateral join looks the ids up in order, so the query stops at the limit.
+const getVisiblePostsQuery = definePreparedQuery((db) => {
+  const post = selectPosts(db, VIEWER_ID_PARAMETER)
+    .where(sql`${posts.id} = requested.id`)
+    .limit(1)
+    .as('post');
+  return db
+    .select({ fields: post.fields, createdAt: post.createdAt })
+    .from(sql`unnest((select ${sql.placeholder('ids')}::uuid[])) with ordinality requested(id, position)`)
+    .crossJoinLateral(post)
+    .orderBy(sql`position`)
+    .limit(sql.placeholder('limit'))
+    .prepare('visible_posts');
+});
+
+/** Returns the first `limit` of `ids` that the viewer may see, in the same order. */
 export async function listPostsByIds(
   context: ServerContext,
   viewerId: string,
   ids: string[],
+  limit = ids.length,
 ): Promise<Post[]> {
-  const rows = await selectPosts(context.db, viewerId).where(inArray(posts.id, ids));
-  const postsById = new Map(rows.map((row) => [row.fields.id, toPost(context, row)]));
-  return ids.flatMap((id) => postsById.get(id) ?? []);
+  const rows = await getVisiblePostsQuery(context.db).execute({ viewerId, ids, limit });
+  return rows.map((row) => toPost(context, row));
 }
 
 /** Picks the columns of the index that drives the list. Saved posts are ordered by save time. */

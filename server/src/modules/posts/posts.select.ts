@@ -33,6 +33,9 @@ interface SelectedPost {
   createdAt: Date;
 }
 
+// A subquery hides a parameter's value from the planner, which therefore reuses one plan.
+export const VIEWER_ID_PARAMETER = sql`(select ${sql.placeholder('viewerId')}::uuid)`;
+
 // OFFSET 0 keeps this an index lookup per post. A plain join can be planned as a hash of all users.
 const AUTHOR_LOOKUP = sql`lateral (
   select * from ${users} where ${users.id} = ${posts.authorId} offset 0) as ${users}`;
@@ -87,21 +90,21 @@ export function selectPosts(
   isVisible: SQL | undefined = buildVisiblePostFilter(viewerId),
 ) {
   return db
-    .select({ fields: buildFieldsColumn(viewerId), createdAt: posts.createdAt })
+    .select({ fields: buildFieldsColumn(viewerId).as('fields'), createdAt: posts.createdAt })
     .from(posts)
     .innerJoin(AUTHOR_LOOKUP, isVisible);
 }
 
 export function toPost(context: ServerContext, { fields, createdAt }: SelectedPost): Post {
-  return {
-    ...fields,
+  // Completing the row in place is several times faster than spreading it into a new object.
+  return Object.assign(fields, {
     author: toUserSummary(context, fields.author),
     media: fields.media.map((media) => toVisualMedia(context, media)),
     soundId: fields.sound?.id ?? null,
     sound: fields.sound && toSoundSummary(context, fields.sound),
     shareUrl: `${context.config.PUBLIC_URL}/p/${fields.id}`,
     createdAt: createdAt.toISOString(),
-  };
+  });
 }
 
 /** Builds a page from rows that are ordered by `createdAt` and `id`. */
