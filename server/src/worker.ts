@@ -1,11 +1,12 @@
 import { openProductionContext } from './bootstrap';
 import { StartupError } from './platform/errors';
-import { handleShutdownSignals, runEntry } from './platform/process';
+import { handleShutdownSignals, lowerProcessPriority, runEntry } from './platform/process';
 import { startWorker } from './platform/queue/runner';
 import { isFfmpegInstalled } from './platform/transcoder/ffmpeg';
 
 runEntry(async () => {
   if (!isFfmpegInstalled()) throw new StartupError('The worker needs ffmpeg and ffprobe on PATH.');
+  lowerProcessPriority();
   const context = await openProductionContext();
   const worker = await startWorker(context);
   context.logger.info('Worker started');

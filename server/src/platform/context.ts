@@ -2,7 +2,7 @@ import type pg from 'pg';
 import { type Clock, systemClock } from './clock';
 import type { Config } from './config';
 import { createDatabase, createPool, type Database } from './database';
-import { createLogger, type Logger } from './logger';
+import { createBufferedDestination, createLogger, type Logger } from './logger';
 import { createSmtpSender, type MailSender } from './mail';
 import type { ServerModule } from './module';
 import type { PushSender } from './push';
@@ -31,7 +31,7 @@ export interface ServerContext extends ServerServices {
 export function createProductionServices(config: Config): ServerServices {
   return {
     clock: systemClock,
-    logger: createLogger(config.LOG_LEVEL),
+    logger: createLogger(config.LOG_LEVEL, createBufferedDestination()),
     mail: createSmtpSender(config),
     sms: createSmsSender(config),
     push: null,

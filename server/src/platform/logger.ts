@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
-import { type DestinationStream, type Logger, pino } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
 export type { Logger };
 
@@ -21,4 +21,9 @@ export function serializeError(error: unknown): object {
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
+}
+
+/** Standard output in batches, which spares a system call per request. pino flushes it at exit. */
+export function createBufferedDestination(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 });
 }

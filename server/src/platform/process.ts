@@ -1,3 +1,5 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { constants, getPriority, setPriority } from 'node:os';
 import { ApiError, StartupError } from './errors';
 
 /** Runs an entry's main function, and exits with one line when the operator can fix the failure. */
@@ -22,4 +24,14 @@ export function handleShutdownSignals(shutDown: () => Promise<void>): void {
   };
   process.on('SIGTERM', handleSignal);
   process.on('SIGINT', handleSignal);
+}
+
+/** Lets other processes on this machine, the API above all, have the CPU first. */
+export function lowerProcessPriority(): void {
+  // Linux keeps a priority per thread, and the threads that sharp runs on exist already.
+  const threadDirectory = '/proc/self/task';
+  const ids = existsSync(threadDirectory) ? readdirSync(threadDirectory).map(Number) : [process.pid];
+  // Raising a priority that the operator has set lower would need privileges.
+  const priority = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
+  for (const id of ids) setPriority(id, priority);
 }

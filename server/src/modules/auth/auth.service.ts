@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { CreateSessionInput, Session } from '@eloba/contract/auth';
 import { and, eq, sql } from 'drizzle-orm';
+import { createBatcher } from '../../platform/batcher';
 import type { ServerContext } from '../../platform/context';
 import { definePreparedQuery } from '../../platform/database';
 import { ApiError } from '../../platform/errors';
@@ -14,6 +15,7 @@ import { consumeCode } from './auth.codes';
 import { sessions } from './auth.tables';
 
 const TOKEN_BYTES = 32;
+const MAX_TOKENS_PER_QUERY = 200;
 
 function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
@@ -54,26 +56,30 @@ export async function revokeSession(context: ServerContext, userId: string, sess
   await disconnectSockets(context, userId, sessionId);
 }
 
-const getViewerQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      id: users.id,
-      sessionId: sessions.id,
-      role: users.role,
-      language: users.language,
-      homeCityId: users.homeCityId,
-      isOnboarded: users.isOnboarded,
-      banned: users.banned,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_viewer'),
-);
+// A scalar subquery stays an index lookup per token, whatever the batch's size.
+const viewerColumn = sql<Viewer | null>`(
+  select json_build_object(
+    'id', account.id, 'sessionId', session.id, 'role', role, 'language', language,
+    'homeCityId', home_city_id, 'isOnboarded', is_onboarded, 'banned', banned)
+  from ${sessions} session join ${users} account on account.id = session.user_id
+  where token_hash = requested.hash)`;
+
+/** Concurrent requests share one query. It starts after each of them, so no result is stale. */
+const getViewerLoader = definePreparedQuery((db) => {
+  const hashes = sql`(select ${sql.placeholder('tokenHashes')}::text[])`;
+  const query = db
+    .select({ viewer: viewerColumn })
+    .from(sql`unnest(${hashes}) with ordinality requested(hash, position)`)
+    .orderBy(sql`position`)
+    .prepare('find_viewers');
+  return createBatcher(MAX_TOKENS_PER_QUERY, (tokenHashes: string[]) =>
+    query.execute({ tokenHashes }),
+  );
+});
 
 export async function authenticateToken(context: ServerContext, token: unknown): Promise<Viewer> {
   if (typeof token === 'string') {
-    const [viewer] = await getViewerQuery(context.db).execute({ tokenHash: hashToken(token) });
+    const { viewer } = await getViewerLoader(context.db)(hashToken(token));
     if (viewer) return viewer;
   }
   throw new ApiError('unauthenticated', 'The bearer token is missing, unknown or revoked.');

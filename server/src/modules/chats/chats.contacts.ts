@@ -37,7 +37,11 @@ function buildContactLookup(viewerId: string): SQL {
 export async function assertContacts(context: ServerContext, viewer: Viewer, userIds: string[]) {
   const contactCount = await context.db.$count(
     users,
-    and(inArray(users.id, userIds), buildVisibleUserFilter(viewer.id), buildContactLookup(viewer.id)),
+    and(
+      inArray(users.id, userIds),
+      buildVisibleUserFilter(viewer.id),
+      buildContactLookup(viewer.id),
+    ),
   );
   if (contactCount === new Set(userIds).size) return;
   throw new ApiError(

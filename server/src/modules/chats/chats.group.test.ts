@@ -73,17 +73,20 @@ describe('a group thread', () => {
     });
   });
 
-  it.each([0, MIN_FOLLOWERS_FOR_NAME_SCAN])('pages contacts by name at %i followers', async (followerCount) => {
-    const member = await server.createMember();
-    await server.context.db.update(users).set({ followerCount }).where(eq(users.id, member.id));
-    const zaur = await server.createMember({ displayName: 'Zaur' });
-    const anar = await server.createMember({ displayName: 'Anar' });
-    await createDirectThread(member, zaur);
-    await anar.put(`/users/${member.id}/follow`);
-    const { items, nextCursor } = await member.get('/chat-contacts?limit=1');
-    expect(items).toMatchObject([{ id: anar.id }]);
-    expect(await listItemIds(member, `/chat-contacts?cursor=${nextCursor}`)).toEqual([zaur.id]);
-  });
+  it.each([0, MIN_FOLLOWERS_FOR_NAME_SCAN])(
+    'pages contacts by name at %i followers',
+    async (followerCount) => {
+      const member = await server.createMember();
+      await server.context.db.update(users).set({ followerCount }).where(eq(users.id, member.id));
+      const zaur = await server.createMember({ displayName: 'Zaur' });
+      const anar = await server.createMember({ displayName: 'Anar' });
+      await createDirectThread(member, zaur);
+      await anar.put(`/users/${member.id}/follow`);
+      const { items, nextCursor } = await member.get('/chat-contacts?limit=1');
+      expect(items).toMatchObject([{ id: anar.id }]);
+      expect(await listItemIds(member, `/chat-contacts?cursor=${nextCursor}`)).toEqual([zaur.id]);
+    },
+  );
 
   it('gives a removed member nothing further', async () => {
     const { admin, member, threadId, path } = await createGroup();

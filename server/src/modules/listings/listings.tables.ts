@@ -84,7 +84,9 @@ export const listings = pgTable(
     index('listings_category_index')
       .on(table.category, table.publishedAt, table.id)
       .where(IS_BROWSABLE),
-    index('listings_poster_index').on(table.posterId, table.publishedAt, table.id).where(IS_BROWSABLE),
+    index('listings_poster_index')
+      .on(table.posterId, table.publishedAt, table.id)
+      .where(IS_BROWSABLE),
     index('listings_price_index').on(table.kind, table.currency, table.price).where(IS_BROWSABLE),
     index('listings_search_index')
       .using('gin', table.searchText.op('gin_trgm_ops'))

@@ -44,6 +44,9 @@ export const users = pgTable(
     index('users_banned_index')
       .on(table.createdAt, table.id)
       .where(sql`banned`),
+    index('users_banned_id_index')
+      .on(table.id)
+      .where(sql`banned`),
     index('users_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );

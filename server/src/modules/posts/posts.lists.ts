@@ -19,7 +19,9 @@ const getVisiblePostsQuery = definePreparedQuery((db) => {
     .as('post');
   return db
     .select({ fields: post.fields, createdAt: post.createdAt })
-    .from(sql`unnest((select ${sql.placeholder('ids')}::uuid[])) with ordinality requested(id, position)`)
+    .from(
+      sql`unnest((select ${sql.placeholder('ids')}::uuid[])) with ordinality requested(id, position)`,
+    )
     .crossJoinLateral(post)
     .orderBy(sql`position`)
     .limit(sql.placeholder('limit'))
