@@ -597,6 +597,7 @@ CREATE INDEX "thread_members_user_id_index" ON "thread_members" USING btree ("us
 CREATE UNIQUE INDEX "threads_creator_id_client_id_index" ON "threads" USING btree ("creator_id","client_id");--> statement-breakpoint
 CREATE INDEX "threads_photo_key_index" ON "threads" USING btree ("photo_key");--> statement-breakpoint
 CREATE INDEX "events_group_id_starts_at_id_index" ON "events" USING btree ("group_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_organizer_id_starts_at_id_index" ON "events" USING btree ("organizer_id","starts_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "events_organizer_id_client_id_index" ON "events" USING btree ("organizer_id","client_id");--> statement-breakpoint
 CREATE INDEX "events_reminder_index" ON "events" USING btree ("reminds_at") WHERE reminds_at is not null;--> statement-breakpoint
 CREATE INDEX "rsvps_event_id_state_sequence_index" ON "rsvps" USING btree ("event_id","state","sequence");--> statement-breakpoint
@@ -620,6 +621,7 @@ CREATE INDEX "listings_browse_index" ON "listings" USING btree ("published_at","
 CREATE INDEX "listings_kind_index" ON "listings" USING btree ("kind","published_at","id") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
 CREATE INDEX "listings_city_index" ON "listings" USING btree ("city_id","kind","published_at","id") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
 CREATE INDEX "listings_category_index" ON "listings" USING btree ("category","published_at","id") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
+CREATE INDEX "listings_poster_index" ON "listings" USING btree ("poster_id","published_at","id") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
 CREATE INDEX "listings_price_index" ON "listings" USING btree ("kind","currency","price") WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
 CREATE INDEX "listings_search_index" ON "listings" USING gin ("search_text" gin_trgm_ops) WHERE review_status = 'live' and closed_reason is null;--> statement-breakpoint
 CREATE INDEX "listings_queue_index" ON "listings" USING btree ("queued_at","id") WHERE queued_at is not null and closed_reason is null;--> statement-breakpoint
@@ -651,7 +653,9 @@ CREATE INDEX "follows_followee_id_created_at_follower_id_index" ON "follows" USI
 CREATE INDEX "follows_follower_id_created_at_followee_id_index" ON "follows" USING btree ("follower_id","created_at","followee_id");--> statement-breakpoint
 CREATE INDEX "users_home_city_id_created_at_id_index" ON "users" USING btree ("home_city_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_search_text_id_index" ON "users" USING btree ("search_text","id");--> statement-breakpoint
 CREATE INDEX "users_banned_index" ON "users" USING btree ("created_at","id") WHERE banned;--> statement-breakpoint
+CREATE INDEX "users_banned_id_index" ON "users" USING btree ("id") WHERE banned;--> statement-breakpoint
 CREATE INDEX "users_search_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "comments_client_id_index" ON "comments" USING btree ("author_id","post_id","client_id");--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint

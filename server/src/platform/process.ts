@@ -30,7 +30,9 @@ export function handleShutdownSignals(shutDown: () => Promise<void>): void {
 export function lowerProcessPriority(): void {
   // Linux keeps a priority per thread, and the threads that sharp runs on exist already.
   const threadDirectory = '/proc/self/task';
-  const ids = existsSync(threadDirectory) ? readdirSync(threadDirectory).map(Number) : [process.pid];
+  const ids = existsSync(threadDirectory)
+    ? readdirSync(threadDirectory).map(Number)
+    : [process.pid];
   // Raising a priority that the operator has set lower would need privileges.
   const priority = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
   for (const id of ids) setPriority(id, priority);

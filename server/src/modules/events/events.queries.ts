@@ -21,17 +21,13 @@ import { media } from '../media/media.tables';
 import { toVisualMedia } from '../media/media.urls';
 import { toUserSummary, userSummaryColumns } from '../people/people.summary';
 import { users } from '../people/people.tables';
-import { buildVisibleUserFilter } from '../people/people.visibility';
+import { buildVisibleUserFilter, buildVisibleUserIdFilter } from '../people/people.visibility';
 import { events, rsvps } from './events.tables';
 
 const waitlistPosition = sql<number | null>`case when ${rsvps.state} = 'waitlist' then (
   select count(*)::int from ${rsvps} waiter
   where waiter.event_id = ${events.id} and waiter.state = 'waitlist'
     and waiter.sequence <= ${rsvps.sequence}) end`;
-
-function buildVisibleOrganizerJoin(viewerId: string) {
-  return and(eq(users.id, events.organizerId), buildVisibleUserFilter(viewerId));
-}
 
 function selectVisibleEvents(context: ServerContext, viewerId: string) {
   return context.db
@@ -45,7 +41,7 @@ function selectVisibleEvents(context: ServerContext, viewerId: string) {
     })
     .from(events)
     .innerJoin(groups, eq(groups.id, events.groupId))
-    .innerJoin(users, buildVisibleOrganizerJoin(viewerId))
+    .innerJoin(users, and(eq(users.id, events.organizerId), buildVisibleUserFilter(viewerId)))
     .leftJoin(media, buildCoverJoin('event', events.id))
     .leftJoin(rsvps, and(eq(rsvps.eventId, events.id), eq(rsvps.userId, viewerId)));
 }
@@ -109,8 +105,10 @@ function buildCandidateIdsQuery(viewer: Viewer, pageClause: SQL): SQL {
       select group_id from ${memberships} where user_id = ${viewer.id}
       union select ${viewer.homeCityId}::uuid) city
     cross join lateral (
-      select ${events.id} from ${events} join ${users} on ${buildVisibleOrganizerJoin(viewer.id)}
-      where ${events.groupId} = city.group_id and ${pageClause}) city_event
+      select ${events.id} from ${events}
+      where ${events.groupId} = city.group_id
+        and ${buildVisibleUserIdFilter(viewer.id, events.organizerId)}
+        and ${pageClause}) city_event
     union ${buildOwnEventIdsQuery(viewer.id, pageClause)}`;
 }
 
