@@ -1,17 +1,16 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { authenticateMember, registerAccessGuard } from './modules/auth/auth.guard';
 import type { ServerContext } from './platform/context';
-import { createPool } from './platform/database';
-import { StartupError } from './platform/errors';
+import { throwListenError } from './platform/errors';
 import { registerAccountRateLimits } from './platform/http/account-rate-limits';
 import { createHttpApp } from './platform/http/app';
 import { registerSystemRoutes } from './platform/http/system.routes';
 import { registerRequestLog, startMetricsServer } from './platform/observability';
+import { attachPostgresAdapter } from './platform/realtime/postgres-adapter';
 import { SocketGateway } from './platform/realtime/socket-gateway';
 import { subscribeToCommands } from './platform/realtime/subscriber';
+import { startTemporaryFileSweep } from './platform/temporary-files';
 
-// One connection listens and one publishes; with more, the adapter reorders events.
-const ADAPTER_POOL_SIZE = 2;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Starts the HTTP and Socket.IO server with the routes and events of every module. */
 export async function startApi(context: ServerContext, app = createHttpApp(context)) {
@@ -19,11 +18,8 @@ export async function startApi(context: ServerContext, app = createHttpApp(conte
   const gateway = new SocketGateway(app.server, context, (token) =>
     authenticateMember(context, token),
   );
-  const adapterPool =
-    config.SOCKET_ADAPTER === 'postgres'
-      ? createPool(config.DATABASE_URL, ADAPTER_POOL_SIZE, logger)
-      : null;
-  if (adapterPool) gateway.io.adapter(createAdapter(adapterPool));
+  const closeAdapter =
+    config.SOCKET_ADAPTER === 'postgres' ? await attachPostgresAdapter(context, gateway) : null;
 
   // Plugins load first, so that their hooks and the OpenAPI document cover every route.
   await app.after();
@@ -38,17 +34,24 @@ export async function startApi(context: ServerContext, app = createHttpApp(conte
   }
 
   const subscription = await subscribeToCommands(context, gateway);
+  const stopSweep = startTemporaryFileSweep(logger);
   app.addHook('preClose', async () => gateway.close());
   app.addHook('onClose', async () => {
     await subscription.close();
-    await gateway.io.sockets.adapter.close();
-    await adapterPool?.end();
+    await closeAdapter?.();
+    stopSweep();
   });
 
-  await app.listen({ host: config.HOST, port: config.PORT }).catch((error) => {
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new StartupError(`Port ${config.PORT} is in use. Free it or set PORT to another one.`);
-  });
+  await app
+    .listen({ host: config.HOST, port: config.PORT })
+    .catch((error) => throwListenError(error, 'PORT'));
 
-  return { app, gateway, close: () => app.close() };
+  async function close(): Promise<void> {
+    // A connection that is busy now stays open for the keep-alive timeout after its response.
+    const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+    await app.close();
+    clearInterval(timer);
+  }
+
+  return { app, gateway, close };
 }

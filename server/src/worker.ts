@@ -9,9 +9,10 @@ runEntry(async () => {
   lowerProcessPriority();
   const context = await openProductionContext();
   const worker = await startWorker(context);
-  context.logger.info('Worker started');
   handleShutdownSignals(async () => {
+    context.logger.info('Worker stopping');
     await worker.stop();
     await context.pool.end();
   });
+  context.logger.info('Worker started');
 });

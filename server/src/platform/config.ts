@@ -5,11 +5,13 @@ import { StartupError } from './errors';
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const portSchema = z.coerce.number().int().min(0).max(65535);
 const listSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+const networkSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const configSchema = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-    DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+    // A worker holds two of these connections for LISTEN.
+    DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
     SECRET_KEY: z.string().min(32, 'must have at least 32 characters'),
     PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -18,7 +20,7 @@ const configSchema = z
     SMS_GATEWAY_TOKEN: z.string().optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: portSchema.default(4000),
-    TRUSTED_PROXIES: listSchema.optional(),
+    TRUSTED_PROXIES: listSchema.pipe(z.array(networkSchema)).optional(),
     CORS_ORIGINS: listSchema.default([]),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     METRICS_HOST: z.string().default('127.0.0.1'),
@@ -42,6 +44,8 @@ const configSchema = z
     path: ['TURN_SECRET'],
     message: 'is required when TURN_URLS is set',
   });
+
+export const SETTING_NAMES = Object.keys(configSchema.shape);
 
 export type Config = z.infer<typeof configSchema>;
 

@@ -5,13 +5,34 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from './logger';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
+const RELEASE_GRACE_MS = 500;
 
 /** The connection pool or an open transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 // Like psql, connect as the system user when neither the URL nor $USER names one.
 pg.defaults.user ??= userInfo().username;
+
+/**
+ * Drizzle (when BEGIN fails) and the Socket.IO adapter never release a client whose connection
+ * has ended, so each outage would shrink the pool for good.
+ */
+function reclaimEndedClients(pool: pg.Pool): void {
+  const acquiredClients = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+
+  function reclaimClient(client: pg.PoolClient): void {
+    if (!acquiredClients.has(client)) return;
+    client.release(true);
+    // A holder that is only slow still calls release, and a second call would throw.
+    client.release = () => {};
+  }
+  pool.on('connect', (client) =>
+    client.once('end', () => setTimeout(reclaimClient, RELEASE_GRACE_MS, client).unref()),
+  );
+}
 
 export function createPool(databaseUrl: string, size: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
@@ -26,6 +47,7 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
   const logConnectionError = (err: Error) => logger.warn({ err }, 'Database connection failed');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  reclaimEndedClients(pool);
   return pool;
 }
 

@@ -27,6 +27,17 @@ export class ApiError extends Error {
 /** A failure that the operator can fix. Entries print its message without a stack trace. */
 export class StartupError extends Error {}
 
+/** Rethrows a failure to listen, as a StartupError when the port is in use. */
+export function throwListenError(
+  error: NodeJS.ErrnoException & { port?: number },
+  settingName: string,
+): never {
+  if (error.code !== 'EADDRINUSE') throw error;
+  throw new StartupError(
+    `Port ${error.port} is in use. Free it or set ${settingName} to another one.`,
+  );
+}
+
 /** Returns the SQLSTATE of a failed query, or undefined for any other error. */
 export function getDatabaseErrorCode(error: unknown): string | undefined {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;

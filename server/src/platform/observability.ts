@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { ServerContext } from './context';
+import { throwListenError } from './errors';
 import type { HttpApp } from './http/app';
 import type { SocketGateway } from './realtime/socket-gateway';
 
@@ -68,5 +69,6 @@ export async function startMetricsServer(
     );
   });
   app.addHook('onClose', async () => void server.close());
-  await once(server.listen(context.config.METRICS_PORT, context.config.METRICS_HOST), 'listening');
+  server.listen(context.config.METRICS_PORT, context.config.METRICS_HOST);
+  await once(server, 'listening').catch((error) => throwListenError(error, 'METRICS_PORT'));
 }

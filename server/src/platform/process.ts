@@ -2,6 +2,8 @@ import { existsSync, readdirSync } from 'node:fs';
 import { constants, getPriority, setPriority } from 'node:os';
 import { ApiError, StartupError } from './errors';
 
+const SHUTDOWN_TIMEOUT_MS = 30_000;
+
 /** Runs an entry's main function, and exits with one line when the operator can fix the failure. */
 export function runEntry(main: () => Promise<void>): void {
   main().catch((error: unknown) => {
@@ -17,6 +19,11 @@ export function handleShutdownSignals(shutDown: () => Promise<void>): void {
   const handleSignal = () => {
     if (isShuttingDown) return;
     isShuttingDown = true;
+    // Clients resume an interrupted transfer, and another worker repeats an interrupted job.
+    setTimeout(() => {
+      console.error(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS / 1000} s.`);
+      process.exit(1);
+    }, SHUTDOWN_TIMEOUT_MS);
     runEntry(async () => {
       await shutDown();
       process.exit(0);

@@ -1,6 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { mediaUpdatedEvent } from '@eloba/contract/media';
@@ -9,12 +8,13 @@ import { runInTransaction, type ServerContext } from '../../platform/context';
 import { dispatchDomainEvent } from '../../platform/module';
 import { enqueueJob, type Job } from '../../platform/queue/jobs';
 import { publishEvent } from '../../platform/realtime/publisher';
-import { MEDIA_FILES, MediaRejectedError } from '../../platform/transcoder/output';
+import { runInWorkDirectory } from '../../platform/temporary-files';
+import { MEDIA_FILES, MediaRejectedError, type TranscodeResult } from '../../platform/transcoder/output';
 import { transcodeFile } from '../../platform/transcoder/transcode-file';
 import { removeAudioTrack } from '../../platform/transcoder/video';
 import { media, type MediaRow } from './media.tables';
 
-export const processMediaJob: Job<{ key: string }> = { name: 'media_process', maxAttempts: 3 };
+export const processMediaJob: Job<{ key: string }> = { name: 'media_process' };
 
 type Outcome = Partial<MediaRow> & { status: 'ready' | 'failed' };
 
@@ -56,42 +56,52 @@ export function startAudioRemoval(context: ServerContext, key: string): Promise<
   return startProcessing(context, and(eq(media.key, key), eq(media.status, 'ready')));
 }
 
-async function transcodeUpload(context: ServerContext, { key, kind }: MediaRow): Promise<Outcome> {
+function toFailedOutcome(context: ServerContext, err: unknown): Outcome {
+  if (err instanceof MediaRejectedError) return { status: 'failed', failureCode: err.code };
+  context.logger.error({ err }, 'Media processing failed');
+  return { status: 'failed', failureCode: 'processing_failed' };
+}
+
+/** A transcoder failure is an outcome. A storage failure throws, so that the queue retries. */
+async function transcodeUpload(
+  context: ServerContext,
+  { key, kind }: MediaRow,
+  workDirectory: string,
+): Promise<Outcome> {
   // `kind` is null until the first pass has succeeded.
   const isAudioRemoval = kind === 'video';
-  const workDirectory = await mkdtemp(path.join(tmpdir(), 'eloba-media-'));
-  try {
-    const inputPath = path.join(workDirectory, 'upload');
-    const outputDirectory = path.join(workDirectory, 'output');
-    await mkdir(outputDirectory);
-    const source = isAudioRemoval
-      ? await context.storage.readFile(key, MEDIA_FILES.video.name)
-      : await context.storage.readUpload(key);
-    await pipeline(source, createWriteStream(inputPath));
-    const transcode = isAudioRemoval ? removeAudioTrack : transcodeFile;
-    const result = await transcode(inputPath, outputDirectory);
+  const inputPath = path.join(workDirectory, 'upload');
+  const outputDirectory = path.join(workDirectory, 'output');
+  await mkdir(outputDirectory);
+  const source = isAudioRemoval
+    ? await context.storage.readFile(key, MEDIA_FILES.video.name)
+    : await context.storage.readUpload(key);
+  await pipeline(source, createWriteStream(inputPath));
 
-    const fileSizes: Record<string, number> = {};
-    for (const fileName of await readdir(outputDirectory)) {
-      const filePath = path.join(outputDirectory, fileName);
-      fileSizes[fileName] = (await stat(filePath)).size;
-      await context.storage.writeFile(key, fileName, filePath);
-    }
-    const storedBytes = Object.values(fileSizes).reduce((total, size) => total + size, 0);
-    return { ...result, status: 'ready', fileSizes, storedBytes };
-  } finally {
-    await rm(workDirectory, { recursive: true, force: true });
+  const transcode = isAudioRemoval ? removeAudioTrack : transcodeFile;
+  let result: TranscodeResult;
+  try {
+    result = await transcode(inputPath, outputDirectory);
+  } catch (error) {
+    return toFailedOutcome(context, error);
   }
+
+  const fileSizes: Record<string, number> = {};
+  for (const fileName of await readdir(outputDirectory)) {
+    const filePath = path.join(outputDirectory, fileName);
+    fileSizes[fileName] = (await stat(filePath)).size;
+    await context.storage.writeFile(key, fileName, filePath);
+  }
+  const storedBytes = Object.values(fileSizes).reduce((total, size) => total + size, 0);
+  return { ...result, status: 'ready', fileSizes, storedBytes };
 }
 
 export async function processMedia(context: ServerContext, { key }: { key: string }) {
   const [row] = await context.db.select().from(media).where(eq(media.key, key));
   if (row?.status === 'processing') {
-    const outcome = await transcodeUpload(context, row).catch((err): Outcome => {
-      if (err instanceof MediaRejectedError) return { status: 'failed', failureCode: err.code };
-      context.logger.error({ err }, 'Media processing failed');
-      return { status: 'failed', failureCode: 'processing_failed' };
-    });
+    const outcome = await runInWorkDirectory((directory) =>
+      transcodeUpload(context, row, directory),
+    );
     await settleMedia(context, row, outcome);
   }
 

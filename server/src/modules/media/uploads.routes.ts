@@ -27,7 +27,10 @@ function convertTusError(
   if (error instanceof Error || error.status_code >= 500) {
     return convertToApiError(error, context.logger);
   }
-  if (error.status_code === 404) return new ApiError('upload_expired', error.body.trim());
+  // The route has found the upload's row, and tus stores report any failed read as a missing file.
+  if (error.status_code === 404 || error.status_code === 410) {
+    return new ApiError('service_unavailable', 'The upload store could not read the upload.');
+  }
   return new ApiError(
     error.status_code === 409 ? 'conflict' : 'invalid_request',
     error.body.trim(),

@@ -1,40 +1,45 @@
-import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { createSessionLocks } from '../session-locks';
 
-const CHECK_INTERVAL_MS = 5000;
+const CHECK_INTERVAL_MS = 3000;
+
+async function listUnlockedPoolIds({ pool }: ServerContext): Promise<string[]> {
+  const { rows } = await pool.query<{ id: string }>(`
+    with pools as materialized (
+      select distinct locked_by as id from graphile_worker.jobs where locked_by is not null
+    )
+    select id from pools where pg_try_advisory_xact_lock(hashtextextended(id, 0))`);
+  return rows.map(({ id }) => id);
+}
 
 /**
  * graphile-worker keeps a crashed worker's jobs locked for four hours. Each running pool therefore
  * holds an advisory lock on its id, and the jobs of any pool without that lock are released.
+ * Returns the function that stops the checks and gives up the lock.
  */
-export function startOrphanedJobRecovery(context: ServerContext) {
+export function startOrphanedJobRecovery(context: ServerContext, poolId: string) {
   const locks = createSessionLocks(context);
-  const ownPoolIds = new Set<string>();
+  let previouslyUnlockedIds: string[] = [];
 
   async function releaseOrphanedJobs(): Promise<void> {
     try {
-      // Repeated on every check, because a dropped connection loses its locks.
-      for (const poolId of ownPoolIds) await locks.tryLock(poolId);
-      await context.db.execute(sql`
-        select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
-        from graphile_worker.jobs
-        where case when locked_at < now() - interval '2 seconds'
-          then pg_try_advisory_xact_lock(hashtextextended(locked_by, 0)) end`);
+      // A dropped connection loses its lock, so a pool gets one check's time to take it again.
+      await locks.tryLock(poolId);
+      const unlockedIds = await listUnlockedPoolIds(context);
+      const deadIds = unlockedIds.filter((id) => previouslyUnlockedIds.includes(id));
+      previouslyUnlockedIds = unlockedIds;
+      if (deadIds.length === 0) return;
+      await context.pool.query('select graphile_worker.force_unlock_workers($1)', [deadIds]);
     } catch (err) {
+      previouslyUnlockedIds = [];
       context.logger.warn({ err }, 'Releasing orphaned jobs failed');
     }
   }
 
+  void releaseOrphanedJobs();
   const timer = setInterval(releaseOrphanedJobs, CHECK_INTERVAL_MS);
-  return {
-    registerPool(poolId: string): void {
-      ownPoolIds.add(poolId);
-      void releaseOrphanedJobs();
-    },
-    stop(): Promise<void> {
-      clearInterval(timer);
-      return locks.close();
-    },
+  return () => {
+    clearInterval(timer);
+    return locks.close();
   };
 }

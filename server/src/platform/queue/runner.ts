@@ -1,15 +1,14 @@
-import { EventEmitter } from 'node:events';
 import {
   Logger,
   parseCronItems,
-  run,
   runMigrations,
   type RunnerOptions,
   type Task,
 } from 'graphile-worker';
 import type { ServerContext } from '../context';
+import { startTemporaryFileSweep } from '../temporary-files';
 import { enqueueJob, type JobHandler } from './jobs';
-import { startOrphanedJobRecovery } from './orphaned-jobs';
+import { startSupervisedRunner } from './supervised-runner';
 
 export function listJobHandlers(context: ServerContext): JobHandler[] {
   return context.modules.flatMap((module) => module.jobs ?? []);
@@ -47,37 +46,34 @@ export async function migrateQueue(context: ServerContext): Promise<void> {
   await runMigrations(buildRunnerOptions(context));
 }
 
+function startHandlers(context: ServerContext, handlers: JobHandler[]) {
+  const cronItems = handlers.flatMap(({ name, schedule }) =>
+    schedule ? [{ task: name, match: schedule, options: { maxAttempts: 1, jobKey: name } }] : [],
+  );
+  return startSupervisedRunner(context, {
+    ...buildRunnerOptions(context, handlers),
+    // Without batching, a result that cannot be recorded is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    concurrency: context.config.WORKER_CONCURRENCY,
+    parsedCronItems: parseCronItems(cronItems),
+  });
+}
+
 export async function startWorker(context: ServerContext) {
   const handlers = listJobHandlers(context);
   for (const { name } of handlers.filter((handler) => handler.runsAtStartup)) {
     await enqueueJob(context, { name }, {}, { deduplicationKey: name });
   }
 
-  const recovery = startOrphanedJobRecovery(context);
-  const startRunner = (runnerHandlers: JobHandler[]) =>
-    run({
-      ...buildRunnerOptions(context, runnerHandlers),
-      concurrency: context.config.WORKER_CONCURRENCY,
-      events: new EventEmitter().on('pool:create', ({ workerPool }) =>
-        recovery.registerPool(workerPool.id),
-      ),
-      parsedCronItems: parseCronItems(
-        runnerHandlers.flatMap(({ name, schedule }) =>
-          schedule
-            ? [{ task: name, match: schedule, options: { maxAttempts: 1, jobKey: name } }]
-            : [],
-        ),
-      ),
-    });
-  const runners = [
-    await startRunner(handlers.filter((handler) => !handler.isLongRunning)),
-    await startRunner(handlers.filter((handler) => handler.isLongRunning)),
-  ];
-
+  const shortHandlers = handlers.filter((handler) => !handler.isLongRunning);
+  const longHandlers = handlers.filter((handler) => handler.isLongRunning);
+  const stopShortJobs = await startHandlers(context, shortHandlers);
+  const stopLongJobs = await startHandlers(context, longHandlers);
+  const stopSweep = startTemporaryFileSweep(context.logger);
   return {
     async stop() {
-      await Promise.all(runners.map((runner) => runner.stop()));
-      await recovery.stop();
+      stopSweep();
+      await Promise.all([stopShortJobs(), stopLongJobs()]);
     },
   };
 }

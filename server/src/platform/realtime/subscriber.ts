@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { ServerContext } from '../context';
+import { CONNECTION_TIMEOUT_MS } from '../database';
 import { REALTIME_CHANNEL, type RealtimeCommand } from './publisher';
 import type { SocketGateway } from './socket-gateway';
 
@@ -14,7 +15,11 @@ export async function subscribeToCommands(context: ServerContext, gateway: Socke
   const logFailure = (err: unknown) => context.logger.warn({ err }, 'Realtime subscription failed');
 
   async function connect() {
-    client = new pg.Client({ connectionString: context.config.DATABASE_URL, keepAlive: true });
+    client = new pg.Client({
+      connectionString: context.config.DATABASE_URL,
+      keepAlive: true,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    });
     client.on('error', logFailure);
     client.once('end', scheduleReconnect);
     client.on('notification', ({ payload }) => {

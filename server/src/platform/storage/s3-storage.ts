@@ -7,6 +7,8 @@ import type { ByteRange, Storage } from './storage';
 
 // S3's minimum. Each chunk rewrites the unfinished part, so a small part costs least.
 const PART_BYTES = 5 * 1024 ** 2;
+const CONNECTION_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 120_000;
 
 export function createS3Storage(config: Config, bucket: string): Storage {
   const { S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = config;
@@ -15,6 +17,15 @@ export function createS3Storage(config: Config, bucket: string): Storage {
     endpoint: config.S3_ENDPOINT,
     forcePathStyle: config.S3_ENDPOINT !== undefined,
     credentials: accessKeyId && secretAccessKey ? { accessKeyId, secretAccessKey } : undefined,
+    // By default the SDK waits for ever on a store that has stopped answering.
+    requestHandler: {
+      connectionTimeout: CONNECTION_TIMEOUT_MS,
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      throwOnRequestTimeout: true,
+      // Each playing video holds a socket, and the default limit is 50.
+      httpAgent: { maxSockets: Infinity },
+      httpsAgent: { maxSockets: Infinity },
+    },
     // Many S3-compatible stores reject the SDK's default trailing checksums.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
