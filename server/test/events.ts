@@ -5,7 +5,10 @@ import type { MemberOptions } from './members';
 import type { TestServer } from './test-server';
 
 /** Returns a valid `POST /events` body for an event that starts in a week. */
-export function buildEventInput(server: TestServer, groupId: string): CreateEventInput {
+export function buildEventInput(
+  server: Pick<TestServer, 'clock'>,
+  groupId: string,
+): CreateEventInput {
   return {
     groupId,
     title: 'Novruz evening',
@@ -16,7 +19,7 @@ export function buildEventInput(server: TestServer, groupId: string): CreateEven
 
 /** Creates an event with an organiser of its own. */
 export async function createEvent(
-  server: TestServer,
+  server: Pick<TestServer, 'clock' | 'createMember'>,
   fields: Partial<CreateEventInput> = {},
   organizerOptions: MemberOptions = {},
 ) {

@@ -1,34 +1,49 @@
-import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
+import { type ChildProcess, execFile, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '..');
+export const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const READY_MESSAGES = { main: 'Server listening', worker: 'Worker started' };
 
 export function buildServer(): void {
   execFileSync(process.execPath, ['build.mjs'], { cwd: SERVER_DIRECTORY });
 }
 
+/** Runs Node in the server's directory until it exits. */
+export function runNodeProcess(nodeArguments: string[], settings: Record<string, string>) {
+  const options = { cwd: SERVER_DIRECTORY, env: { ...process.env, ...settings } };
+  return new Promise<{ exitCode: number | null; stdout: string; stderr: string }>((resolve) => {
+    const child = execFile(process.execPath, nodeArguments, options, (_error, stdout, stderr) =>
+      resolve({ exitCode: child.exitCode, stdout, stderr }),
+    );
+  });
+}
+
 /** Starts an entry of the production build, and resolves when it has logged that it is ready. */
-export function startServerProcess(
+export async function startServerProcess(
   entry: keyof typeof READY_MESSAGES,
   settings: Record<string, string>,
+  serverDirectory = SERVER_DIRECTORY,
 ): Promise<ChildProcess> {
   const child = spawn(process.execPath, [`dist/${entry}.js`], {
-    cwd: SERVER_DIRECTORY,
+    cwd: serverDirectory,
     env: { ...process.env, NODE_ENV: 'production', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const killChild = () => child.kill('SIGKILL');
   process.once('exit', killChild);
+  child.once('exit', () => process.off('exit', killChild));
 
+  await waitForLog(child, READY_MESSAGES[entry]);
+  return child;
+}
+
+/** Resolves when `child` next logs a line that contains `text`. */
+export function waitForLog(child: ChildProcess, text: string): Promise<void> {
   return new Promise((resolve, reject) => {
-    child.stdout.on('data', (output: Buffer) => {
-      if (output.includes(READY_MESSAGES[entry])) resolve(child);
-    });
-    child.once('exit', (code) => {
-      process.off('exit', killChild);
-      reject(new Error(`dist/${entry}.js exited with code ${code} before it was ready.`));
+    child.stdout?.on('data', (output: Buffer) => output.includes(text) && resolve());
+    child.once('close', (code) => {
+      reject(new Error(`${child.spawnargs[1]} exited with code ${code} before logging "${text}".`));
     });
   });
 }
