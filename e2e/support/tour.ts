@@ -4,6 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { createInstance } from 'i18next';
 import { test as baseTest, expect } from './fixtures';
+import { listLayoutDefects } from './layout-defects';
 import { REPOSITORY_ROOT, SCREENSHOT_DIRECTORY } from './paths';
 import { TOUR_VARIANTS } from './tour-variants';
 
@@ -12,13 +13,16 @@ export { expect };
 // Sheets and dialogs are animated from JavaScript, which gives no event to wait for.
 const ANIMATION_MS = 600;
 
+const LOCALES_DIRECTORY = path.join(REPOSITORY_ROOT, 'mobile/locales');
+const LOCALE_AREAS = readdirSync(path.join(LOCALES_DIRECTORY, 'en'))
+  .filter((fileName) => fileName.endsWith('.json'))
+  .map((fileName) => path.parse(fileName).name);
+
 function createTranslator(language: string) {
-  const directory = path.join(REPOSITORY_ROOT, 'mobile/locales', language);
   const translation = {};
-  for (const fileName of readdirSync(directory).filter((name) => name.endsWith('.json'))) {
-    translation[path.parse(fileName).name] = JSON.parse(
-      readFileSync(path.join(directory, fileName), 'utf8'),
-    );
+  for (const area of LOCALE_AREAS) {
+    const filePath = path.join(LOCALES_DIRECTORY, language, `${area}.json`);
+    translation[area] = JSON.parse(readFileSync(filePath, 'utf8'));
   }
   return createInstance().init({
     lng: language,
@@ -39,7 +43,7 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 interface TourFixtures {
   /** Translates a key into the language of this run. */
   t(key: string, values?: object): string;
-  /** Saves a screenshot in each selected variant, and fails on accessibility violations. */
+  /** Saves a screenshot in each selected variant, and fails on accessibility or layout defects. */
   captureScreen(page: Page, name: string): Promise<void>;
 }
 
@@ -58,7 +62,11 @@ export const test = baseTest.extend<TourFixtures>({
         await page.screenshot({
           path: path.join(SCREENSHOT_DIRECTORY, variantName, `${name}.png`),
         });
-        expect.soft(await listSeriousViolations(page), `${name} in ${variantName}`).toEqual([]);
+        const defects = [
+          ...(await listSeriousViolations(page)),
+          ...(await listLayoutDefects(page, [...LOCALE_AREAS, 'errors'])),
+        ];
+        expect.soft(defects, `${name} in ${variantName}`).toEqual([]);
       }
     });
   },
