@@ -155,6 +155,11 @@ describe('the release prebuild', () => {
     expect(project).toContain(`incallmanager_${tone}.mp3 in Resources`);
   });
 
+  test('keeps account files out of cloud backups', async () => {
+    expect(readManifest()).toContain('android:allowBackup="false"');
+    expect((await listNativeModules('mobile', 'ios')).join()).toContain('backup-exclusion');
+  });
+
   test('allows no cleartext traffic', () => {
     expect(readManifest()).toContain('android:usesCleartextTraffic="false"');
     expect(readInfoPlist()).toContain(

@@ -14,6 +14,9 @@ import { deviceFileStore } from './file-store';
 import { deviceMapServices } from './map-services';
 import { clearVideoCache, limitVideoCache } from './video-cache';
 
+// A session can end while the phone is locked during a call, and a token must not enter a backup.
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
 async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
   const file = new File(Paths.document, SHARED_FILES_DIRECTORY, name);
   file.create({ overwrite: true, intermediates: true });
@@ -34,7 +37,7 @@ export function createDeviceServices(): AppServices {
     storage: AsyncStorage,
     secureStorage: {
       getItem: SecureStore.getItemAsync,
-      setItem: SecureStore.setItemAsync,
+      setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
       removeItem: SecureStore.deleteItemAsync,
     },
     files: deviceFileStore,

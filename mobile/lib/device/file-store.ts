@@ -7,7 +7,10 @@ export const deviceFileStore: FileStore = {
   async importFile(sourceUri, path) {
     const file = getFile(path);
     file.parentDirectory.create({ intermediates: true, idempotent: true });
-    new File(sourceUri).copy(file);
+    const source = new File(sourceUri);
+    // A copy blocks JavaScript, and leaves a recording in the cache directory after sign-out.
+    if (source.uri.startsWith(Paths.cache.uri)) source.move(file);
+    else source.copy(file);
     return { path, size: file.size };
   },
 

@@ -5,7 +5,7 @@ export interface LocalFile {
 }
 
 export interface FileStore {
-  /** Copies a picked or recorded file to `path`, where it survives a restart. */
+  /** Stores a picked or recorded file at `path`, where it survives a restart. */
   importFile(sourceUri: string, path: string): Promise<LocalFile>;
   /** The result owns its whole buffer, because axios sends a typed array's buffer, not its view. */
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;

@@ -10,7 +10,7 @@ export function getUploadKeyRecord(file: LocalFile): StorageRecord<string> {
   return { key: `${file.path}/upload-key` };
 }
 
-/** Copies a picked or recorded file into the account's storage. */
+/** Stores a picked or recorded file in the account's storage. */
 export async function importLocalFile(accountId: string, sourceUri: string): Promise<LocalFile> {
   // iOS players choose their decoder by the extension.
   const extension = sourceUri.match(/\.\w{1,5}$/)?.[0] ?? '';

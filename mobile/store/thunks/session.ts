@@ -43,6 +43,8 @@ export function restoreSession(): AppThunk {
     else if (user?.isOnboarded) dispatch(preferencesChanged({ language: user.language }));
     if (token && user) dispatch(startSession({ token, user }));
     else dispatch(sessionEnded(null));
+    // The iOS keychain keeps the token of an app that was deleted and installed again.
+    if (token && !user) await retireToken().catch(reportError);
     revokeRetiredTokens().catch(reportError);
   };
 }

@@ -63,6 +63,11 @@ export function createHttpApp({ config, logger }: ServerContext) {
     throw new ApiError('not_found', 'No route matches the method and path.');
   });
 
+  // Otherwise a phone's HTTP cache keeps private replies on disk after sign-out. Media overrides it.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('Cache-Control', 'no-store');
+  });
+
   app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   if (config.CORS_ORIGINS.length > 0) {
     app.register(cors, {
