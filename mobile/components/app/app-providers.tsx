@@ -6,11 +6,17 @@ import { type ReactNode, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useUniwind } from 'uniwind';
+import { AccessibilityLayer } from '@/components/ui/accessibility-layer';
 import { ConfirmDialogHost } from '@/components/ui/confirm-dialog';
 import { useThemeColor } from '@/components/ui/theme-color';
 import { ToastHost } from '@/components/ui/toast';
+import { MAX_FONT_SCALE } from '@/constants/layout';
 
-const HEROUI_CONFIG: HeroUINativeConfig = { toast: false, devInfo: { stylingPrinciples: false } };
+export const HEROUI_CONFIG: HeroUINativeConfig = {
+  toast: false,
+  textProps: { maxFontSizeMultiplier: MAX_FONT_SCALE },
+  devInfo: { stylingPrinciples: false },
+};
 
 /** `overlay` is drawn above the screens and their sheets. */
 export function AppProviders({ children, overlay }: { children: ReactNode; overlay?: ReactNode }) {
@@ -26,10 +32,16 @@ export function AppProviders({ children, overlay }: { children: ReactNode; overl
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <KeyboardProvider>
         <HeroUINativeProvider config={HEROUI_CONFIG}>
-          <ThemeProvider value={navigationTheme}>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-          </ThemeProvider>
-          {overlay}
+          <AccessibilityLayer name="overlays">
+            <AccessibilityLayer name="sheets">
+              <ThemeProvider value={navigationTheme}>
+                <BottomSheetModalProvider>
+                  <AccessibilityLayer name="screens">{children}</AccessibilityLayer>
+                </BottomSheetModalProvider>
+              </ThemeProvider>
+            </AccessibilityLayer>
+            {overlay}
+          </AccessibilityLayer>
           <ConfirmDialogHost />
         </HeroUINativeProvider>
         <ToastHost />
