@@ -30,7 +30,10 @@ function listTextDefects(localeAreas: string[]): string[] {
     const isScroller = overflowX === 'auto' && overflowY === 'hidden';
     const isShifted = new DOMMatrix(transform).m41 !== 0;
     return (
-      isScroller || isShifted || textOverflow === 'ellipsis' || allowsOverflow(element.parentElement)
+      isScroller ||
+      isShifted ||
+      textOverflow === 'ellipsis' ||
+      allowsOverflow(element.parentElement)
     );
   }
 

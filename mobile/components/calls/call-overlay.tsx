@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHideLayer } from '@/components/ui/accessibility-layer';
 import { hangUpCall } from '@/lib/calls/call-commands';
 import { setMinimized } from '@/lib/calls/call-controls';
 import type { CallState } from '@/lib/calls/call-state';
@@ -11,6 +12,7 @@ export function CallOverlay({ call, children }: { call: CallState; children: Rea
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const phaseName = call.phase.name;
+  useHideLayer('sheets');
 
   useEffect(() => {
     Keyboard.dismiss();

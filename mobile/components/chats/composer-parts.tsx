@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { type TextInput, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';
@@ -31,6 +31,7 @@ interface MessageInputProps {
 export function MessageInput({ text, repliedSeq, onChangeText }: MessageInputProps) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
+  const emptyHeightClass = useWindowDimensions().fontScale > 1.15 ? 'h-15' : 'h-11';
 
   useEffect(() => {
     if (repliedSeq) inputRef.current?.focus();
@@ -45,7 +46,7 @@ export function MessageInput({ text, repliedSeq, onChangeText }: MessageInputPro
       onChangeText={onChangeText}
       multiline
       // The fixed height collapses a grown input as soon as its text is sent.
-      className={`max-h-32 min-h-11 flex-1 rounded-[21px] py-[11px] ${text ? 'h-auto' : 'h-11'}`}
+      className={`max-h-32 min-h-11 flex-1 rounded-[21px] py-[11px] ${text ? 'h-auto' : emptyHeightClass}`}
     />
   );
 }

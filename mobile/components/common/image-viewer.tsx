@@ -1,4 +1,5 @@
 import type { VisualMedia } from '@eloba/contract/media';
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -75,6 +76,7 @@ export function ImageViewer({ image, onClose }: { image: VisualMedia; onClose():
       navigationBarTranslucent
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
         <ZoomableImage image={image} />

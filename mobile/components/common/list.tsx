@@ -30,6 +30,7 @@ export function List<Item>({ isEdgeToEdge, ...props }: ListProps<Item>) {
   return (
     <Component
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       ItemSeparatorComponent={isEdgeToEdge ? undefined : ItemGap}
       contentContainerStyle={

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { Viewfinder } from './viewfinder';
 export function CameraScreen() {
   const { t } = useTranslation();
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+  const isFocused = useIsFocused();
 
   // The member can grant the permission in the system's settings and come back.
   useEffect(() => {
@@ -20,6 +22,8 @@ export function CameraScreen() {
     return () => subscription.remove();
   }, [refreshPermission]);
 
+  // A covered screen stays mounted, and must not keep the camera running.
+  if (!isFocused) return null;
   if (permission?.granted) {
     return (
       <ScopedTheme theme="dark">

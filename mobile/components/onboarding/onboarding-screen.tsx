@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CityPicker } from '@/components/common/city-picker';
 import { CountryPicker } from '@/components/common/country-picker';
 import { Screen } from '@/components/common/screen';
@@ -33,6 +34,9 @@ export function OnboardingScreen() {
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
   const hasList = step === 'homeCityId' || step === 'countryCode';
+  // On a small phone, the heading and the keyboard together leave a list no room.
+  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
+  const listHeadingClasses = isKeyboardOpen ? 'hidden' : 'px-gutter pb-4 pt-2';
 
   const { form, control, submit, submitError, isSubmitting } = useZodForm(
     onboardingSchema,
@@ -80,7 +84,7 @@ export function OnboardingScreen() {
         </>
       }
     >
-      <View className={`gap-1.5 ${hasList ? 'px-gutter pb-4 pt-2' : ''}`}>
+      <View className={`gap-1.5 ${hasList ? listHeadingClasses : ''}`}>
         <Eyebrow text={t(`auth.onboarding.${step}.name`)} />
         <Text role="heading" variant="display">
           {t(`auth.onboarding.${step}.title`)}

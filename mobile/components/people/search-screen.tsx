@@ -72,7 +72,6 @@ export function SearchScreen() {
           key={source.kind}
           query={source.query}
           empty={empty}
-          keyboardDismissMode="on-drag"
           renderItem={({ item }) => source.renderItem(item)}
         />
       ) : (

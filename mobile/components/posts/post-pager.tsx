@@ -71,6 +71,7 @@ function SizedPager({
         ref={carouselRef}
         orientation="vertical"
         data={posts}
+        style={{ height: pageHeight }}
         itemSize={pageHeight}
         defaultIndex={position.initialIndex}
         renderWindowSize={RENDER_WINDOW_SIZE}

@@ -1,8 +1,10 @@
 import { Dialog } from 'heroui-native/dialog';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { type PendingConfirmation, setConfirmationPresenter } from '@/lib/confirmation';
+import { useHideLayer } from './accessibility-layer';
 import { Button } from './button';
 
 const FADE_ANIMATION = { entering: FadeIn.duration(150), exiting: FadeOut.duration(100) };
@@ -12,6 +14,13 @@ export function ConfirmDialogHost() {
   const { t } = useTranslation();
   const [pending, setPending] = useState<PendingConfirmation>();
   useEffect(() => setConfirmationPresenter(setPending), []);
+  useHideLayer('overlays', pending !== undefined);
+
+  // The keyboard would cover the buttons.
+  useEffect(() => {
+    if (pending) Keyboard.dismiss();
+  }, [pending]);
+
   if (!pending) return null;
 
   const submitAnswer = (isConfirmed: boolean) => {
@@ -26,14 +35,17 @@ export function ConfirmDialogHost() {
         <Dialog.Content
           animation={FADE_ANIMATION}
           isSwipeable={false}
-          className="gap-3 rounded-sheet"
+          onAccessibilityEscape={() => submitAnswer(false)}
+          className="max-h-[85%] gap-3 rounded-sheet"
         >
-          <Dialog.Title className="font-bold text-[20px]">{pending.title}</Dialog.Title>
-          {pending.message ? (
-            <Dialog.Description className="font-normal text-[14px]">
-              {pending.message}
-            </Dialog.Description>
-          ) : null}
+          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3">
+            <Dialog.Title className="font-bold text-[20px]">{pending.title}</Dialog.Title>
+            {pending.message ? (
+              <Dialog.Description className="font-normal text-[14px]">
+                {pending.message}
+              </Dialog.Description>
+            ) : null}
+          </ScrollView>
           <Button
             label={pending.confirmLabel}
             variant={pending.isDestructive ? 'danger' : 'primary'}

@@ -4,6 +4,7 @@ import { type ComponentType, type Ref, use } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { withUniwind } from 'uniwind';
+import { MAX_FONT_SCALE } from '@/constants/layout';
 import { IsInSheetContext } from './sheet';
 import { useThemeColor } from './theme-color';
 
@@ -26,7 +27,7 @@ export function Input({ label, isInvalid, className, ...props }: InputProps) {
       aria-label={label}
       placeholderTextColor={placeholderColor}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={twMerge(
         'min-h-[50px] rounded-[14px] border bg-field pl-3.5 pr-3.5 py-3 font-normal text-[15px] text-foreground',
         isInvalid

@@ -3,14 +3,17 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHideLayer } from './accessibility-layer';
 import { IconButton } from './icon-button';
+import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
+import { useSheetModal } from './use-sheet-modal';
 
 export const IsInSheetContext = createContext(false);
 
@@ -54,26 +57,10 @@ function Handle() {
 export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isOpenRef = useRef(false);
-  const requestClose = useEffectEvent(onClose);
-
-  useEffect(() => {
-    if (!isOpen) return;
-    const modal = modalRef.current;
-    isOpenRef.current = true;
-    Keyboard.dismiss();
-    modal?.present();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => {
-      isOpenRef.current = false;
-      backSubscription.remove();
-      modal?.dismiss();
-    };
-  }, [isOpen]);
+  // Sheets are drawn above every screen, so one hides while another screen covers its owner.
+  const isVisible = useIsFocused() && isOpen;
+  const { modalRef, handleDismiss } = useSheetModal(isVisible, onClose);
+  useHideLayer('screens', isVisible);
 
   const content = (
     <IsInSheetContext value>
@@ -81,6 +68,7 @@ export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) 
         role="dialog"
         aria-modal
         aria-label={title}
+        onAccessibilityEscape={onClose}
         className={height ? 'flex-1' : ''}
         style={{ paddingBottom: insets.bottom }}
       >
@@ -98,8 +86,7 @@ export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) 
   return (
     <BottomSheetModal
       ref={modalRef}
-      // Reports only a dismissal by gesture: the owner may have opened another sheet meanwhile.
-      onDismiss={() => isOpenRef.current && onClose()}
+      onDismiss={handleDismiss}
       snapPoints={height && [height]}
       enableDynamicSizing={!height}
       topInset={insets.top}
@@ -112,11 +99,7 @@ export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) 
       backgroundComponent={Background}
       handleComponent={Handle}
     >
-      {height ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      )}
+      {height ? content : <SheetScrollView>{content}</SheetScrollView>}
     </BottomSheetModal>
   );
 }

@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
+import { MAX_FONT_SCALE } from '@/constants/layout';
 
 export const TONE_CLASSES = {
   default: 'text-foreground',
@@ -34,7 +35,7 @@ export type TextProps = NativeTextProps & VariantProps<typeof buildTextClasses>;
 export function Text({ variant, tone, className, ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={buildTextClasses({ variant, tone, className })}
       {...props}
     />

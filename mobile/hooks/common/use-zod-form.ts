@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
-import { type AppError, toAppError } from '@/lib/api/app-error';
+import { type AppError, toAppError, translateError } from '@/lib/api/app-error';
 import { createFormResolver } from '@/lib/form-resolver';
+
+/** VoiceOver and TalkBack do not read a view with the alert role when it appears. */
+function announceError(error: AppError): void {
+  AccessibilityInfo.announceForAccessibility(translateError(error));
+}
 
 /**
  * A react-hook-form form validated by `schema`. When `onSubmit` rejects, the values stay, the
@@ -28,12 +34,13 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
         form.setError(name as Path<Input>, { message });
       }
       setSubmitError(error);
+      announceError(error);
     }
   }
 
   function submit(): Promise<void> {
     setSubmitError(undefined);
-    return form.handleSubmit(submitValues)();
+    return form.handleSubmit(submitValues, () => announceError({ code: 'invalid_request' }))();
   }
 
   return {

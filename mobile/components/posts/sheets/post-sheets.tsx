@@ -1,5 +1,4 @@
 import type { Post } from '@eloba/contract/posts';
-import { useIsFocused } from '@react-navigation/native';
 import { ShareSheet } from '@/components/chats/share-sheet';
 import { ReportSheet } from '@/components/moderation/report-sheet';
 import { useLastPresentValue } from '@/hooks/common/use-last-present-value';
@@ -23,8 +22,7 @@ interface PostSheetsProps {
 /** One set of sheets serves every page of a pager. */
 export function PostSheets({ posts, openSheet, onChange, onPostDeleted }: PostSheetsProps) {
   const post = useLastPresentValue(posts.find(({ id }) => id === openSheet?.postId));
-  // Sheets are drawn above every screen, so they hide while another one covers the pager.
-  const name = useIsFocused() ? openSheet?.name : undefined;
+  const name = openSheet?.name;
   if (!post) return null;
 
   const closeSheet = () => onChange(null);
