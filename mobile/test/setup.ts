@@ -20,9 +20,13 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
+  makeMutable: jest.requireActual('react-native-reanimated').makeMutable,
+  useDerivedValue: jest.requireActual('react-native-reanimated').useDerivedValue,
   useSharedValue: jest.requireActual('react-native-reanimated').useSharedValue,
   useReducedMotion: () => false,
 }));
+// The mock runs animated styles during render, which the strict logger would report.
+jest.requireActual('react-native-reanimated').configureReanimatedLogger({ strict: false });
 jest.mock('uniwind', () => ({
   ...jest.requireActual('uniwind'),
   useCSSVariable: (name) => (Array.isArray(name) ? name.map(() => '#000000') : '#000000'),
