@@ -23,13 +23,18 @@ export const ROUTE_FILES = readdirSync(ROUTES_DIRECTORY, { recursive: true, enco
   .filter((fileName) => fileName.endsWith('.tsx'))
   .sort();
 
-const routeContext = Object.assign(
-  (fileName: string) => jest.requireActual(path.join(ROUTES_DIRECTORY, fileName)),
-  { keys: () => ROUTE_FILES.map((fileName) => `./${fileName}`) },
-);
+export const loadRoute = (fileName: string) =>
+  jest.requireActual(path.join(ROUTES_DIRECTORY, fileName));
 
 // Loading every route here keeps the time of Babel's first run out of the test timeout.
-routeContext.keys().forEach(routeContext);
+ROUTE_FILES.forEach(loadRoute);
+
+/** On Android, the router restores its last state when it is given the same context again. */
+function createRouteContext() {
+  return Object.assign((fileName: string) => loadRoute(fileName), {
+    keys: () => ROUTE_FILES.map((fileName) => `./${fileName}`),
+  });
+}
 
 /** Runs the requests, timers and layout passes that follow a change. Needs fake timers. */
 export async function settleApp(): Promise<void> {
@@ -80,7 +85,7 @@ export async function renderApp(
 
   render(
     <Provider store={createAppStore()}>
-      <ExpoRoot context={routeContext} location={url} />
+      <ExpoRoot context={createRouteContext()} location={url} />
     </Provider>,
   );
   await settleApp();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildUnsentKey } from '@/lib/storage/account-storage';
-import { renderApp, ROUTE_FILES } from '../app-harness';
+import { loadRoute, renderApp, ROUTE_FILES } from '../app-harness';
 import { SAMPLE_ID } from '../sample-responses';
 
 const SUBMITTED_POST = { draft: { caption: 'Novruz' }, submission: { clientId: SAMPLE_ID } };
@@ -26,7 +26,7 @@ beforeEach(() => jest.useFakeTimers());
 test.each(SCREEN_FILES)('%s mounts and unmounts without errors', async (fileName) => {
   const { account, records, query = '' } = SPECIAL_CASES[fileName] ?? {};
   const { errors } = await renderApp(getRoutePath(fileName) + query, account, records);
-  const RouteScreen = jest.requireActual(`../../app/${fileName}`).default;
+  const RouteScreen = loadRoute(fileName).default;
   const screenCount = screen.UNSAFE_queryAllByType(RouteScreen).length;
   screen.unmount();
 
