@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { constants as zlibConstants } from 'node:zlib';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
@@ -17,6 +19,8 @@ import type { Viewer } from '../viewer';
 import { convertToApiError } from './error-handler';
 
 const MAX_BODY_BYTES = 256 * 1024;
+// Up to the size of a page of items, one zlib call costs less than a stream.
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
 
 /**
  * - `public`: no token is read.
@@ -69,6 +73,12 @@ export function createHttpApp({ config, logger }: ServerContext) {
   });
 
   app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+    globalDecompression: false,
+  });
   if (config.CORS_ORIGINS.length > 0) {
     app.register(cors, {
       origin: config.CORS_ORIGINS,
