@@ -4,14 +4,14 @@ import type { CallControls } from './call-state';
 import { callStore } from './call-store';
 import { LocalMedia } from './local-media';
 import { PeerMesh } from './peer-mesh';
-import { createSerialQueue } from './serial-queue';
+import { createTaskQueue } from '../task-queue';
 
 /** This device's part in one call, from the first ring until everything is released. */
 export class CallSession {
   readonly clientId = randomUUID();
   isClosed = false;
   private readonly media = new LocalMedia();
-  private readonly enqueueCameraTask = createSerialQueue();
+  private readonly enqueueCameraTask = createTaskQueue();
   private mesh: PeerMesh | null = null;
   private isMuted = false;
 

@@ -14,12 +14,12 @@ import { showToast } from '../toast';
 import { closeCallSession, getCallSession, openCallSession } from './call-session';
 import { getCallStatus, type UnsuccessfulOutcome } from './call-state';
 import { callStore } from './call-store';
-import { createSerialQueue } from './serial-queue';
+import { createTaskQueue } from '../task-queue';
 
 const SYNC_RETRY_DELAY_MS = 2 * SECOND_MS;
 
 /** Requests run one at a time, so that an older reply never overwrites a newer one. */
-export const enqueueRequest = createSerialQueue();
+export const enqueueRequest = createTaskQueue();
 
 let pendingEnd: EndCallInput | null = null;
 

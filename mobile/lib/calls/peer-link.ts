@@ -3,7 +3,7 @@ import { SECOND_MS } from '@eloba/contract/durations';
 import { getServices } from '../services';
 import type { LinkState } from './call-state';
 import type { LocalMedia } from './local-media';
-import { createSerialQueue } from './serial-queue';
+import { createTaskQueue } from '../task-queue';
 
 // A brief loss of packets often recovers without an ICE restart.
 const RESTART_DELAY_MS = 2 * SECOND_MS;
@@ -22,7 +22,7 @@ interface PeerLinkOptions {
 /** The peer connection to one participant: negotiation, ICE restarts and the camera's sender. */
 export class PeerLink {
   private readonly connection: RTCPeerConnection;
-  private readonly enqueueTask = createSerialQueue();
+  private readonly enqueueTask = createTaskQueue();
   private state: LinkState = { status: 'connecting', videoTrack: null };
   private generation = -1;
   private remoteGeneration = -1;

@@ -1,6 +1,6 @@
 import type { SendMessageInput } from '@eloba/contract/messages';
 import type { LocalFile } from '../upload/file-store';
-import { createTaskQueue } from './task-queue';
+import { createTaskQueue } from '../task-queue';
 
 export const RETRY_DELAY_MS = 3000;
 

@@ -4,7 +4,7 @@ import {
   type ThreadChangesQuery,
   toDeletedMessage,
 } from '@eloba/contract/messages';
-import { coalesceTask, createTaskQueue } from './task-queue';
+import { coalesceTask, createTaskQueue } from '../task-queue';
 
 const RETAINED_MESSAGE_COUNT = 100;
 
