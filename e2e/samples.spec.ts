@@ -87,7 +87,7 @@ async function findClosestOrientation(reference, picture) {
   return results.sort((first, second) => first.difference - second.difference)[0].name;
 }
 
-async function expectFaithfulCopy(client, sample, { url, thumbnailUrl, width, height }) {
+async function expectOutputToMatchSample(client, sample, { url, thumbnailUrl, width, height }) {
   const { bytes: file } = await client.request('GET', url);
   const { bytes: thumbnail } = await client.request('GET', thumbnailUrl);
   const expectedRatio = sample.aspectRatio * getPixelAspectRatio(sample);
@@ -138,7 +138,7 @@ for (const sample of readSamples()) {
 
       const { items: posts } = await member.get('/feed/following');
       expect(posts).toHaveLength(sample.kind === 'photo' ? 2 : 1);
-      for (const post of posts) await expectFaithfulCopy(member, sample, post.media[0]);
+      for (const post of posts) await expectOutputToMatchSample(member, sample, post.media[0]);
     });
   }
 }

@@ -1,5 +1,5 @@
 import { cityRowSchema } from '@eloba/server/modules/groups/cities.service';
-import { readShippedMissions } from '@eloba/server/modules/missions/missions.reference';
+import { readReferenceMissions } from '@eloba/server/modules/missions/missions.reference';
 import { readReferenceRows } from '@eloba/server/platform/reference-data';
 import { z } from 'zod';
 
@@ -34,6 +34,6 @@ export async function buildEmergencyData() {
       lat,
       lng,
     })),
-    missions: await readShippedMissions(),
+    missions: await readReferenceMissions(),
   };
 }

@@ -1,1 +1,1 @@
-export { NewListingScreen as default } from '@/components/listings/editor-screens';
+export { NewListingScreen as default } from '@/components/listings/listing-editor-screens';

@@ -14,7 +14,7 @@ import type { ChatMessage } from '@/lib/chats/message-items';
 import { MessageActions } from './message-actions';
 import { MessageComposer } from './message-composer';
 import { MessageList } from './message-list';
-import { RequestCard } from './request-card';
+import { ChatRequestCard } from './chat-request-card';
 import { ThreadHeader } from './thread-header';
 
 function Conversation({ thread }: { thread: Thread }) {
@@ -30,7 +30,7 @@ function Conversation({ thread }: { thread: Thread }) {
       <View className="gap-2 px-3 pb-2 pt-1" style={{ marginBottom: bottomInset }}>
         {canSend ? (
           <>
-            <RequestCard thread={thread} />
+            <ChatRequestCard thread={thread} />
             <MessageComposer
               thread={thread}
               repliedMessage={repliedMessage}

@@ -7,7 +7,7 @@ import { useLocalFileUri } from '@/hooks/common/use-local-file-uri';
 import { useAudioClip } from '@/hooks/sounds/use-audio-clip';
 import { type ChatMessage, isStoredMessage } from '@/lib/chats/message-items';
 import { formatDuration } from '@/lib/format-time';
-import { Waveform } from './waveform';
+import { WaveformSlider } from './waveform-slider';
 
 type PlayerProps = Partial<VoiceNote> & { isOwn: boolean };
 
@@ -26,7 +26,7 @@ function Player({ url, durationSec = 0, waveform, isOwn }: PlayerProps) {
           size={34}
           onPress={togglePlayback}
         />
-        <Waveform
+        <WaveformSlider
           levels={waveform}
           positionSec={positionSec}
           durationSec={durationSec}

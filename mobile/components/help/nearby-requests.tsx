@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { usePosition } from '@/hooks/common/use-position';
 import { usePreference } from '@/hooks/common/use-preference';
-import type { SearchOrigin } from '@/lib/help/format-place';
+import type { SearchOrigin } from '@/lib/help/format-location';
 import { useListNearbyHelpRequestsInfiniteQuery } from '@/store/api/help-api';
 import { RequestCard } from './request-card';
 import { RequestMap } from './request-map';
@@ -35,7 +35,7 @@ export function NearbyRequests({ homeCity, showsMap }: { homeCity: City; showsMa
   const language = usePreference('language');
   const [city, setCity] = useState(homeCity);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { position, isLocating, locate } = usePosition();
+  const { position, isLocating, requestPosition } = usePosition();
   const Content = showsMap ? RequestMap : RequestList;
 
   function selectCity(selectedCity: City) {
@@ -59,7 +59,7 @@ export function NearbyRequests({ homeCity, showsMap }: { homeCity: City; showsMa
           tone={position ? 'onAccent' : 'default'}
           label={t('help.useLocation')}
           isDisabled={isLocating}
-          onPress={locate}
+          onPress={requestPosition}
         />
       </View>
       <Content key={city.id} origin={{ city, position }} />

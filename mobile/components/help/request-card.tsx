@@ -2,7 +2,7 @@ import type { HelpRequest } from '@eloba/contract/help';
 import { router } from 'expo-router';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import type { SearchOrigin } from '@/lib/help/format-place';
+import type { SearchOrigin } from '@/lib/help/format-location';
 import { RequestFacts } from './request-facts';
 import { isOpenCritical, RequestHeading } from './request-heading';
 

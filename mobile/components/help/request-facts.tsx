@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { formatPlace, type SearchOrigin } from '@/lib/help/format-place';
+import { formatLocation, type SearchOrigin } from '@/lib/help/format-location';
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
   return (
@@ -21,7 +21,7 @@ export function RequestFacts({ request, origin }: { request: HelpRequest; origin
   const { offerCount, viewCount } = request;
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-      <Fact icon="location-outline" text={formatPlace(request, origin)} />
+      <Fact icon="location-outline" text={formatLocation(request, origin)} />
       {viewCount !== null && (
         <Fact icon="eye-outline" text={t('help.viewCount', { count: viewCount })} />
       )}

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useThemeColor } from '@/components/ui/theme-color';
 import { usePagedItems } from '@/hooks/common/use-paged-items';
-import type { SearchOrigin } from '@/lib/help/format-place';
+import type { SearchOrigin } from '@/lib/help/format-location';
 import { fitRegion, groupByPosition } from '@/lib/help/map-layout';
 import { getServices } from '@/lib/services';
 import { useListNearbyHelpRequestsInfiniteQuery } from '@/store/api/help-api';

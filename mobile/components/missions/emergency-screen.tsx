@@ -16,7 +16,7 @@ import { TrustedContactCard } from './trusted-contact-card';
 export function EmergencyScreen() {
   const { t } = useTranslation();
   const { countryCode, chooseCountry } = useCurrentCountry();
-  const { position, isLocating, locate } = usePosition();
+  const { position, isLocating, requestPosition } = usePosition();
   const isAbroad = countryCode !== undefined && countryCode !== 'AZ';
 
   return (
@@ -39,7 +39,7 @@ export function EmergencyScreen() {
           icon="locate-outline"
           label={t('help.useLocation')}
           isLoading={isLocating}
-          onPress={locate}
+          onPress={requestPosition}
         />
       )}
       <Button

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { findPosition, requestLocationPermission } from '@/lib/location';
 import { showToast } from '@/lib/toast';
 
-/** The device's position, read at once when permission exists. Only `locate` prompts for it. */
+/** The device's position, read at once when permission exists. Only `requestPosition` prompts for it. */
 export function usePosition() {
   const { t } = useTranslation();
   const [position, setPosition] = useState<Coordinates | null>(null);
@@ -14,7 +14,7 @@ export function usePosition() {
     void findPosition().then((result) => result && setPosition(result));
   }, []);
 
-  async function locate(): Promise<void> {
+  async function requestPosition(): Promise<void> {
     if (!(await requestLocationPermission())) return showToast(t('help.locationDenied'), 'error');
     setIsLocating(true);
     const result = await findPosition();
@@ -23,5 +23,5 @@ export function usePosition() {
     else showToast(t('help.locationUnavailable'), 'error');
   }
 
-  return { position, isLocating, locate };
+  return { position, isLocating, requestPosition };
 }

@@ -17,7 +17,7 @@ export function useUploadRunner({ isStatusVisible }: { isStatusVisible: boolean 
     (state) => selectUpload(state)?.phase.name === 'waiting' && !selectIsOffline(state),
   );
 
-  const announceOutcome = useEffectEvent((outcome: UploadOutcome) => {
+  const showOutcome = useEffectEvent((outcome: UploadOutcome) => {
     if (outcome === 'live') showToast(i18n.t('composer.published'));
     if (outcome === 'failed' && !isStatusVisible) {
       showToast(i18n.t('composer.phases.failed.title'), 'error');
@@ -35,7 +35,7 @@ export function useUploadRunner({ isStatusVisible }: { isStatusVisible: boolean 
   useEffect(() => {
     if (!isActive) return;
     const controller = new AbortController();
-    void dispatch(runUpload(controller.signal)).then((outcome) => announceOutcome(outcome));
+    void dispatch(runUpload(controller.signal)).then((outcome) => showOutcome(outcome));
     return () => controller.abort();
   }, [dispatch, isActive]);
 }

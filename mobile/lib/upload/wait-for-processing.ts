@@ -15,7 +15,7 @@ interface ProcessingSource<State> {
 async function waitForNextState<State extends { status: string }>(source: ProcessingSource<State>) {
   let stopWaiting = () => {};
   // Subscribing before the request leaves no gap in which the event could be missed.
-  const announcedState = new Promise<State | undefined>((resolve) => {
+  const eventState = new Promise<State | undefined>((resolve) => {
     const timer = setTimeout(() => resolve(undefined), REQUEST_TIMEOUT_MS);
     const unsubscribe = realtime.subscribe(source.event, (state) => {
       if (source.matches(state)) resolve(state);
@@ -27,7 +27,7 @@ async function waitForNextState<State extends { status: string }>(source: Proces
   });
   try {
     const { data } = await httpClient.get<State>(source.url, { signal: source.signal });
-    return data.status === 'processing' ? await announcedState : data;
+    return data.status === 'processing' ? await eventState : data;
   } finally {
     stopWaiting();
   }

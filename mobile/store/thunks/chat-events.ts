@@ -37,7 +37,7 @@ const { listThreads, getThread } = chatsApi.endpoints;
 // A thread catches up again when it opens and on the next connection.
 function ignoreFailure() {}
 
-function announceMessage(message: Message): AppThunk {
+function showMessageAlert(message: Message): AppThunk {
   return async (dispatch, getState) => {
     const { threadId, type, sender } = message;
     // Calls and help offers raise notifications of their own.
@@ -86,7 +86,7 @@ export function startChatSync(): AppThunk<() => void> {
       }
       if (message.senderId === accountId) return;
       dispatch(typingEnded(threadId));
-      if (!isVisible) void dispatch(announceMessage(message));
+      if (!isVisible) void dispatch(showMessageAlert(message));
     }
 
     function handleTyping(typist: Typist) {

@@ -1,1 +1,1 @@
-export { EditListingScreen as default } from '@/components/listings/editor-screens';
+export { EditListingScreen as default } from '@/components/listings/listing-editor-screens';

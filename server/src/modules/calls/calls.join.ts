@@ -20,7 +20,7 @@ import { callParticipants, type CallRow, calls } from './calls.tables';
 
 const START_LIMIT: RateLimit = { name: 'call_start', max: 20, windowMs: 10 * MINUTE_MS };
 
-async function admitParticipant(
+async function addParticipant(
   transaction: ServerContext,
   userId: string,
   call: CallRow,
@@ -95,7 +95,7 @@ export async function startCall(
     await lockThreads(transaction, [threadId]);
     const [ongoingCall] = await transaction.db.select().from(calls).where(isOngoing);
     const call = ongoingCall ?? (await createCall(transaction, userId, thread, mode));
-    return admitParticipant(transaction, userId, call, device);
+    return addParticipant(transaction, userId, call, device);
   });
 }
 
@@ -115,6 +115,6 @@ export async function acceptCall(
     if (joined.some((row) => row.userId === userId && row.clientId !== device.clientId)) {
       throw new ApiError('call_answered_elsewhere', 'Another device has accepted the call.');
     }
-    return admitParticipant(transaction, userId, call, device);
+    return addParticipant(transaction, userId, call, device);
   });
 }

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { ServerModule } from '../../platform/module';
 import { requireVisibleEvent, selectVisibleEvent } from './events.queries';
-import { sendDueReminders } from './events.reminders';
+import { sendDueReminders } from './events.jobs';
 import {
   deleteReportedEvent,
   releaseMutualSeats,

@@ -6,7 +6,7 @@ import { groups } from '../groups/cities.tables';
 import { memberships } from '../groups/groups.tables';
 import { sendNotification } from '../notifications/notifications.service';
 import { users } from '../people/people.tables';
-import { buildAlertTexts, buildNotificationTarget } from './help.messages';
+import { buildAlertTexts, buildNotificationTarget } from './help.notifications';
 import { buildOpenFilter } from './help.queries';
 import { helpRequests } from './help.tables';
 

@@ -4,7 +4,7 @@ import { addMilliseconds } from '../../platform/clock';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { sendNotification } from '../notifications/notifications.service';
 import { ERASED_PRIVATE_VALUES } from './help.editing';
-import { buildNotificationTarget, EXPIRY_WARNING_TEXTS } from './help.messages';
+import { buildNotificationTarget, EXPIRY_WARNING_TEXTS } from './help.notifications';
 import { buildOpenFilter } from './help.queries';
 import { helpRequests } from './help.tables';
 

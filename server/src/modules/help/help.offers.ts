@@ -12,7 +12,7 @@ import { sendNotification } from '../notifications/notifications.service';
 import { lockActiveUser } from '../people/people.access';
 import { toUserSummary, userSummaryColumns } from '../people/people.summary';
 import { users } from '../people/people.tables';
-import { buildNotificationTarget, OFFER_TEXTS } from './help.messages';
+import { buildNotificationTarget, OFFER_TEXTS } from './help.notifications';
 import {
   createEndedError,
   getHelpRequest,

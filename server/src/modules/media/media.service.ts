@@ -147,6 +147,6 @@ export function deleteAttachedMedia(
 }
 
 /** Releases the media of `parent` from their uploader's account and quota. */
-export async function disownAttachedMedia(context: ServerContext, parent: MediaParent) {
+export async function clearAttachedMediaOwner(context: ServerContext, parent: MediaParent) {
   await context.db.update(media).set({ ownerId: null }).where(buildParentFilter(parent));
 }

@@ -38,7 +38,7 @@ function deriveMissionId(sourceKey: string): string {
   return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
 }
 
-export async function readShippedMissions(): Promise<Mission[]> {
+export async function readReferenceMissions(): Promise<Mission[]> {
   const cityRows = await readReferenceRows('cities.csv', cityRowSchema);
   const missionRows = await readReferenceRows('missions.csv', missionRowSchema);
   return missionRows.map(({ cityGeonameId, sourceDate, ...row }) => {
@@ -60,13 +60,13 @@ export async function readShippedMissions(): Promise<Mission[]> {
 
 /** Upserts the rows of missions.csv, except those that a moderator has written to. */
 export async function loadMissions(context: ServerContext): Promise<void> {
-  const rows = (await readShippedMissions()).map((mission) => ({
+  const rows = (await readReferenceMissions()).map((mission) => ({
     ...mission,
     searchText: getMissionSearchText(mission),
     updatedAt: mission.updatedAt ? new Date(mission.updatedAt) : null,
     checkedAt: null,
   }));
-  const shippedValues = Object.keys(getTableColumns(missions)).map((name) => [
+  const referenceValues = Object.keys(getTableColumns(missions)).map((name) => [
     name,
     sql`excluded.${sql.identifier(toSnakeCase(name))}`,
   ]);
@@ -75,7 +75,7 @@ export async function loadMissions(context: ServerContext): Promise<void> {
     .values(rows)
     .onConflictDoUpdate({
       target: missions.id,
-      set: Object.fromEntries(shippedValues),
+      set: Object.fromEntries(referenceValues),
       setWhere: not(missions.isModerated),
     });
 }

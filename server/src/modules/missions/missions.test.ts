@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { useTestServer } from '../../../test/use-test-server';
-import { loadMissions, readShippedMissions } from './missions.reference';
+import { loadMissions, readReferenceMissions } from './missions.reference';
 import { missions } from './missions.tables';
 
 const server = useTestServer();
@@ -28,7 +28,7 @@ describe('the public directory', () => {
     );
     const listIds = (items) => items.map(({ id }) => id).sort();
     expect(listIds([...firstPage.items, ...secondPage.items])).toEqual(
-      listIds(await readShippedMissions()),
+      listIds(await readReferenceMissions()),
     );
   });
 
@@ -100,7 +100,7 @@ describe('editing', () => {
   });
 
   it('accepts the details of every shipped entry', async () => {
-    for (const { phone, email, website } of await readShippedMissions()) {
+    for (const { phone, email, website } of await readReferenceMissions()) {
       expect(await createMission({ phone, email, website })).toMatchObject({
         phone,
         email,

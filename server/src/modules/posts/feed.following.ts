@@ -12,7 +12,7 @@ import { decodeCursor, timeCursorSchema } from '../../platform/pagination';
 import { memberships } from '../groups/groups.tables';
 import { follows, users } from '../people/people.tables';
 import { buildVisibleUserFilter } from '../people/people.visibility';
-import { buildPostPage, selectPosts, VIEWER_ID_PARAMETER as viewerId } from './posts.select';
+import { buildPostPage, selectPosts, VIEWER_ID_PARAMETER as viewerId } from './posts.queries';
 import { posts } from './posts.tables';
 
 const SCANNED_POSTS_PER_ROW = 50;

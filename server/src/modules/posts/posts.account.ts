@@ -1,7 +1,7 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { removePost } from './posts.removal';
-import { selectPosts, toPost } from './posts.select';
+import { selectPosts, toPost } from './posts.queries';
 import { comments, postLikes, posts, savedPosts } from './posts.tables';
 
 function buildOwnPostFilter(userId: string) {

@@ -7,7 +7,7 @@ import { definePreparedQuery } from '../../platform/database';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
 import { findGroupRole } from '../groups/groups.access';
 import { users } from '../people/people.tables';
-import { selectPosts, toPost, VIEWER_ID_PARAMETER } from './posts.select';
+import { selectPosts, toPost, VIEWER_ID_PARAMETER } from './posts.queries';
 import { posts, postTags, savedPosts } from './posts.tables';
 import { buildVisiblePostFilter } from './posts.visibility';
 

@@ -6,7 +6,7 @@ import { ApiError } from '../../platform/errors';
 import { dispatchDomainEvent } from '../../platform/module';
 import { deleteAttachedMedia } from '../media/media.service';
 import { deleteNotifications } from '../notifications/notifications.service';
-import { buildCanDeleteFilter } from './posts.select';
+import { buildCanDeleteFilter } from './posts.queries';
 import { applyStatusChange, lockPost } from './posts.status';
 import { comments, postLikes, posts, savedPosts } from './posts.tables';
 import { requireVisiblePost } from './posts.visibility';

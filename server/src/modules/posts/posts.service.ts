@@ -6,7 +6,7 @@ import { ApiError, requireRow } from '../../platform/errors';
 import { findGroupRole } from '../groups/groups.access';
 import { attachMedia, retryAttachedMedia } from '../media/media.service';
 import { assertSoundUsable } from '../sounds/sounds.summary';
-import { selectPosts, toPost } from './posts.select';
+import { selectPosts, toPost } from './posts.queries';
 import { refreshPostStatus } from './posts.status';
 import { posts } from './posts.tables';
 import { buildVisiblePostFilter } from './posts.visibility';

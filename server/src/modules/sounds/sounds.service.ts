@@ -10,7 +10,7 @@ import type { Viewer } from '../../platform/viewer';
 import {
   attachMedia,
   deleteAttachedMedia,
-  disownAttachedMedia,
+  clearAttachedMediaOwner,
   listAttachedMedia,
 } from '../media/media.service';
 import type { MediaRow } from '../media/media.tables';
@@ -64,7 +64,7 @@ export function createSound(
     if (created) {
       const parent = { type: 'sound', id: created.id } as const;
       await attachMedia(transaction, viewer.id, [audioKey], parent);
-      if (artist) await disownAttachedMedia(transaction, parent);
+      if (artist) await clearAttachedMediaOwner(transaction, parent);
       else await consumeRateLimit(transaction, SOUNDS_PER_MEMBER, viewer.id);
       await settleSound(transaction, created.id);
     }

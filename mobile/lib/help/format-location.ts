@@ -13,7 +13,7 @@ export interface SearchOrigin {
 }
 
 /** Formats the request's city, with its distance when that is known. */
-export function formatPlace(request: HelpRequest, origin?: SearchOrigin): string {
+export function formatLocation(request: HelpRequest, origin?: SearchOrigin): string {
   const cityName = request.city.names[i18n.language as Language];
   const isInOriginCity = request.cityId === origin?.city.id;
   if (!origin || (isInOriginCity && !request.hasPreciseLocation)) return cityName;

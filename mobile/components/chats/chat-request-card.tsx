@@ -12,7 +12,7 @@ import { showErrorToast } from '@/lib/toast';
 import { useAcceptThreadMutation } from '@/store/api/chats-api';
 
 /** The recipient's choices about a stranger's first messages. */
-export function RequestCard({ thread }: { thread: Thread }) {
+export function ChatRequestCard({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const { peer, lastMessage } = thread;
   const [acceptThread, { isLoading }] = useAcceptThreadMutation();

@@ -8,7 +8,7 @@ const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 26;
 const SEEK_STEP_SEC = 5;
 
-interface WaveformProps {
+interface WaveformSliderProps {
   /** Peak levels from 0 to 100. */
   levels?: number[];
   positionSec: number;
@@ -17,13 +17,13 @@ interface WaveformProps {
   onSeek(positionSec: number): void;
 }
 
-export function Waveform({
+export function WaveformSlider({
   levels = FLAT_LEVELS,
   positionSec,
   durationSec,
   isOwn,
   onSeek,
-}: WaveformProps) {
+}: WaveformSliderProps) {
   const { t } = useTranslation();
   const widthRef = useRef(1);
   const playedBarCount = (positionSec / durationSec) * levels.length;
