@@ -2,7 +2,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 
 const NON_PRODUCT_CODE = {
-  regex: '(^|/)(dev|test|e2e|bench)/',
+  regex: '(^|/)(dev|test|e2e|bench)(/|$)',
   message: 'Product code does not import development or test code.',
 };
 const SERVER_CODE = {
@@ -25,6 +25,11 @@ const WHOLE_LIBRARIES = {
 const ANY_ASCII_MODULES = {
   regex: '^@eloba/contract/(search|hashtags)$',
   message: 'Use contract/spelling or contract/captions: any-ascii adds 700 KB to the bundle.',
+};
+const ENVIRONMENT = {
+  object: 'process',
+  property: 'env',
+  message: 'Only config reads the environment.',
 };
 const MOBILE_PATTERNS = [SERVER_CODE, NATIVE_ONLY_MODULES, WHOLE_LIBRARIES, ANY_ASCII_MODULES];
 
@@ -77,14 +82,16 @@ export default defineConfig([
     rules: { 'no-console': 'error', 'no-restricted-globals': ['error', '__DEV__'] },
   },
   {
+    files: ['mobile/*/**'],
+    ignores: ['**/*.test.*', '**/test/**', 'mobile/lib/device/device-services.ts'],
+    rules: { 'no-restricted-properties': ['error', ENVIRONMENT] },
+  },
+  {
     files: ['server/src/**', 'contract/src/**'],
     ignores: ['**/*.test.ts', 'server/src/platform/config.ts'],
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'no-restricted-properties': [
-        'error',
-        { object: 'process', property: 'env', message: 'Only config reads the environment.' },
-      ],
+      'no-restricted-properties': ['error', ENVIRONMENT],
     },
   },
   restrictImports('contract/src/**', SERVER_CODE, MOBILE_CODE),
@@ -94,7 +101,12 @@ export default defineConfig([
     regex: '\\.(routes|socket|jobs|module)$',
     message: "Only an area's module file imports its routes, socket events and jobs.",
   }),
-  restrictImports('mobile/*/**', ...MOBILE_PATTERNS),
+  restrictImports('server/src/modules/*/*.tables.ts', MOBILE_CODE, {
+    regex: '\\.(routes|socket|jobs|module|service|queries)$',
+    message: 'Tables import only other tables and the platform.',
+  }),
+  restrictImports('mobile/*.ts', SERVER_CODE),
+  restrictImports('mobile/*/**', ...MOBILE_PATTERNS, forbidLayers('app')),
   restrictImports(
     'mobile/components/ui/**',
     ...MOBILE_PATTERNS,
@@ -107,7 +119,7 @@ export default defineConfig([
     forbidLayers('app', 'components', 'hooks'),
   ),
   restrictImports(
-    'mobile/lib/**',
+    'mobile/{constants,lib,schema}/**',
     ...MOBILE_PATTERNS,
     forbidLayers('app', 'components', 'hooks', 'store'),
   ),
