@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_AMOUNT = 1_000_000_000_000;
+const MAX_AMOUNT = 1_000_000_000_000;
 
 const DECIMAL_PART = /[.,](\d{0,2})$/;
 const WHOLE_PART = /^\d*$|^[1-9]\d{0,2}(?<separator>[ .,'])\d{3}(\k<separator>\d{3})*$/;

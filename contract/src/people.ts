@@ -10,7 +10,7 @@ export const ROLES = ['member', 'moderator'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const MAX_BIO_LENGTH = 300;
-export const MAX_SKILL_COUNT = 20;
+const MAX_SKILL_COUNT = 20;
 
 /** The part of a user that other records embed. */
 export const userSummarySchema = z.object({

@@ -1,9 +1,8 @@
 import type { Thread, UpdateThreadInput } from '@eloba/contract/chats';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/form/photo-field';
+import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { useZodForm } from '@/hooks/common/use-zod-form';
 import { saveWithPhoto } from '@/lib/upload/save-with-photo';
 import { groupChatSchema, type GroupChatValues } from '@/schema/group-chat.schema';
@@ -17,11 +16,8 @@ interface GroupFormProps {
 
 export function GroupForm({ defaultValues, submitLabel, onSave, onSaved }: GroupFormProps) {
   const { t } = useTranslation();
-  const { control, submit, submitError, isSubmitting } = useZodForm(
-    groupChatSchema,
-    defaultValues,
-    ({ name, photo }) =>
-      saveWithPhoto(photo, (photoKey) => onSave({ name, photoKey })).then(onSaved),
+  const { control, ...formState } = useZodForm(groupChatSchema, defaultValues, ({ name, photo }) =>
+    saveWithPhoto(photo, (photoKey) => onSave({ name, photoKey })).then(onSaved),
   );
   return (
     <>
@@ -33,8 +29,7 @@ export function GroupForm({ defaultValues, submitLabel, onSave, onSaved }: Group
         isOptional
       />
       <TextField control={control} name="name" label={t('chats.group.name')} />
-      <ErrorNotice error={submitError} />
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
+      <SubmitButton label={submitLabel} formState={formState} />
     </>
   );
 }

@@ -3,8 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
-import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
+import { SubmitButton } from '@/components/form/submit-button';
 import { useFormDraft } from '@/hooks/common/use-form-draft';
 import { useZodForm } from '@/hooks/common/use-zod-form';
 import { buildRequestInput, toFormValues } from '@/lib/help/form-values';
@@ -16,7 +15,7 @@ import { RequestFields } from './request-fields';
 function RequestEditor({ request }: { request: HelpRequest }) {
   const { t } = useTranslation();
   const [updateRequest] = useUpdateHelpRequestMutation();
-  const { form, control, submit, submitError, isSubmitting } = useZodForm(
+  const { form, control, ...formState } = useZodForm(
     helpFormSchema,
     toFormValues(request),
     saveRequest,
@@ -29,12 +28,7 @@ function RequestEditor({ request }: { request: HelpRequest }) {
     navigateBack();
   }
 
-  const footer = (
-    <>
-      <ErrorNotice error={submitError} />
-      <Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />
-    </>
-  );
+  const footer = <SubmitButton label={t('common.save')} formState={formState} />;
   return (
     <Screen title={t('help.edit')} isScrollable footer={footer}>
       <RequestFields control={control} />

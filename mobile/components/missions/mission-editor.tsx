@@ -4,10 +4,10 @@ import { Platform } from 'react-native';
 import { Screen } from '@/components/common/screen';
 import { ChoiceField } from '@/components/form/choice-field';
 import { CountryField } from '@/components/form/country-field';
+import { SubmitButton } from '@/components/form/submit-button';
 import { SwitchField } from '@/components/form/switch-field';
 import { TextField } from '@/components/form/text-field';
-import { Button } from '@/components/ui/button';
-import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { useMissionForm } from '@/hooks/missions/use-mission-form';
 
@@ -27,13 +27,8 @@ const DETAIL_FIELDS = [
 
 export function MissionEditor({ mission }: { mission?: Mission }) {
   const { t } = useTranslation();
-  const { control, submit, submitError, isSubmitting } = useMissionForm(mission);
-  const footer = (
-    <>
-      <ErrorNotice error={submitError} />
-      <Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />
-    </>
-  );
+  const { control, ...formState } = useMissionForm(mission);
+  const footer = <SubmitButton label={t('common.save')} formState={formState} />;
 
   return (
     <Screen

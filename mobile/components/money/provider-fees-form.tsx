@@ -5,9 +5,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/form/amount-field';
 import { ChoiceField } from '@/components/form/choice-field';
+import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { useFormDraft } from '@/hooks/common/use-form-draft';
 import { useZodForm } from '@/hooks/common/use-zod-form';
 import { providerFeesFormSchema } from '@/schema/provider-fees.schema';
@@ -20,7 +19,7 @@ export function ProviderFeesForm({ quote, onSaved }: { quote?: ProviderQuote; on
   const [createProvider] = useCreateProviderMutation();
   const [updateProvider] = useUpdateProviderMutation();
 
-  const { form, control, submit, submitError, isSubmitting } = useZodForm(
+  const { form, control, ...formState } = useZodForm(
     providerFeesFormSchema,
     {
       clientId: randomUUID(),
@@ -67,8 +66,7 @@ export function ProviderFeesForm({ quote, onSaved }: { quote?: ProviderQuote; on
         hint={t('money.admin.marginHint')}
         keyboardType="decimal-pad"
       />
-      <ErrorNotice error={submitError} />
-      <Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />
+      <SubmitButton label={t('common.save')} formState={formState} />
     </>
   );
 }

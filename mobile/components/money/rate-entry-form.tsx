@@ -1,8 +1,7 @@
 import type { ForeignCurrency, RateSnapshot } from '@eloba/contract/rates';
 import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { useZodForm } from '@/hooks/common/use-zod-form';
 import { requestConfirmation } from '@/lib/confirmation';
 import { formatRate } from '@/lib/money/format-rate';
@@ -35,7 +34,7 @@ export function RateEntryForm({ currency, snapshot, onSaved }: RateEntryFormProp
     });
   }
 
-  const { control, submit, submitError, isSubmitting } = useZodForm(
+  const { control, ...formState } = useZodForm(
     rateEntryFormSchema,
     { base: currency, rate: '', sourceName: '' },
     async (values) => {
@@ -62,8 +61,7 @@ export function RateEntryForm({ currency, snapshot, onSaved }: RateEntryFormProp
         hint={t('money.admin.sourceHint')}
         isOptional
       />
-      <ErrorNotice error={submitError} />
-      <Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />
+      <SubmitButton label={t('common.save')} formState={formState} />
     </>
   );
 }

@@ -4,18 +4,16 @@ import { Screen } from '@/components/common/screen';
 import { CityField } from '@/components/form/city-field';
 import { CountryField } from '@/components/form/country-field';
 import { PhotoField } from '@/components/form/photo-field';
+import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { useProfileForm } from '@/hooks/people/use-profile-form';
 import { requestConfirmation } from '@/lib/confirmation';
 import { CvFields } from './cv-fields';
 
 export function EditProfileScreen() {
   const { t } = useTranslation();
-  const { control, submit, submitError, isSubmitting, hasChanges, discardChanges } =
-    useProfileForm();
+  const { control, hasChanges, discardChanges, ...formState } = useProfileForm();
 
   async function confirmDiscard() {
     const isConfirmed = await requestConfirmation({
@@ -39,12 +37,7 @@ export function EditProfileScreen() {
           />
         )
       }
-      footer={
-        <>
-          <ErrorNotice error={submitError} />
-          <Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SubmitButton label={t('common.save')} formState={formState} />}
     >
       <PhotoField
         control={control}

@@ -2,9 +2,8 @@ import { MAX_SOUND_TEXT_LENGTH } from '@eloba/contract/sounds';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/form/field';
+import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { useSoundForm } from '@/hooks/sounds/use-sound-form';
 import type { LocalFile } from '@/lib/upload/file-store';
@@ -18,10 +17,7 @@ interface SoundFormProps {
 
 export function SoundForm({ isLicensed = false, onCreated }: SoundFormProps) {
   const { t } = useTranslation();
-  const { form, control, submit, submitError, isSubmitting, progress } = useSoundForm(
-    isLicensed,
-    onCreated,
-  );
+  const { form, control, progress, ...formState } = useSoundForm(isLicensed, onCreated);
   const { field, fieldState } = useController({ control, name: 'file' });
 
   function changeFile(file: LocalFile | null, suggestedTitle?: string) {
@@ -38,7 +34,7 @@ export function SoundForm({ isLicensed = false, onCreated }: SoundFormProps) {
         hint={t(isLicensed ? 'sounds.licensed.rightsHint' : 'sounds.rightsHint')}
         error={fieldState.error}
       >
-        <AudioInput file={field.value} isLocked={isSubmitting} onChange={changeFile} />
+        <AudioInput file={field.value} isLocked={formState.isSubmitting} onChange={changeFile} />
       </Field>
       <TextField
         control={control}
@@ -47,9 +43,8 @@ export function SoundForm({ isLicensed = false, onCreated }: SoundFormProps) {
         maxCharacters={MAX_SOUND_TEXT_LENGTH}
       />
       {isLicensed && <TextField control={control} name="artist" label={t('sounds.artist')} />}
-      {isSubmitting && <ProgressBar fraction={progress} label={t('composer.progress')} />}
-      <ErrorNotice error={submitError} />
-      <Button label={t('sounds.publish')} isLoading={isSubmitting} onPress={submit} />
+      {formState.isSubmitting && <ProgressBar fraction={progress} label={t('composer.progress')} />}
+      <SubmitButton label={t('sounds.publish')} formState={formState} />
     </>
   );
 }

@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportSheet, type ReportSheetTarget } from '@/components/moderation/report-sheet';
-import { ActionSheet } from '@/components/ui/action-sheet';
-import { IconButton } from '@/components/ui/icon-button';
+import { MenuButton } from '@/components/ui/menu-button';
 import { useAccount } from '@/hooks/common/use-account';
 import { useSoundActions } from '@/hooks/sounds/use-sound-actions';
 import { navigateBack } from '@/lib/navigation';
@@ -13,7 +12,6 @@ export function SoundMenu({ sound }: { sound: Sound }) {
   const { t } = useTranslation();
   const account = useAccount();
   const { withdrawSound } = useSoundActions(sound);
-  const [isOpen, setIsOpen] = useState(false);
   const [reportTarget, setReportTarget] = useState<ReportSheetTarget | null>(null);
   const { id, ownerId, sourcePostId } = sound;
   const canWithdraw = ownerId ? ownerId === account.id : account.role === 'moderator';
@@ -24,15 +22,8 @@ export function SoundMenu({ sound }: { sound: Sound }) {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
+      <MenuButton
         title={t('sounds.title')}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
         actions={[
           ownerId !== null && {
             icon: 'person-outline',

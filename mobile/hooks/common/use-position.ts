@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { findPosition, requestLocationPermission } from '@/lib/location';
 import { showToast } from '@/lib/toast';
 
-/** The device's position, read at once when permission exists. Only `requestPosition` prompts for it. */
+/** The device's position, read at once when permission exists. Only `requestPosition` prompts. */
 export function usePosition() {
   const { t } = useTranslation();
   const [position, setPosition] = useState<Coordinates | null>(null);

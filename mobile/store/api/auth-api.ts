@@ -7,7 +7,7 @@ import type {
 } from '@eloba/contract/auth';
 import { baseApi } from './base-api';
 
-export const authApi = baseApi.injectEndpoints({
+const authApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getSignInMethods: build.query<SignInMethods, void>({
       query: () => ({ url: '/auth/methods' }),

@@ -19,7 +19,7 @@ interface AttendeeFilter {
 
 const EVENT_LIST_TAG = { type: 'Event', id: 'LIST' } as const;
 
-export const eventsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Event'] }).injectEndpoints({
+const eventsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Event'] }).injectEndpoints({
   endpoints: (build) => ({
     listEvents: build.infiniteQuery<Page<CommunityEvent>, EventFilter, string | null>({
       infiniteQueryOptions: CURSOR_PAGING,

@@ -9,7 +9,7 @@ interface SoundListArgs {
   q?: string;
 }
 
-export const soundsApi = baseApi
+const soundsApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['Sound', 'SavedSound'] })
   .injectEndpoints({
     endpoints: (build) => ({

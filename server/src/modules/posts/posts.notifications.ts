@@ -5,7 +5,7 @@ import { sendNotification } from '../notifications/notifications.service';
 import { getUserSummary } from '../people/people.summary';
 import type { PostRow } from './posts.tables';
 
-export const MAX_INDIVIDUAL_NOTIFICATIONS = 5;
+const MAX_INDIVIDUAL_NOTIFICATIONS = 5;
 const EXCERPT_CODE_POINTS = 120;
 
 export function getExcerpt(text: string): string {

@@ -5,7 +5,7 @@ import { consumeRateLimit, createBatchedRateLimiter, type RateLimit } from '../r
 import type { HttpApp } from './app';
 
 const READS_PER_ACCOUNT: RateLimit = { name: 'reads', max: 6000, windowMs: MINUTE_MS };
-export const WRITES_PER_ACCOUNT: RateLimit = { name: 'writes', max: 600, windowMs: MINUTE_MS };
+const WRITES_PER_ACCOUNT: RateLimit = { name: 'writes', max: 600, windowMs: MINUTE_MS };
 
 export function isWriteRequest({ method }: Pick<FastifyRequest, 'method'>): boolean {
   return method !== 'GET' && method !== 'HEAD';
