@@ -68,7 +68,7 @@ async function notifyNewAdmin(transaction: ServerContext, groupId: string, userI
     texts: {
       az: {
         title: `${names.az} qrupunun admini oldunuz`,
-        body: 'Üz qabığını dəyişə, qaydaları pozan paylaşım, mesaj və tədbirləri silə bilərsiniz.',
+        body: 'Örtük şəklini dəyişə, qaydaları pozan paylaşım, mesaj və tədbirləri silə bilərsiniz.',
       },
       en: {
         title: `You are now an admin of ${names.en}`,

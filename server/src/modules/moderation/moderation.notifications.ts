@@ -10,11 +10,11 @@ const CONTENT_NAMES: Record<ReportTargetType, LocalizedNames> = {
   post: { az: 'paylaşımınızı', en: 'your post', ru: 'вашу публикацию' },
   listing: { az: 'elanınızı', en: 'your listing', ru: 'ваше объявление' },
   user: { az: 'profil məlumatlarınızı', en: 'your profile details', ru: 'данные вашего профиля' },
-  help: { az: 'yardım müraciətinizi', en: 'your help request', ru: 'вашу просьбу о помощи' },
+  help: { az: 'kömək sorğunuzu', en: 'your help request', ru: 'вашу просьбу о помощи' },
   comment: { az: 'şərhinizi', en: 'your comment', ru: 'ваш комментарий' },
   message: { az: 'mesajınızı', en: 'your message', ru: 'ваше сообщение' },
   sound: { az: 'səs yazınızı', en: 'your sound', ru: 'ваш звук' },
-  event: { az: 'tədbirinizi', en: 'your event', ru: 'ваше мероприятие' },
+  event: { az: 'tədbirinizi', en: 'your event', ru: 'ваше событие' },
 };
 
 // Neither notification has an actorId: it would name the moderator, and a block would suppress it.

@@ -35,7 +35,7 @@ export const DELETION_PAGE_TEXTS: Record<Language, DeletionPageTexts> = {
     errors: {
       invalid_address: 'E-poçt ünvanını və ya ölkə kodu ilə telefon nömrəsini daxil edin.',
       phone_sign_in_unavailable: 'Telefona kod göndərmək mümkün deyil. E-poçtdan istifadə edin.',
-      code_incorrect: 'Kod düzgün deyil. Yoxlayıb yenidən cəhd edin.',
+      code_incorrect: 'Kod yanlışdır. Yoxlayıb yenidən cəhd edin.',
       code_expired: 'Kodun vaxtı bitib. Yenisini istəyin.',
       too_many_attempts: 'Çox sayda yanlış kod daxil edilib. Bir saatdan sonra cəhd edin.',
       too_many_codes: 'Çox sayda kod istənilib. Bir saatdan sonra cəhd edin.',
@@ -71,14 +71,14 @@ export const DELETION_PAGE_TEXTS: Record<Language, DeletionPageTexts> = {
     title: 'Удаление аккаунта',
     consequences:
       'Ваш профиль, публикации, комментарии, сообщения, объявления и просьбы о помощи удаляются сразу, а файлы — в течение 30 дней. Записи модерации могут сохраниться. Отменить это нельзя.',
-    addressLabel: 'Почта или номер телефона, с которыми вы входите',
+    addressLabel: 'Эл. почта или номер телефона для входа',
     sendCode: 'Получить код',
     codeSent: 'Мы отправили шестизначный код на:',
     codeLabel: 'Шестизначный код',
     confirm: 'Удалить аккаунт навсегда',
     restart: 'Запросить новый код',
     deleted: 'Ваш аккаунт удалён.',
-    noAccount: 'С этим адресом нет аккаунта Eloba.',
+    noAccount: 'Аккаунта Eloba с таким адресом нет.',
     invalidInput: 'Проверьте введённые данные и повторите попытку.',
     errors: {
       invalid_address: 'Введите адрес почты или номер телефона с кодом страны.',

@@ -16,7 +16,7 @@ const NO_PREVIEW_TEXTS: Record<Language, { title: string; description: string }>
     description: "It is for a group's members, or it was removed.",
   },
   ru: {
-    title: 'У этой публикации нет открытого просмотра',
+    title: 'Эта публикация недоступна по ссылке',
     description: 'Она доступна только участникам группы или удалена.',
   },
 };
