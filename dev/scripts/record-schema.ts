@@ -38,6 +38,10 @@ async function fillUnseededTables(server: TestServer): Promise<void> {
   await caller.put(`/users/${(await server.createMember()).id}/block`);
   const { items } = await caller.get('/feed/trending?limit=1');
   await caller.put(`/posts/${items[0].id}/save`);
+  const moderator = await server.createMember({ role: 'moderator' });
+  const bannedMember = await server.createMember();
+  await moderator.put(`/moderation/users/${bannedMember.id}/ban`, { reason: 'Fraud.' });
+  await bannedMember.delete('/me');
   await server.context.pool.query(`insert into socket_io_attachments (payload) values ('event')`);
 }
 

@@ -9,7 +9,11 @@ import { dispatchDomainEvent } from '../../platform/module';
 import { enqueueJob, type Job } from '../../platform/queue/jobs';
 import { publishEvent } from '../../platform/realtime/publisher';
 import { runInWorkDirectory } from '../../platform/temporary-files';
-import { MEDIA_FILES, MediaRejectedError, type TranscodeResult } from '../../platform/transcoder/output';
+import {
+  MEDIA_FILES,
+  MediaRejectedError,
+  type TranscodeResult,
+} from '../../platform/transcoder/output';
 import { transcodeFile } from '../../platform/transcoder/transcode-file';
 import { removeAudioTrack } from '../../platform/transcoder/video';
 import { media, type MediaRow } from './media.tables';
