@@ -39,7 +39,7 @@ describe('the routes and field names that outside clients rely on', () => {
     expect(await member.get('/feed/following')).toEqual({ items: [post], nextCursor: null });
   });
 
-  it.skipIf(skipsFfmpegTests)('publishes a sound', async () => {
+  it.skipIf(skipsFfmpegTests)('publishes a sound (needs ffmpeg)', async () => {
     const member = await server.createMember();
     const fields = { title: 'Tar', audioKey: await uploadMedia(member, await createAudio()) };
     const { id } = await member.post('/sounds', fields);

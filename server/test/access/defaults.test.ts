@@ -72,7 +72,7 @@ describe('an uploaded file', () => {
     });
   });
 
-  it.skipIf(skipsFfmpegTests)('loses its tags when it is audio', async () => {
+  it.skipIf(skipsFfmpegTests)('loses its audio tags (needs ffmpeg)', async () => {
     const member = await server.createMember();
     const audio = await createAudio({ options: '-metadata artist=PrivatePhone9' });
     const key = await uploadProcessedMedia(server, member, audio);

@@ -84,7 +84,7 @@ describe('a voice note', () => {
     ['a phone', 'm4a', ''],
     ['a browser, with no stated duration', 'webm', '-live 1'],
   ])(
-    'of five seconds from %s is served as five seconds of MP4 audio',
+    'of five seconds from %s is five seconds of MP4 audio (needs ffmpeg)',
     async (_name, extension, options) => {
       const { sender, recipient, threadId } = await createChatPair(server);
       const audio = await createAudio({ durationSec: 5, extension, options });

@@ -7,7 +7,7 @@ import { useTestServer } from '../../../test/use-test-server';
 
 const server = useTestServer();
 
-describe.skipIf(skipsFfmpegTests)('a video with an added sound', () => {
+describe.skipIf(skipsFfmpegTests)('a video with an added sound (needs ffmpeg)', () => {
   let post: Post;
 
   beforeAll(async () => {

@@ -60,7 +60,7 @@ describe('processing', () => {
     expect((await author.get(path)).media.map(({ width }) => width)).toEqual(widths);
   });
 
-  it.skipIf(skipsFfmpegTests)('takes the kind and duration from a video', async () => {
+  it.skipIf(skipsFfmpegTests)('reads video kind and duration (needs ffmpeg)', async () => {
     const { post } = await processPost([await createVideo({ durationSec: 2 })]);
     expect(post).toMatchObject({ status: 'live', kind: 'video', durationSec: 2, hasAudio: true });
   });
@@ -72,7 +72,7 @@ describe('failures', () => {
     expect(post).toMatchObject({ status: 'failed', failureCode: 'media_unsupported' });
   });
 
-  it.skipIf(skipsFfmpegTests)('fails a post that mixes a video with photos', async () => {
+  it.skipIf(skipsFfmpegTests)('fails a video mixed with photos (needs ffmpeg)', async () => {
     const { post } = await processPost([await createPhoto(), await createVideo()]);
     expect(post).toMatchObject({ status: 'failed', failureCode: 'post_media_invalid' });
   });
