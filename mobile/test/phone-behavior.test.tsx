@@ -16,6 +16,9 @@ async function pushRoute(path: string) {
 
 const queryHeading = (name: string) => screen.queryByRole('heading', { name });
 
+// A sheet warns that its scroll view has no native handle, which the test renderer never creates.
+jest.spyOn(console, 'warn').mockImplementation();
+
 beforeEach(() => jest.useFakeTimers());
 
 describe('a sheet', () => {
@@ -44,6 +47,14 @@ describe('a sheet', () => {
 
     expect(queryHeading('Notifications')).toBeOnTheScreen();
   });
+});
+
+test('a field in a sheet opens its own sheet', async () => {
+  await renderApp('/marketplace');
+  await pressButton(/^Filter/);
+  await pressButton(/^City/);
+
+  expect(queryHeading('City')).toBeOnTheScreen();
 });
 
 describe('a confirmation', () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { buildUnsentKey } from '@/lib/storage/account-storage';
 import { loadRoute, renderApp, ROUTE_FILES } from '../app-harness';
 import { SAMPLE_ID } from '../sample-responses';
@@ -36,12 +37,17 @@ test.each(SCREEN_FILES)('%s mounts and unmounts without errors', async (fileName
 test.each([
   ['/', 'VideoView'],
   ['/posts/camera', 'CameraView'],
-  [`/help/${SAMPLE_ID}`, 'MapView'],
   ['/money', 'RNSVGSvgView'],
 ])('%s reaches its %s', async (url, viewName) => {
   await renderApp(url);
 
   expect(JSON.stringify(screen.toJSON(), ['type', 'children'])).toContain(`"${viewName}`);
+});
+
+test('without a Google Maps key, only iOS shows a map', async () => {
+  await renderApp(`/help/${SAMPLE_ID}`);
+
+  expect(screen.UNSAFE_root.findAllByType('MapView')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
 });
 
 test('a list renders its rows', async () => {
