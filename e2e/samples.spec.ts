@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { publishPost } from '@eloba/server/test/posts';
 import sharp from 'sharp';
-import { getButton, pickFiles, publishDraft } from './support/composer';
+import { pickFiles, publishDraft } from './support/composer';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 /** Reads `media/MANIFEST.csv` under the directory that SAMPLES_DIR names. */

@@ -1,5 +1,6 @@
 import { loadSampleSounds } from '@eloba/dev/samples/sounds';
-import { addPhotos, getButton, publishDraft } from '../support/composer';
+import { addPhotos, publishDraft } from '../support/composer';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('three photos with a saved sound go live as a slideshow', async ({ server, openApp }) => {

@@ -1,6 +1,6 @@
 import { loadSampleSounds } from '@eloba/dev/samples/sounds';
 import { publishPost } from '@eloba/server/test/posts';
-import { getButton } from '../support/composer';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('the disc leads to the Composer with its sound set', async ({ server, openApp }) => {

@@ -1,5 +1,5 @@
 import { loadSampleSounds } from '@eloba/dev/samples/sounds';
-import { getButton } from '../support/composer';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('a removed sound comes back when it is saved again', async ({ server, openApp }) => {

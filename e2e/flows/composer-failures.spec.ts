@@ -1,14 +1,14 @@
 import { createPhoto, createVideo, skipsFfmpegTests } from '@eloba/server/test/media-files';
-import { listPostIds } from '@eloba/server/test/posts';
+import { listItemIds } from '@eloba/server/test/lists';
 import {
   addPhotos,
   addVideo,
-  getButton,
   pickFiles,
   publishDraft,
   toPickedFile,
   waitForPublication,
 } from '../support/composer';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const MEBIBYTE = 1024 ** 2;
@@ -67,7 +67,7 @@ test('a text file named .jpg is pointed out, and can be removed', async ({ serve
   await getButton(page, 'Edit the post').tap();
   await getButton(page, 'Remove photo 2').tap();
   await publishDraft(page);
-  expect(await listPostIds(member, '/feed/following')).toHaveLength(1);
+  expect(await listItemIds(member, '/feed/following')).toHaveLength(1);
 });
 
 test('a 181 s video is refused', async ({ server, openApp }) => {

@@ -1,7 +1,8 @@
 import { createGroupMember } from '@eloba/server/test/groups';
 import { createVideo, skipsFfmpegTests } from '@eloba/server/test/media-files';
 import { createAddress } from '@eloba/server/test/test-server';
-import { addPhotos, addVideo, getButton, publishDraft } from '../support/composer';
+import { addPhotos, addVideo, publishDraft } from '../support/composer';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { completeOnboarding, signIn } from '../support/sign-in';
 

@@ -1,10 +1,9 @@
 import { publishPost } from '@eloba/server/test/posts';
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/controls';
 import { getActivePost, swipeToPost } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { swipeScreen } from '../support/swipe';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** Opens the feed of a member who follows the author of posts with `captions`, in that order. */
 async function openFeed({ openApp, server }, captions: string[]) {

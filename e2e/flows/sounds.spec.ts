@@ -1,6 +1,7 @@
 import { loadSampleSounds } from '@eloba/dev/samples/sounds';
 import { createAudio, skipsFfmpegTests } from '@eloba/server/test/media-files';
-import { addPhotos, getButton, pickFiles, publishDraft, toPickedFile } from '../support/composer';
+import { addPhotos, pickFiles, publishDraft, toPickedFile } from '../support/composer';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('the trim point is heard and posted', async ({ server, openApp }) => {

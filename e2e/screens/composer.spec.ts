@@ -1,7 +1,8 @@
 import { loadSampleSounds } from '@eloba/dev/samples/sounds';
 import { renderArtwork } from '@eloba/dev/seed/artwork';
 import { createGroupMember } from '@eloba/server/test/groups';
-import { getButton, pickFiles, toPickedFile } from '../support/composer';
+import { pickFiles, toPickedFile } from '../support/composer';
+import { getButton } from '../support/controls';
 import { test } from '../support/tour';
 
 test('composer and upload', async ({ openApp, server, t, captureScreen }) => {

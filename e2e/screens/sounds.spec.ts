@@ -1,7 +1,7 @@
 import { loadSampleSounds } from '@eloba/dev/samples/sounds';
 import { renderArtwork } from '@eloba/dev/seed/artwork';
 import { publishPost } from '@eloba/server/test/posts';
-import { getButton } from '../support/composer';
+import { getButton } from '../support/controls';
 import { test } from '../support/tour';
 
 test('sounds', async ({ openApp, server, t, captureScreen }) => {

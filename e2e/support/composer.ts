@@ -1,9 +1,6 @@
 import { createPhoto } from '@eloba/server/test/media-files';
-import type { FileChooser, Locator, Page } from '@playwright/test';
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import type { FileChooser, Page } from '@playwright/test';
+import { getButton } from './controls';
 
 /** Taps the button that opens a system picker, and picks `files` in it. */
 export async function pickFiles(

@@ -1,4 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
 
 /** Taps the last match, because a dialog, sheet or pushed screen follows what it covers. */
 export function tapButton(page: Page, name: string | RegExp): Promise<void> {

@@ -38,8 +38,3 @@ export function rejectListing(
 ): Promise<Listing> {
   return moderator.post(`/moderation/listings/${id}/reject`, { revision, reason });
 }
-
-export async function listItemIds(member: TestMember, path: string): Promise<string[]> {
-  const { items } = await member.get(path);
-  return items.map(({ id }: { id: string }) => id);
-}

@@ -26,21 +26,3 @@ export async function publishPost(
   }
   return post;
 }
-
-/** Returns the ids on the page at `path`. */
-export async function listPostIds(client: ApiClient, path: string): Promise<string[]> {
-  const { items } = await client.get(path);
-  return items.map((post: Post) => post.id);
-}
-
-/** Follows `nextCursor` to the last page. `path` must have a query string. */
-export async function listAllPostIds(client: ApiClient, path: string): Promise<string[]> {
-  const ids: string[] = [];
-  let cursor = '';
-  do {
-    const page = await client.get(`${path}&cursor=${cursor}`);
-    ids.push(...page.items.map((post: Post) => post.id));
-    cursor = page.nextCursor;
-  } while (cursor);
-  return ids;
-}

@@ -3,9 +3,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from 'vitest';
 import { createDirectThread, listMessages } from '../chats';
 import { createEvent } from '../events';
+import { listAllIds } from '../lists';
 import { createPhoto } from '../media-files';
 import type { TestMember } from '../members';
-import { listAllPostIds } from '../posts';
 import { createUpload, sendChunk, sendTusRequest } from '../uploads';
 import { type Deployment, waitForLivePost } from './deployment';
 
@@ -117,7 +117,7 @@ export async function createUploadWorkload(deployment: Deployment): Promise<Work
         const { media } = await waitForLivePost(author, postId);
         expect((await author.request('GET', media[0].url)).status).toBe(200);
       }
-      const storedIds = await listAllPostIds(author, `/posts?authorId=${author.id}`);
+      const storedIds = await listAllIds(author, `/posts?authorId=${author.id}`);
       expect(storedIds.sort()).toEqual(postIds.sort());
     },
   };

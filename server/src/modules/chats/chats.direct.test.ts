@@ -8,7 +8,8 @@ import {
   createGroupThread,
   listMessages,
 } from '../../../test/chats';
-import { approveListing, createJob, listItemIds } from '../../../test/listings';
+import { approveListing, createJob } from '../../../test/listings';
+import { listItemIds } from '../../../test/lists';
 import { useTestServer } from '../../../test/use-test-server';
 
 const server = useTestServer();

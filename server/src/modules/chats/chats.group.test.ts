@@ -10,7 +10,7 @@ import {
   listMessages,
 } from '../../../test/chats';
 import { createGroupAdmin, createGroupMember } from '../../../test/groups';
-import { listItemIds } from '../../../test/listings';
+import { listItemIds } from '../../../test/lists';
 import { useTestServer } from '../../../test/use-test-server';
 import { runInTransaction } from '../../platform/context';
 import { users } from '../people/people.tables';

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createJob, createListing, listItemIds } from '../../../test/listings';
+import { createJob, createListing } from '../../../test/listings';
+import { listItemIds } from '../../../test/lists';
 import { useTestServer } from '../../../test/use-test-server';
 
 const server = useTestServer();

@@ -1,13 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@eloba/contract/durations';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
-import {
-  approveListing,
-  createJob,
-  createListing,
-  listItemIds,
-  rejectListing,
-} from '../../../test/listings';
+import { approveListing, createJob, createListing, rejectListing } from '../../../test/listings';
+import { listItemIds } from '../../../test/lists';
 import { createReport, decideCase, reportListing } from '../../../test/moderation';
 import { useTestServer } from '../../../test/use-test-server';
 

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createJob, createListing, listItemIds } from '../../../test/listings';
+import { createJob, createListing } from '../../../test/listings';
+import { listItemIds } from '../../../test/lists';
 import { createPhoto } from '../../../test/media-files';
 import { uploadProcessedMedia } from '../../../test/uploads';
 import { useTestServer } from '../../../test/use-test-server';

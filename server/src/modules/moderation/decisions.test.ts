@@ -1,11 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import {
-  approveListing,
-  createJob,
-  createListing,
-  listItemIds,
-  rejectListing,
-} from '../../../test/listings';
+import { approveListing, createJob, createListing, rejectListing } from '../../../test/listings';
+import { listItemIds } from '../../../test/lists';
 import { createReport, decideCase, findOpenCase, reportListing } from '../../../test/moderation';
 import { useTestServer } from '../../../test/use-test-server';
 

@@ -1,8 +1,9 @@
 import { PDFDict, PDFDocument, PDFRawStream, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { listAllIds } from '../../../test/lists';
 import { createPhoto } from '../../../test/media-files';
-import { createMembers, listAllIds, uploadCv } from '../../../test/people';
+import { createMembers, uploadCv } from '../../../test/people';
 import { uploadProcessedMedia } from '../../../test/uploads';
 import { useTestServer } from '../../../test/use-test-server';
 import { setUserBanned } from './people.account';

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createMembers, listAllIds } from '../../../test/people';
+import { listAllIds } from '../../../test/lists';
+import { createMembers } from '../../../test/people';
 import { useTestServer } from '../../../test/use-test-server';
 
 const server = useTestServer();

@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import { postSchema } from '@eloba/contract/posts';
 import { expect, it } from 'vitest';
 import { createGroupMember } from '../../../test/groups';
-import { listAllPostIds, listPostIds, publishPost } from '../../../test/posts';
+import { listAllIds, listItemIds } from '../../../test/lists';
+import { publishPost } from '../../../test/posts';
 import { useTestServer } from '../../../test/use-test-server';
 import { users } from '../people/people.tables';
 import { posts } from './posts.tables';
@@ -32,7 +33,7 @@ it('neither repeats nor skips a post when another arrives between pages', async 
   await publishPost(server, author);
   const { nextCursor } = await author.get('/feed/following?limit=1');
   await publishPost(server, author);
-  expect(await listPostIds(author, `/feed/following?cursor=${nextCursor}`)).toEqual([olderPost.id]);
+  expect(await listItemIds(author, `/feed/following?cursor=${nextCursor}`)).toEqual([olderPost.id]);
 });
 
 it('refuses a malformed cursor', async () => {
@@ -92,7 +93,7 @@ it.each([0, 1100])(
           .filter(isInFeed)
           .sort((left, right) => right.createdAt - left.createdAt || (right.id > left.id ? 1 : -1))
           .map(({ id }) => id);
-        expect(await listAllPostIds(viewer, `/feed/following?limit=${limit}`)).toEqual(expectedIds);
+        expect(await listAllIds(viewer, `/feed/following?limit=${limit}`)).toEqual(expectedIds);
       },
     );
     await fc.assert(property, { seed: 7, numRuns: 6, unbiased: true, endOnFailure: true });

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@eloba/contract/durations';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { listAllPostIds, listPostIds, publishPost } from '../../../test/posts';
+import { listAllIds, listItemIds } from '../../../test/lists';
+import { publishPost } from '../../../test/posts';
 import { useTestServer } from '../../../test/use-test-server';
 import { SNAPSHOT_LIFETIME_MS } from './feed.trending';
 import { posts, tags } from './posts.tables';
@@ -26,7 +27,7 @@ async function publishWithLikes(likeCount: number, caption = '') {
   return id;
 }
 
-const listTrendingIds = () => listPostIds(author, '/feed/trending');
+const listTrendingIds = () => listItemIds(author, '/feed/trending');
 const listTags = async (query = '') => (await author.get(`/tags${query}`)).items;
 
 describe('ranking', () => {
@@ -76,7 +77,7 @@ describe('paging', () => {
     const { nextCursor } = await author.get('/feed/trending?limit=1');
     await addLikes(ids[2], 4);
     await publishWithLikes(0);
-    expect(await listPostIds(author, `/feed/trending?cursor=${nextCursor}`)).toEqual(ids.slice(1));
+    expect(await listItemIds(author, `/feed/trending?cursor=${nextCursor}`)).toEqual(ids.slice(1));
   });
 
   it("fills its pages past a blocked author's posts", async () => {
@@ -84,7 +85,7 @@ describe('paging', () => {
     const ownPosts = [await publishPost(server, viewer), await publishPost(server, viewer)];
     for (let index = 0; index < 3; index++) await publishWithLikes(0);
     await viewer.put(`/users/${author.id}/block`);
-    expect(await listAllPostIds(viewer, '/feed/trending?limit=1')).toEqual([
+    expect(await listAllIds(viewer, '/feed/trending?limit=1')).toEqual([
       ownPosts[1].id,
       ownPosts[0].id,
     ]);
@@ -122,7 +123,7 @@ describe('tags', () => {
   it('lists the posts of a tag under any spelling, newest first', async () => {
     const ids = [await publishWithLikes(0, '#Bakı'), await publishWithLikes(0, '#BAKI')];
     await publishWithLikes(0, '#Berlin');
-    expect(await listAllPostIds(author, '/posts?tag=bakı&limit=1')).toEqual(ids.reverse());
+    expect(await listAllIds(author, '/posts?tag=bakı&limit=1')).toEqual(ids.reverse());
   });
 
   it('drops a tag with its last post', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createPhoto, createVideo, skipsFfmpegTests } from '../../../test/media-files';
-import { listPostIds, publishPost } from '../../../test/posts';
+import { listItemIds } from '../../../test/lists';
+import { publishPost } from '../../../test/posts';
 import { waitForEvent } from '../../../test/test-server';
 import { uploadMedia } from '../../../test/uploads';
 import { useTestServer } from '../../../test/use-test-server';
@@ -33,9 +34,9 @@ describe('processing', () => {
   it('keeps a post out of the feed until its media is ready', async () => {
     const { author, post } = await createProcessingPost();
     expect(post.status).toBe('processing');
-    expect(await listPostIds(author, '/feed/following')).toEqual([]);
+    expect(await listItemIds(author, '/feed/following')).toEqual([]);
     await server.runQueuedJobs();
-    expect(await listPostIds(author, '/feed/following')).toEqual([post.id]);
+    expect(await listItemIds(author, '/feed/following')).toEqual([post.id]);
   });
 
   it('hides a processing post from other members', async () => {

@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { listAllPostIds, publishPost } from '../../../test/posts';
+import { listAllIds } from '../../../test/lists';
+import { publishPost } from '../../../test/posts';
 import { useTestServer } from '../../../test/use-test-server';
 import { posts } from './posts.tables';
 
@@ -94,7 +95,7 @@ describe('saved posts', () => {
     const newerPost = await publishPost(server, author);
     await fan.put(`/posts/${newerPost.id}/save`);
     await fan.put(`${path}/save`);
-    expect(await listAllPostIds(fan, '/posts?saved=true&limit=1')).toEqual([post.id, newerPost.id]);
+    expect(await listAllIds(fan, '/posts?saved=true&limit=1')).toEqual([post.id, newerPost.id]);
   });
 
   it('drops an unsaved post', async () => {

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createGroupAdmin, createGroupMember } from '../../../test/groups';
 import { createPhoto } from '../../../test/media-files';
-import { listPostIds, publishPost } from '../../../test/posts';
+import { listItemIds } from '../../../test/lists';
+import { publishPost } from '../../../test/posts';
 import { uploadMedia } from '../../../test/uploads';
 import { useTestServer } from '../../../test/use-test-server';
 import { exportPostData } from './posts.account';
@@ -34,7 +35,7 @@ describe('deleting a post', () => {
       mediaKeys: [await uploadMedia(author, await createPhoto())],
     });
     await Promise.all([server.runQueuedJobs(), author.delete(`/posts/${post.id}`)]);
-    expect(await listPostIds(author, '/feed/following')).toEqual([]);
+    expect(await listItemIds(author, '/feed/following')).toEqual([]);
   });
 
   it("is allowed for an admin of the post's group", async () => {
