@@ -26,12 +26,26 @@ const ANY_ASCII_MODULES = {
   regex: '^@eloba/contract/(search|hashtags)$',
   message: 'Use contract/spelling or contract/captions: any-ascii adds 700 KB to the bundle.',
 };
+const MODULE_ENTRIES = {
+  regex: '\\.(routes|socket|jobs|module)$',
+  message: "Only an area's module file imports its routes, socket events and jobs.",
+};
+const SOCKET_CLIENT = {
+  regex: '^socket\\.io-client',
+  message: "Use the account's one socket through lib/realtime.",
+};
 const ENVIRONMENT = {
   object: 'process',
   property: 'env',
   message: 'Only config reads the environment.',
 };
-const MOBILE_PATTERNS = [SERVER_CODE, NATIVE_ONLY_MODULES, WHOLE_LIBRARIES, ANY_ASCII_MODULES];
+const MOBILE_PATTERNS = [
+  SERVER_CODE,
+  NATIVE_ONLY_MODULES,
+  WHOLE_LIBRARIES,
+  ANY_ASCII_MODULES,
+  SOCKET_CLIENT,
+];
 
 function forbidLayers(...layers) {
   return {
@@ -97,9 +111,10 @@ export default defineConfig([
   restrictImports('contract/src/**', SERVER_CODE, MOBILE_CODE),
   restrictImports('server/src/**', MOBILE_CODE),
   restrictImports('server/src/platform/**', MOBILE_CODE, forbidLayers('modules')),
-  restrictImports('server/src/modules/*/!(*.module).ts', MOBILE_CODE, {
-    regex: '\\.(routes|socket|jobs|module)$',
-    message: "Only an area's module file imports its routes, socket events and jobs.",
+  restrictImports('server/src/modules/*/!(*.module).ts', MOBILE_CODE, MODULE_ENTRIES),
+  restrictImports('server/src/modules/*/*.{routes,socket}.ts', MOBILE_CODE, MODULE_ENTRIES, {
+    regex: '\\.tables$',
+    message: 'Routes and socket events reach tables through a service.',
   }),
   restrictImports('server/src/modules/*/*.tables.ts', MOBILE_CODE, {
     regex: '\\.(routes|socket|jobs|module|service|queries)$',
@@ -111,6 +126,10 @@ export default defineConfig([
     'mobile/components/ui/**',
     ...MOBILE_PATTERNS,
     forbidLayers('app', 'hooks', 'store'),
+    {
+      regex: '^(@/components/(?!ui/)|\\.\\./\\w)',
+      message: 'The kit imports no other components.',
+    },
   ),
   restrictImports('mobile/hooks/**', ...MOBILE_PATTERNS, forbidLayers('app', 'components')),
   restrictImports(
@@ -121,6 +140,12 @@ export default defineConfig([
   restrictImports(
     'mobile/{constants,lib,schema}/**',
     ...MOBILE_PATTERNS,
+    forbidLayers('app', 'components', 'hooks', 'store'),
+  ),
+  restrictImports(
+    'mobile/lib/realtime/socket-connection.ts',
+    SERVER_CODE,
+    NATIVE_ONLY_MODULES,
     forbidLayers('app', 'components', 'hooks', 'store'),
   ),
   restrictImports(

@@ -69,6 +69,12 @@ export async function getOwnMedia(context: ServerContext, ownerId: string, key: 
   return requireRow(rows, 'Media');
 }
 
+export async function deleteUnattachedMedia(context: ServerContext, ownerId: string, key: string) {
+  const { parentId } = await getOwnMedia(context, ownerId, key);
+  if (parentId) throw new ApiError('media_in_use', `Media ${key} is attached to a record.`);
+  await deleteMedia(context, eq(media.key, key));
+}
+
 /**
  * Binds the owner's uploads to `parent`, in any status, and returns them in the order of `keys`.
  * The parent's module receives `mediaSettled` for each one that settles later.

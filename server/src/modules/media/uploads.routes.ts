@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '@eloba/contract/durations';
 import { mediaParamsSchema, mediaStatusSchema } from '@eloba/contract/media';
 import { Server as TusServer, Upload } from '@tus/server';
-import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
@@ -10,9 +9,7 @@ import { convertToApiError } from '../../platform/http/error-handler';
 import type { RateLimit } from '../../platform/rate-limit';
 import { createSessionLocks } from '../../platform/session-locks';
 import { createUploadLocker } from '../../platform/storage/upload-locker';
-import { deleteMedia } from './media.cleanup';
-import { completeUpload, getOwnMedia, reserveUpload } from './media.service';
-import { media } from './media.tables';
+import { completeUpload, deleteUnattachedMedia, getOwnMedia, reserveUpload } from './media.service';
 
 const TUS_HEADERS = { 'Tus-Resumable': '1.0.0', 'Cache-Control': 'no-store' };
 const CHUNK_IDLE_TIMEOUT_MS = 30_000;
@@ -104,9 +101,7 @@ export function registerUploadRoutes(app: HttpApp, context: ServerContext): void
   );
 
   app.delete('/media/:key', { schema: { params: mediaParamsSchema } }, async (request, reply) => {
-    const { key, parentId } = await getOwnMedia(context, request.viewer.id, request.params.key);
-    if (parentId) throw new ApiError('media_in_use', `Media ${key} is attached to a record.`);
-    await deleteMedia(context, eq(media.key, key));
+    await deleteUnattachedMedia(context, request.viewer.id, request.params.key);
     return reply.status(204).headers(TUS_HEADERS).send();
   });
 
