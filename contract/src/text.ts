@@ -11,6 +11,11 @@ export function countCharacters(text: string): number {
   return countGraphemes(text);
 }
 
+/** Cuts by code points, because `String.slice` can leave an unpaired surrogate. */
+export function truncateText(text: string, maxCodePoints: number): string {
+  return [...text].slice(0, maxCodePoints).join('');
+}
+
 interface TextLimits {
   min?: number;
   max: number;

@@ -1,5 +1,5 @@
-import { requestConfirmation } from '../confirmation';
 import { i18n } from '../i18n';
+import { offerSettings } from '../offer-settings';
 import { getServices } from '../services';
 import { showToast } from '../toast';
 import { getCallSession } from './call-session';
@@ -20,12 +20,10 @@ export function setMinimized(isMinimized: boolean): void {
 }
 
 async function offerCameraSettings(): Promise<void> {
-  const isConfirmed = await requestConfirmation({
+  await offerSettings({
     title: i18n.t('calls.permission.camera.title'),
     message: i18n.t('calls.permission.camera.message'),
-    confirmLabel: i18n.t('common.openSettings'),
   });
-  if (isConfirmed) await getServices().openSettings();
 }
 
 export async function setCamera(camera: { isOn: boolean; isFrontCamera: boolean }): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Thread } from '@eloba/contract/chats';
 import type { Language } from '@eloba/contract/common';
 import type { CallLine, Message } from '@eloba/contract/messages';
+import { truncateText } from '@eloba/contract/text';
 import dayjs from 'dayjs';
 import { formatClockTime, formatDuration, formatLongDate } from '../format-time';
 import { formatMemberCount } from '../groups/format-member-count';
@@ -57,5 +58,5 @@ export function formatMessagePreview({
 }: Pick<Message, 'type' | 'body' | 'call'>): string {
   if (type === 'call') return i18n.t(`chats.call.${call?.mode ?? 'voice'}`);
   if (type !== 'text') return i18n.t(`chats.types.${type}`);
-  return [...body.replace(/\s+/g, ' ')].slice(0, MAX_PREVIEW_CODE_POINTS).join('');
+  return truncateText(body.replace(/\s+/g, ' '), MAX_PREVIEW_CODE_POINTS);
 }

@@ -3,7 +3,7 @@ import { buildAccountKey } from './account-storage';
 import { readRecord, type StorageRecord, writeRecord } from './versioned-storage';
 
 // Android gives AsyncStorage 6 MB in all, shared with drafts, and cannot read a value above 2 MB.
-export const MAX_CACHE_BYTES = 4 * 1024 ** 2;
+const MAX_CACHE_BYTES = 4 * 1024 ** 2;
 const MAX_ENTRY_BYTES = 1024 ** 2;
 const MAX_ENTRY_COUNT = 400;
 // Raise it when a cached response changes shape. Older entries are then ignored and evicted.

@@ -1,7 +1,7 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import { revokeRetiredTokens } from '@/lib/api/token-store';
+import { revokePendingTokens } from '@/lib/api/token-store';
 import { connectedEvent, realtime } from '@/lib/realtime/realtime';
 import { getServices } from '@/lib/services';
 import { startListening } from '../listeners';
@@ -33,7 +33,7 @@ export function monitorConnectivity(): AppThunk<() => void> {
 
       const resumeConnection = () => {
         if (isOffline() || !realtime.isConnected()) realtime.reconnect();
-        revokeRetiredTokens().catch(getServices().reportError);
+        revokePendingTokens().catch(getServices().reportError);
       };
       const networkSubscription = addNetworkStateListener(({ isConnected }) => {
         if (isConnected) resumeConnection();

@@ -3,7 +3,12 @@ import type { Account } from '@eloba/contract/people';
 import { Image } from 'expo-image';
 import type { AppError } from '@/lib/api/app-error';
 import { httpClient, setAccessToken } from '@/lib/api/http-client';
-import { readToken, retireToken, revokeRetiredTokens, writeToken } from '@/lib/api/token-store';
+import {
+  readToken,
+  queueTokenRevocation,
+  revokePendingTokens,
+  writeToken,
+} from '@/lib/api/token-store';
 import { realtime } from '@/lib/realtime/realtime';
 import { getServices } from '@/lib/services';
 import { deleteAccountData } from '@/lib/storage/account-storage';
@@ -44,8 +49,8 @@ export function restoreSession(): AppThunk {
     if (token && user) dispatch(startSession({ token, user }));
     else dispatch(sessionEnded(null));
     // The iOS keychain keeps the token of an app that was deleted and installed again.
-    if (token && !user) await retireToken().catch(reportError);
-    revokeRetiredTokens().catch(reportError);
+    if (token && !user) await queueTokenRevocation().catch(reportError);
+    revokePendingTokens().catch(reportError);
   };
 }
 
@@ -68,7 +73,7 @@ export function endSession(reason: AppError | null = null): AppThunk {
     const cacheClosed = closeReadCache();
     dispatch(sessionEnded(reason));
 
-    await Promise.all([retireToken(), deleteRecord(accountRecord), cacheClosed]);
+    await Promise.all([queueTokenRevocation(), deleteRecord(accountRecord), cacheClosed]);
     dispatch(baseApi.util.resetApiState());
     await Promise.all([
       deleteAccountData(account.id),
@@ -76,7 +81,7 @@ export function endSession(reason: AppError | null = null): AppThunk {
       Image.clearMemoryCache(),
       getServices().clearVideoCache().catch(getServices().reportError),
     ]);
-    await revokeRetiredTokens();
+    await revokePendingTokens();
   };
 }
 

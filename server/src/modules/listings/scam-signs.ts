@@ -1,4 +1,5 @@
 import { SCAM_SIGN_TYPES, type ListingContent, type ScamSign } from '@eloba/contract/listings';
+import { truncateText } from '@eloba/contract/text';
 import { NEGATION_PATTERNS, SCAM_RULES } from './scam-rules';
 
 const MAX_EXCERPT_CODE_POINTS = 200;
@@ -42,7 +43,7 @@ export function findScamSigns({
   const rules = COMPILED_RULES.filter((rule) => kind === 'job' || !rule.isJobOnly);
   const signs = `${title}\n${description}`.split(SENTENCE_BOUNDARY).flatMap((sentence) => {
     const text = normalizeSentence(sentence);
-    const excerpt = [...sentence.trim()].slice(0, MAX_EXCERPT_CODE_POINTS).join('');
+    const excerpt = truncateText(sentence.trim(), MAX_EXCERPT_CODE_POINTS);
     return rules
       .filter(({ pattern, ignoresNegation }) =>
         [...text.matchAll(pattern)].some((match) => ignoresNegation || !isNegated(match)),

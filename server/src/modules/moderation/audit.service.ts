@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@eloba/contract/common';
 import type { AuditEntry } from '@eloba/contract/moderation';
+import { truncateText } from '@eloba/contract/text';
 import { desc, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../platform/context';
@@ -19,7 +20,7 @@ export async function recordAuditEntry(
   await transaction.db.insert(auditEntries).values({
     ...entry,
     moderatorId: moderator.id,
-    excerpt: [...excerpt].slice(0, MAX_EXCERPT_CODE_POINTS).join(''),
+    excerpt: truncateText(excerpt, MAX_EXCERPT_CODE_POINTS),
     createdAt: transaction.clock.now(),
   });
 }

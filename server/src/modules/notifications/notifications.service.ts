@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { type Language, LANGUAGES } from '@eloba/contract/common';
 import { type Notification, notificationNewEvent } from '@eloba/contract/notifications';
+import { truncateText } from '@eloba/contract/text';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { publishEvent } from '../../platform/realtime/publisher';
@@ -30,7 +31,7 @@ export function toNotification(
 }
 
 function truncateLiveText(text: string): string {
-  return [...text].slice(0, MAX_LIVE_TEXT_CODE_POINTS).join('');
+  return truncateText(text, MAX_LIVE_TEXT_CODE_POINTS);
 }
 
 /** Stores a notification and, on commit, delivers it to each recipient in their language. */

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@eloba/contract/durations';
 import type { Comment } from '@eloba/contract/posts';
+import { truncateText } from '@eloba/contract/text';
 import type { ServerContext } from '../../platform/context';
 import { sendNotification } from '../notifications/notifications.service';
 import { getUserSummary } from '../people/people.summary';
@@ -9,9 +10,8 @@ const MAX_INDIVIDUAL_NOTIFICATIONS = 5;
 const EXCERPT_CODE_POINTS = 120;
 
 export function getExcerpt(text: string): string {
-  const codePoints = [...text];
-  if (codePoints.length <= EXCERPT_CODE_POINTS) return text;
-  return `${codePoints.slice(0, EXCERPT_CODE_POINTS).join('')}…`;
+  const excerpt = truncateText(text, EXCERPT_CODE_POINTS);
+  return excerpt === text ? text : `${excerpt}…`;
 }
 
 /** True for 10, 25, 50, 100, 250, 500 and so on. */
