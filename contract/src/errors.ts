@@ -42,4 +42,6 @@ export interface ErrorBody {
   message: string;
   /** Field error codes by field path. */
   fields?: Record<string, string>;
+  /** The moderator's reason, when sign-in is refused with `account_banned`. */
+  banReason?: string;
 }

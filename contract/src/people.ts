@@ -9,6 +9,8 @@ import { createTextSchema } from './text';
 export const ROLES = ['member', 'moderator'] as const;
 export type Role = (typeof ROLES)[number];
 
+/** The server's page for deleting an account without signing in. */
+export const DELETION_PAGE_PATH = '/delete-account';
 export const MAX_BIO_LENGTH = 300;
 const MAX_SKILL_COUNT = 20;
 

@@ -1,3 +1,4 @@
+import { captureExternalUrl } from '../support/external-url';
 import { expect, test } from '../support/fixtures';
 import { completeOnboarding, requestCode, signIn } from '../support/sign-in';
 
@@ -22,6 +23,21 @@ test('a wrong code shows its reason, and the right one then works', async ({ ope
   await expect(page.getByRole('button', { name: 'Try again' })).toBeEnabled();
   await page.getByLabel('Six-digit code').fill(code);
   await expect(page.getByText('Choose your language')).toBeVisible();
+});
+
+test('a banned member who signs in gets the reason and a way to delete the account', async ({
+  openApp,
+  server,
+}) => {
+  const member = await server.createMember();
+  const moderator = await server.createMember({ role: 'moderator' });
+  await moderator.put(`/moderation/users/${member.id}/ban`, { reason: 'Repeated fraud.' });
+  const page = await openApp(null);
+  await signIn(page, server, member.address);
+  await expect(page.getByText('Repeated fraud.')).toBeVisible();
+  expect(await captureExternalUrl(page.getByRole('button', { name: 'Delete account' }))).toBe(
+    `${server.url}/delete-account?language=en`,
+  );
 });
 
 test('the language can be switched on the first screen', async ({ openApp }) => {

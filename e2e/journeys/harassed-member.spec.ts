@@ -53,6 +53,7 @@ test('a harassed member reports and blocks', async ({ openApp, server }) => {
     await tapButton(page, /^Comments/);
     await expectText(page, 'No comments yet');
     await submitDialog(page, 'Close');
+    await expect(page.getByRole('button', { name: 'Comments: 0' })).toBeVisible();
     await tapTab(page, 'More');
     await tapButton(page, 'View your profile');
     await expect(page.getByRole('button', { name: '0 followers' })).toBeVisible();

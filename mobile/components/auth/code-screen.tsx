@@ -17,6 +17,7 @@ import { codeFormSchema } from '@/schema/sign-in.schema';
 import { useCreateSessionMutation, useRequestCodeMutation } from '@/store/api/auth-api';
 import { useAppDispatch } from '@/store/hooks';
 import { signIn } from '@/store/thunks/session';
+import { BanDetails } from './ban-details';
 import { CodeInput } from './code-input';
 
 const RESEND_DELAY_SEC = 30;
@@ -76,6 +77,7 @@ export function CodeScreen() {
         ) : (
           <ErrorNotice error={submitError} />
         )}
+        {submitError?.banReason ? <BanDetails reason={submitError.banReason} /> : null}
         <Button
           label={t(submitError ? 'common.retry' : 'auth.verify')}
           isLoading={isSubmitting}

@@ -6,9 +6,8 @@ export type AppErrorCode =
   ErrorCode | 'network_error' | 'timeout' | 'permission_denied' | 'unexpected';
 
 /** The serialisable form of every failure in the app. */
-export interface AppError {
+export interface AppError extends Pick<ErrorBody, 'fields' | 'banReason'> {
   code: AppErrorCode;
-  fields?: Record<string, string>;
 }
 
 export class CodedError extends Error implements AppError {
@@ -40,7 +39,8 @@ export function toAppError(error: unknown): AppError {
     // A proxy or captive portal can answer in place of the API.
     return isAppError(response.data) ? toAppError(response.data) : { code: 'service_unavailable' };
   }
-  return isAppError(error) ? { code: error.code, fields: error.fields } : { code: 'unexpected' };
+  if (!isAppError(error)) return { code: 'unexpected' };
+  return { code: error.code, fields: error.fields, banReason: error.banReason };
 }
 
 /** True when the same request can succeed later; false for a refusal. */

@@ -1,6 +1,6 @@
 import type { Page } from '@eloba/contract/common';
 import type { Comment, CreateCommentInput } from '@eloba/contract/posts';
-import { adjustCommentCount } from '../thunks/posts';
+import { updateCommentCount } from '../thunks/posts';
 import { baseApi, CURSOR_PAGING } from './base-api';
 
 const commentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Comment'] }).injectEndpoints({
@@ -12,19 +12,28 @@ const commentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Comment'] }).injec
         params: { cursor },
       }),
       providesTags: ['Comment'],
+      // The post's commentCount can be outdated, and it includes blocked and banned members.
+      async onQueryStarted(postId, { dispatch, queryFulfilled }) {
+        const pages = (await queryFulfilled.catch(() => null))?.data.pages;
+        if (!pages || pages.at(-1)?.nextCursor) return;
+        const visibleCount = pages.flatMap((page) => page.items).length;
+        dispatch(updateCommentCount(postId, () => visibleCount));
+      },
     }),
     createComment: build.mutation<Comment, CreateCommentInput & { postId: string }>({
       query: ({ postId, ...data }) => ({ url: `/posts/${postId}/comments`, method: 'POST', data }),
       invalidatesTags: ['Comment'],
       async onQueryStarted({ postId }, { dispatch, queryFulfilled }) {
-        if (await queryFulfilled.catch(() => null)) dispatch(adjustCommentCount(postId, 1));
+        const result = await queryFulfilled.catch(() => null);
+        if (result) dispatch(updateCommentCount(postId, (count) => count + 1));
       },
     }),
     deleteComment: build.mutation<void, Comment>({
       query: ({ id }) => ({ url: `/comments/${id}`, method: 'DELETE' }),
       invalidatesTags: ['Comment'],
       async onQueryStarted({ postId }, { dispatch, queryFulfilled }) {
-        if (await queryFulfilled.catch(() => null)) dispatch(adjustCommentCount(postId, -1));
+        const result = await queryFulfilled.catch(() => null);
+        if (result) dispatch(updateCommentCount(postId, (count) => count - 1));
       },
     }),
   }),

@@ -16,9 +16,12 @@ function updateCachedPages(updateItems: (items: Post[]) => Post[]): AppThunk<voi
   };
 }
 
-export function adjustCommentCount(postId: string, change: 1 | -1): AppThunk<void> {
+export function updateCommentCount(
+  postId: string,
+  getCount: (count: number) => number,
+): AppThunk<void> {
   const adjustPost = (post: Post) =>
-    post.id === postId ? { ...post, commentCount: Math.max(0, post.commentCount + change) } : post;
+    post.id === postId ? { ...post, commentCount: Math.max(0, getCount(post.commentCount)) } : post;
   return (dispatch) => {
     dispatch(updateCachedPages((items) => items.map(adjustPost)));
     dispatch(postsApi.util.updateQueryData('getPost', postId, adjustPost));

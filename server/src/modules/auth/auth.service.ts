@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { CreateSessionInput, Session } from '@eloba/contract/auth';
+import type { ErrorBody } from '@eloba/contract/errors';
 import { and, eq, sql } from 'drizzle-orm';
 import { createBatcher } from '../../platform/batcher';
 import type { ServerContext } from '../../platform/context';
@@ -7,7 +8,7 @@ import { definePreparedQuery } from '../../platform/database';
 import { ApiError } from '../../platform/errors';
 import { disconnectSockets } from '../../platform/realtime/publisher';
 import type { Viewer } from '../../platform/viewer';
-import { findOrCreateAccount } from '../people/people.account';
+import { findOrCreateAccount, getBanStatus } from '../people/people.account';
 import { users } from '../people/people.tables';
 import { normalizeAddress } from './auth.address';
 import { isAddressBanned } from './auth.bans';
@@ -21,8 +22,18 @@ function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 
+class AccountBannedError extends ApiError {
+  constructor(private readonly banReason?: string | null) {
+    super('account_banned', 'The account is banned.');
+  }
+
+  override toBody(): ErrorBody {
+    return { ...super.toBody(), banReason: this.banReason ?? undefined };
+  }
+}
+
 export function assertNotBanned(user: { banned: boolean }): void {
-  if (user.banned) throw new ApiError('account_banned', 'The account is banned.');
+  if (user.banned) throw new AccountBannedError();
 }
 
 export async function issueToken(
@@ -45,7 +56,7 @@ export async function createSession(
   await consumeCode(context, 'signIn', address, input.code);
   assertNotBanned({ banned: await isAddressBanned(context, address) });
   const user = await findOrCreateAccount(context, address);
-  assertNotBanned(user);
+  if (user.banned) throw new AccountBannedError((await getBanStatus(context, user.id)).reason);
   return { token: await issueToken(context, user.id, input.deviceName), user };
 }
 

@@ -93,9 +93,9 @@ describe('sign-in', () => {
 
   it('tells a banned member why sign-in is refused', async () => {
     const member = await server.createMember();
-    await setUserBanned(server.context, member.id, true);
+    await setUserBanned(server.context, member.id, true, 'Spam.');
     const { body } = await submitCode(member.address, await requestCode(member.address));
-    expect(body.code).toBe('account_banned');
+    expect(body).toMatchObject({ code: 'account_banned', banReason: 'Spam.' });
   });
 });
 

@@ -1,5 +1,6 @@
 import { createSessionSchema } from '@eloba/contract/auth';
 import { type Language, languageSchema } from '@eloba/contract/common';
+import { DELETION_PAGE_PATH } from '@eloba/contract/people';
 import { createTextSchema } from '@eloba/contract/text';
 import type { FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -13,8 +14,6 @@ import { sendCode } from '../auth/auth.codes';
 import { DELETION_PAGE_TEXTS } from './deletion-page.texts';
 import { renderAddressForm, renderCodeForm, renderOutcome } from './deletion-page.views';
 import { deleteAccountWithCode } from './people.deletion';
-
-const PAGE_PATH = '/delete-account';
 
 const querystring = z.object({ language: languageSchema.optional() });
 /** The first form posts `address`, and the second adds `code`. */
@@ -31,7 +30,7 @@ function sendPage(reply: FastifyReply, language: Language, body: Html) {
 export function registerDeletionPageRoutes(app: HttpApp, context: ServerContext): void {
   const config = { access: 'public' } as const;
 
-  app.get(PAGE_PATH, { config, schema: { querystring } }, (request, reply) => {
+  app.get(DELETION_PAGE_PATH, { config, schema: { querystring } }, (request, reply) => {
     const language = request.query.language ?? getPageLanguage(request);
     return sendPage(reply, language, renderAddressForm(language));
   });
@@ -47,7 +46,7 @@ export function registerDeletionPageRoutes(app: HttpApp, context: ServerContext)
     scope
       .withTypeProvider<ZodTypeProvider>()
       .post(
-        PAGE_PATH,
+        DELETION_PAGE_PATH,
         { config, schema: { querystring, body: formSchema } },
         async (request, reply) => {
           const language = request.query.language ?? getPageLanguage(request);
