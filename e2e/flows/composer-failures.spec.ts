@@ -1,3 +1,4 @@
+import { PROCESSING_TIMEOUT_MS } from '@eloba/server/modules/media/media.cleanup';
 import { createPhoto, createVideo, skipsFfmpegTests } from '@eloba/server/test/media-files';
 import { listItemIds } from '@eloba/server/test/lists';
 import {
@@ -81,28 +82,49 @@ test('a 181 s video is refused', async ({ server, openApp }) => {
   await expect(page.getByText('A video can be at most 3 minutes long.')).toBeVisible();
 });
 
-for (const [stage, breakStorage, expectedMessage] of [
-  ['the upload', (storage) => breakMethod(storage.uploadStore, 'write'), 'on our side'],
-  ['processing', (storage) => breakMethod(storage, 'writeFile'), 'could not prepare the file'],
-]) {
-  test(`Retry publishes the draft after storage fails during ${stage}`, async ({
-    server,
-    openApp,
-  }) => {
-    const member = await server.createMember();
-    const page = await openApp(member, '/posts/new');
-    const restoreStorage = breakStorage(server.context.storage);
-    await addPhotos(page, [200]);
-    await page.getByLabel('Caption').fill('Kept');
-    await getButton(page, 'Post').tap();
-    await expect(page.getByText(expectedMessage)).toBeVisible();
-
-    restoreStorage();
-    await getButton(page, 'Retry').tap();
-    await waitForPublication(page);
-    expect((await member.get('/feed/following')).items).toMatchObject([{ caption: 'Kept' }]);
-  });
+async function submitPhoto(page, caption) {
+  await addPhotos(page, [200]);
+  await page.getByLabel('Caption').fill(caption);
+  await getButton(page, 'Post').tap();
 }
+
+async function retryPublication(page, member) {
+  await getButton(page, 'Retry').tap();
+  await waitForPublication(page);
+  return (await member.get('/feed/following')).items;
+}
+
+test('Retry publishes the draft after storage fails during the upload', async ({
+  server,
+  openApp,
+}) => {
+  const member = await server.createMember();
+  const page = await openApp(member, '/posts/new');
+  const restoreStorage = breakMethod(server.context.storage.uploadStore, 'write');
+  await submitPhoto(page, 'Kept');
+  await expect(page.getByText('on our side')).toBeVisible();
+
+  restoreStorage();
+  expect(await retryPublication(page, member)).toMatchObject([{ caption: 'Kept' }]);
+});
+
+test('Retry publishes the draft after storage fails for 15 minutes of processing', async ({
+  server,
+  openApp,
+}) => {
+  const member = await server.createMember();
+  const page = await openApp(member, '/posts/new');
+  const restoreStorage = breakMethod(server.context.storage, 'writeFile');
+  const creation = page.waitForResponse(`${server.url}/posts`);
+  await submitPhoto(page, 'Kept');
+  await creation;
+  server.clock.advance(PROCESSING_TIMEOUT_MS);
+  await server.runScheduledJob('media_fail_timed_out');
+  await expect(page.getByText('took too long')).toBeVisible();
+
+  restoreStorage();
+  expect(await retryPublication(page, member)).toMatchObject([{ caption: 'Kept' }]);
+});
 
 test("an upload resumes from the server's offset after a restart", async ({ server, openApp }) => {
   const page = await openApp(await server.createMember(), '/posts/new');
