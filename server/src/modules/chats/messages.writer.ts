@@ -17,7 +17,8 @@ import {
   storeMessage,
 } from './messages.store';
 
-const MAX_BATCH_SIZE = 256;
+// Small batches let PostgreSQL store one while this process delivers the previous one.
+const MAX_BATCH_SIZE = 48;
 
 async function attachMessageMedia(
   transaction: ServerContext,

@@ -23,6 +23,8 @@ const isLiveBeforeCursor = sql`status = 'live' and (created_at, id) <
 const isAuthorVisible = sql`(
   select ${buildVisibleUserFilter(viewerId)} from ${users} where ${users.id} = author_id)`;
 const followeeIds = sql`select followee_id from ${follows} where follower_id = ${viewerId}`;
+// IS TRUE makes this one hash lookup per post, and keeps the planner from turning it into a join.
+const isAuthorFollowed = sql`(author_id in (${followeeIds})) is true`;
 
 function limitToNewest(rowCount: number): SQL {
   return sql.raw(`order by created_at desc, id desc limit ${rowCount}`);
@@ -50,7 +52,7 @@ function selectPageIds(rowCount: number): SQL {
     with scanned as (
       select * from (
         select * from ${newestPublicPosts} as post
-        where author_id = any(array(${followeeIds}))
+        where ${isAuthorFollowed}
         order by created_at desc, id desc offset 0) as post
       where ${isAuthorVisible} ${limitToNewest(rowCount)}),
     active_followee as (
