@@ -112,12 +112,12 @@ for (const sample of readSamples()) {
     test(`${sample.name} becomes a playable sound`, async ({ server, openApp }) => {
       const member = await server.createMember();
       const page = await openApp(member, '/posts/new');
-      await page.getByRole('button', { name: 'Choose a sound' }).tap();
-      await getButton(page, 'Add a sound').tap();
-      await pickFiles(page, 'Choose a file', sample.filePath);
+      await page.getByRole('button', { name: 'Choose sound' }).tap();
+      await getButton(page, 'Add sound').tap();
+      await pickFiles(page, 'Choose file', sample.filePath);
       await getButton(page, 'Play Audio').waitFor();
       await getButton(page, 'Publish sound').tap();
-      await getButton(page, 'Remove the sound').waitFor();
+      await getButton(page, 'Remove sound').waitFor();
 
       const [{ audioUrl }] = (await member.get('/sounds')).items;
       const playedSec = await page.evaluate(async (url) => {

@@ -21,6 +21,6 @@ test('a new account sees the empty-state prompt and no posts until it joins a gr
   await expect(page.getByText('Follow people or join a city group', { exact: true })).toBeVisible();
   await expect(getActivePost(page)).toHaveCount(0);
 
-  await page.getByRole('button', { name: 'Join the Berlin group' }).tap();
+  await page.getByRole('button', { name: 'Join Berlin group' }).tap();
   await expect(getActivePost(page)).toContainText('Welcome to Berlin');
 });

@@ -12,7 +12,7 @@ test('three photos with a saved sound go live as a slideshow', async ({ server, 
 
   await getButton(page, 'New post').tap();
   await addPhotos(page, [200, 300, 400]);
-  await page.getByRole('button', { name: 'Choose a sound' }).tap();
+  await page.getByRole('button', { name: 'Choose sound' }).tap();
   await page.getByRole('tab', { name: 'Saved' }).tap();
   await page.getByText(sound.title).tap();
   await publishDraft(page);

@@ -16,5 +16,5 @@ test('the disc leads to the Composer with its sound set', async ({ server, openA
 
   await expect(page.getByRole('heading', { name: 'New post' })).toBeVisible();
   await expect(getButton(page, `${sound.title} ${sound.artist}`)).toBeVisible();
-  await expect(getButton(page, 'Remove the sound')).toBeVisible();
+  await expect(getButton(page, 'Remove sound')).toBeVisible();
 });

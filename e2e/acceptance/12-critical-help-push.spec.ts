@@ -33,7 +33,7 @@ test("a critical request is pushed to the city's members, and the push opens it"
   await authorPage.getByLabel('What do you need?').fill(REQUEST_TEXT);
   await authorPage.getByRole('radio', { name: 'Critical' }).tap();
   await authorPage.getByRole('radio', { name: 'Medical' }).tap();
-  await authorPage.getByRole('button', { name: 'Send the request' }).tap();
+  await authorPage.getByRole('button', { name: 'Send request' }).tap();
   await authorPage.getByRole('heading', { name: 'Your request' }).waitFor();
 
   await expect(getPush(neighbourPage)).toContainText('Urgent help needed in Berlin');

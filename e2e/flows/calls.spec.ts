@@ -102,7 +102,7 @@ test('after a declined call, one tap starts a voice note', async ({ openApp, ser
   const [caller, callee] = await openCallDevices({ openApp, server });
   await caller.getByRole('button', { name: 'Voice call' }).tap();
   await callee.getByRole('button', { name: 'Decline' }).tap();
-  await caller.getByRole('button', { name: 'Send a voice note' }).tap();
+  await caller.getByRole('button', { name: 'Send voice note' }).tap();
   await expect.poll(() => listLiveTrackKinds(caller)).toEqual(['audio']);
   await expect(caller.getByRole('button', { name: 'Send', exact: true })).toBeVisible();
 });

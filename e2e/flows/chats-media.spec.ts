@@ -18,16 +18,16 @@ test('a queued photo survives a restart, is sent and opens full screen', async (
   const { member, threadId } = await createThread(server);
   const page = await openApp(member, `/chats/${threadId}`);
   await page.route('**/media', (route) => route.abort());
-  await page.getByRole('button', { name: 'Add a photo' }).tap();
+  await page.getByRole('button', { name: 'Add photo' }).tap();
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from the gallery' }).tap();
+  await page.getByRole('button', { name: 'Choose from gallery' }).tap();
   const photo = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await createPhoto() };
   await (await fileChooser).setFiles(photo);
   await expect(getDeliveryIcons(page, 'Pending')).toBeVisible();
 
   await page.reload();
   await page.unroute('**/media');
-  await page.getByRole('button', { name: 'Open the photo' }).tap();
+  await page.getByRole('button', { name: 'Open photo' }).tap();
   await expect(page.locator('img[src*="image.webp"]')).toHaveJSProperty('naturalWidth', 400);
 });
 
@@ -37,13 +37,13 @@ test.describe('voice notes', () => {
   test('a cancelled recording is dropped and the next one is sent', async ({ server, openApp }) => {
     const { member, threadId } = await createThread(server);
     const page = await openApp(member, `/chats/${threadId}`, { permissions: ['microphone'] });
-    for (const name of ['Discard the recording', 'Send']) {
-      await page.getByRole('button', { name: 'Record a voice note' }).tap();
+    for (const name of ['Discard recording', 'Send']) {
+      await page.getByRole('button', { name: 'Record voice note' }).tap();
       await expect(page.getByRole('timer')).toContainText(/0:(?!00)/);
       await page.getByRole('button', { name, exact: true }).tap();
     }
     await expect(getDeliveryIcons(page, 'Sent')).toHaveCount(1);
-    await expect(page.getByRole('button', { name: 'Play the voice note' })).toHaveCount(1);
+    await expect(page.getByRole('button', { name: 'Play voice note' })).toHaveCount(1);
   });
 
   test('a five-second note shows 0:05 and plays from a tapped position', async ({

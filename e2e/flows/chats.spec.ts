@@ -75,14 +75,14 @@ test('a group is created, and a removed member loses it at once', async ({ serve
   await adminPage.getByRole('checkbox', { name: 'Rəşad' }).tap();
   await tapButton(adminPage, 'Continue (1)');
   await adminPage.getByLabel('Group name').fill('Futbol');
-  await tapButton(adminPage, 'Create the group');
+  await tapButton(adminPage, 'Create group');
   await tapButton(memberPage, /Futbol/);
   await sendText(adminPage, 'Sabah oynayırıq');
   await expect(getMessageLog(memberPage).getByText('Sabah oynayırıq')).toBeVisible();
 
   await tapButton(adminPage, /Futbol/);
   await tapButton(adminPage, 'More actions: Rəşad');
-  await tapButton(adminPage, 'Remove from the group');
+  await tapButton(adminPage, 'Remove from group');
   await tapButton(adminPage, 'Remove');
   await expect(memberPage.getByText('You are not in this chat.')).toBeVisible();
   await expect(memberPage.getByText('Sabah oynayırıq')).toHaveCount(0);
@@ -118,7 +118,7 @@ test('a thread of 10,000 messages opens at its end and pages back', async ({ ser
   expect(await log.getByText(/^Message \d+$/).count()).toBeLessThan(60);
 
   await sendMessage(rashad, threadId, 'Newest');
-  await tapButton(page, 'Go to the newest message');
+  await tapButton(page, 'Go to newest message');
   await expect(log.getByText('Newest')).toBeInViewport();
 });
 
@@ -129,14 +129,14 @@ test('a thread opens at its first unread message', async ({ server, openApp }) =
   const log = getMessageLog(page);
   await tapButton(page, /^Rəşad/);
   await expect(log.getByText(/^Message 1\b/)).toBeInViewport();
-  await tapButton(page, 'Go to the newest message');
+  await tapButton(page, 'Go to newest message');
   await expect(log.getByText('Message 40')).toBeInViewport();
 
   await tapButton(page, 'Back');
   await log.waitFor({ state: 'detached' });
   for (let index = 1; index <= 40; index++) await sendMessage(rashad, threadId, `Unread ${index}.`);
   await tapButton(page, /Unread 40/);
-  await expect(page.getByRole('button', { name: 'Go to the newest message' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Go to newest message' })).toBeVisible();
   await expect(log.getByText('New messages')).toBeInViewport();
   await expect(log.getByText('Unread 1.')).toBeInViewport();
 });

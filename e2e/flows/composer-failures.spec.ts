@@ -65,7 +65,7 @@ test('a text file named .jpg is pointed out, and can be removed', async ({ serve
     'This file is damaged',
   );
 
-  await getButton(page, 'Edit the post').tap();
+  await getButton(page, 'Edit post').tap();
   await getButton(page, 'Remove photo 2').tap();
   await publishDraft(page);
   expect(await listItemIds(member, '/feed/following')).toHaveLength(1);
@@ -89,12 +89,12 @@ async function submitPhoto(page, caption) {
 }
 
 async function retryPublication(page, member) {
-  await getButton(page, 'Retry').tap();
+  await getButton(page, 'Try again').tap();
   await waitForPublication(page);
   return (await member.get('/feed/following')).items;
 }
 
-test('Retry publishes the draft after storage fails during the upload', async ({
+test('"Try again" publishes the draft after storage fails during the upload', async ({
   server,
   openApp,
 }) => {
@@ -108,7 +108,7 @@ test('Retry publishes the draft after storage fails during the upload', async ({
   expect(await retryPublication(page, member)).toMatchObject([{ caption: 'Kept' }]);
 });
 
-test('Retry publishes the draft after storage fails for 15 minutes of processing', async ({
+test('"Try again" publishes the draft after storage fails for 15 minutes of processing', async ({
   server,
   openApp,
 }) => {

@@ -65,7 +65,7 @@ test('the camera adds photos to the draft', async ({ server, openApp }) => {
   // In a browser, expo-camera reports that it is ready before its first frame.
   await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0.2);
   for (const expectedCount of ['1', '2']) {
-    await getButton(page, 'Take a photo').tap();
+    await getButton(page, 'Take photo').tap();
     await expect(getButton(page, 'Done')).toContainText(expectedCount);
   }
   await getButton(page, 'Done').tap();

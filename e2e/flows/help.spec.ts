@@ -9,7 +9,7 @@ const LOCATED_DEVICE = {
 
 async function sendRequest(page) {
   await page.getByLabel('What do you need?').fill('I need a bed for tonight.');
-  await page.getByRole('button', { name: 'Send the request' }).tap();
+  await page.getByRole('button', { name: 'Send request' }).tap();
 }
 
 test('no coordinates leave a device with location access by default', async ({
@@ -78,11 +78,11 @@ test('an author edits and then resolves a request', async ({ openApp, server }) 
   await createHelpRequest(author);
   const page = await openApp(author, '/help');
   await page.getByRole('button', { name: 'interpreter' }).tap();
-  await page.getByRole('button', { name: 'Edit the request' }).tap();
+  await page.getByRole('button', { name: 'Edit request' }).tap();
   await page.getByLabel('What do you need?').fill('Now I only need a lift home.');
   await page.getByRole('button', { name: 'Save' }).tap();
   await page.getByRole('button', { name: 'Resolve' }).tap();
-  await page.getByRole('button', { name: 'Close the request' }).tap();
+  await page.getByRole('button', { name: 'Close request' }).tap();
   await expect(page.getByText('Resolved', { exact: true })).toBeVisible();
   await expect(page.getByText('a lift home').last()).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).tap();

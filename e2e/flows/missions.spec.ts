@@ -20,14 +20,14 @@ test('the emergency card works on a first launch, signed out and with the server
   expect(await captureExternalUrl(getButton('Call +90'))).toBe('tel:+902123258042');
   expect(await captureExternalUrl(getButton('Directions'))).toBe('geo:0,0?q=41.085783,29.02654');
 
-  await getButton('Add a trusted contact').tap();
+  await getButton('Add trusted contact').tap();
   await page.getByLabel('Name').fill('Ana');
   await page.getByLabel('Phone').fill('0049 30 23125-017');
   await getButton('Save').tap();
   await page.getByText('+493023125017').waitFor();
   await page.reload();
   await page.getByText('My coordinates').waitFor();
-  const smsUrl = decodeURIComponent(await captureExternalUrl(getButton('Open as a text message')));
+  const smsUrl = decodeURIComponent(await captureExternalUrl(getButton('Open as text message')));
   expect(smsUrl).toMatch(/^sms:\+493023125017\?body=I need help.*Türkiye.*41\.03000, 28\.98000$/);
 });
 
@@ -65,7 +65,7 @@ test("a moderator's correction reaches the emergency card and stays there offlin
 test('a moderator adds and deletes a mission', async ({ openApp, server }) => {
   const page = await openApp(await server.createMember({ role: 'moderator' }), '/admin/missions');
   await page.getByLabel('Country or city').fill('Munich');
-  await page.getByRole('button', { name: 'Add a mission' }).tap();
+  await page.getByRole('button', { name: 'Add mission' }).tap();
   await page.getByRole('button', { name: 'Country: Choose' }).tap();
   await page.getByLabel('Search countries').fill('Germany');
   await page.getByRole('radio', { name: 'Germany' }).tap();
@@ -75,7 +75,7 @@ test('a moderator adds and deletes a mission', async ({ openApp, server }) => {
   await page.getByLabel('Longitude').fill('11.58');
   await page.getByRole('button', { name: 'Save' }).tap();
   await expect(page.getByText('Munich · Consulate')).toBeVisible();
-  await page.getByRole('button', { name: 'Delete the mission' }).tap();
+  await page.getByRole('button', { name: 'Delete mission' }).tap();
   await page.getByRole('button', { name: 'Delete', exact: true }).tap();
   await expect(page.getByText('Nothing found')).toBeVisible();
 });

@@ -10,13 +10,13 @@ test('a profile draft with a photo and a CV survives a restart and is saved', as
 }) => {
   const member = await server.createMember();
   const page = await openApp(member, '/people/edit');
-  await pickFiles(page, 'Choose a photo', {
+  await pickFiles(page, 'Choose photo', {
     name: 'me.jpg',
     mimeType: 'image/jpeg',
     buffer: await createPhoto(),
   });
-  await page.getByLabel('Remove the photo').waitFor();
-  await pickFiles(page, 'Upload a PDF instead', {
+  await page.getByLabel('Remove photo').waitFor();
+  await pickFiles(page, 'Upload PDF instead', {
     name: 'cv.pdf',
     mimeType: 'application/pdf',
     buffer: await createPdf(),

@@ -16,7 +16,7 @@ test('the trim point is heard and posted', async ({ server, openApp }) => {
     };
   });
   await addPhotos(page, [200]);
-  await page.getByRole('button', { name: 'Choose a sound' }).tap();
+  await page.getByRole('button', { name: 'Choose sound' }).tap();
   await page.getByLabel('Search sounds').fill('хазар');
   await expect(page.getByRole('tab', { name: 'Trending' })).toBeHidden();
   await page.getByText('Xəzər küləyi').tap();
@@ -32,8 +32,8 @@ test('a member records a sound for a post', async ({ server, openApp }) => {
   test.skip(skipsFfmpegTests, 'Needs ffmpeg.');
   const member = await server.createMember();
   const page = await openApp(member, '/posts/new', { permissions: ['microphone'] });
-  await page.getByRole('button', { name: 'Choose a sound' }).tap();
-  await getButton(page, 'Add a sound').tap();
+  await page.getByRole('button', { name: 'Choose sound' }).tap();
+  await getButton(page, 'Add sound').tap();
   await getButton(page, 'Record').tap();
   await page.getByRole('button', { name: /Stop recording · (?!0:00)/ }).tap();
   await page.getByLabel('Title').fill('Layla');
@@ -46,10 +46,10 @@ test('a member records a sound for a post', async ({ server, openApp }) => {
 test('a moderator adds and withdraws licensed music', async ({ server, openApp }) => {
   test.skip(skipsFfmpegTests, 'Needs ffmpeg.');
   const page = await openApp(await server.createMember({ role: 'moderator' }), '/admin/sounds');
-  await getButton(page, 'Add a track').tap();
+  await getButton(page, 'Add track').tap();
   await pickFiles(
     page,
-    'Choose a file',
+    'Choose file',
     toPickedFile(await createAudio(), 'Sarı gəlin.mp3', 'audio/mpeg'),
   );
   await page.getByLabel('Artist').fill('Buta Trio');

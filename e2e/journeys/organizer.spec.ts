@@ -61,9 +61,9 @@ test('an organiser runs a full meetup', async ({ openApp, server }) => {
 
   await test.step('calls it off, and the notification opens the event', async () => {
     await tapButton(page, 'More actions');
-    await tapButton(page, 'Call off the event');
+    await tapButton(page, 'Call off event');
     await expectText(page, 'Call off this event?');
-    await submitDialog(page, 'Call off the event');
+    await submitDialog(page, 'Call off event');
     await tapTab(guestPage, 'Feed');
     await tapButton(guestPage, /^Notifications/);
     await tapButton(guestPage, /^Unread, .*cancelled/i);

@@ -31,7 +31,7 @@ test('a restaurant owner hires a cook and offers a room', async ({ openApp, serv
     await tapButton(cookPage, 'Pastry cook');
     await tapButton(cookPage, 'Apply');
     await cookPage.getByLabel('Note').fill('I can start on Monday.');
-    await tapButton(cookPage, 'Add a CV to your profile');
+    await tapButton(cookPage, 'Add CV to your profile');
     await cookPage.getByLabel('Skills').fill('Pakhlava');
     await cookPage.getByLabel('CV link').fill('example.com/cv');
     await tapButton(cookPage, /^Save$/);

@@ -20,7 +20,7 @@ test('a member asks for urgent help and gets it', async ({ openApp, server }) =>
       await page.getByRole('radio', { name }).tap();
     }
     await page.getByRole('textbox', { name: 'Contact details' }).fill(PHONE_NUMBER);
-    await tapButton(page, 'Send the request');
+    await tapButton(page, 'Send request');
     await expectText(page, 'No offers of help');
   });
 
@@ -39,7 +39,7 @@ test('a member asks for urgent help and gets it', async ({ openApp, server }) =>
     await expect(getMessageLog(page).getByText('in 20 minutes')).toBeVisible();
     await tapButton(page, 'Back');
     await tapButton(page, 'Resolve');
-    await submitDialog(page, 'Close the request');
+    await submitDialog(page, 'Close request');
     await expectText(helperPage, 'This request is closed');
     await expect(helperPage.getByText(PHONE_NUMBER)).toHaveCount(0);
     await tapButton(page, 'Back');

@@ -32,7 +32,7 @@ export async function addPhotos(page: Page, widths: number[]) {
 
 export async function addVideo(page: Page, video: Buffer) {
   await pickFiles(page, 'Video', toPickedFile(video, 'clip.mp4', 'video/mp4'));
-  await getButton(page, 'Remove the video').waitFor();
+  await getButton(page, 'Remove video').waitFor();
 }
 
 /** The upload screen opens the feed by itself only when the post is live. */

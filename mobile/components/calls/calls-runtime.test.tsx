@@ -198,7 +198,7 @@ describe('a connected call', () => {
     await app.setLinkState('failed');
     await advanceTime(30_000);
     expect(app.listSent('call:end')).toMatchObject([{ hasFailed: true }]);
-    await pressControl('Send a voice note');
+    await pressControl('Send voice note');
     expect(router.navigate).toHaveBeenCalledWith(
       expect.stringContaining('/chats/thread?voiceNote'),
     );
