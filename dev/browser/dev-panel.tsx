@@ -1,9 +1,11 @@
 import './dev-panel.css';
 import { useEffect, useState } from 'react';
 import { AppRegistry } from 'react-native';
+import { getFontScale, setFontScale } from './font-scale';
 import { installOfflineSwitch, setOffline } from './offline-switch';
 
 const REFRESH_INTERVAL_MS = 1000;
+const LARGE_FONT_SCALE = 2;
 const wideWindow = window.matchMedia('(min-width: 760px)');
 
 interface PanelData {
@@ -37,6 +39,14 @@ function DevPanel({ apiUrl }: { apiUrl: string }) {
       <p>Each browser tab is its own device. Click a value to copy it.</p>
       <label>
         <input type="checkbox" onChange={(event) => setOffline(event.target.checked)} /> Offline
+      </label>
+      <label>
+        <input
+          type="checkbox"
+          defaultChecked={getFontScale() > 1}
+          onChange={(event) => setFontScale(event.target.checked ? LARGE_FONT_SCALE : 1)}
+        />
+        Large text
       </label>
       <h2>Test accounts</h2>
       {data?.accounts.map(({ address, city, role }) => (

@@ -3,6 +3,7 @@ import { mountApp } from '@/components/app/mount-app';
 import { createBrowserServices } from './browser-services';
 import { enableCameraRecording } from './camera-recording';
 import { mountDevPanel } from './dev-panel';
+import { enableFontScale } from './font-scale';
 import { fixMediaQuirks } from './media-quirks';
 import { enableScopedThemes } from './scoped-themes';
 
@@ -16,4 +17,5 @@ enableScopedThemes();
 enableCameraRecording();
 fixMediaQuirks();
 mountDevPanel(apiUrl);
+enableFontScale();
 mountApp(createBrowserServices(apiUrl));

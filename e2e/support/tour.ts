@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { createInstance } from 'i18next';
+import { listSeriousViolations } from './accessibility';
 import { test as baseTest, expect } from './fixtures';
 import { listLayoutDefects } from './layout-defects';
 import { REPOSITORY_ROOT, SCREENSHOT_DIRECTORY } from './paths';
@@ -31,15 +31,6 @@ function createTranslator(language: string) {
   });
 }
 
-async function listSeriousViolations(page: Page): Promise<string[]> {
-  // A phone's scroll views need no keyboard focus.
-  const axe = new AxeBuilder({ page }).setLegacyMode().disableRules('scrollable-region-focusable');
-  const { violations } = await axe.analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
-}
-
 interface TourFixtures {
   /** Translates a key into the language of this run. */
   t(key: string, values?: object): string;
@@ -55,9 +46,11 @@ export const test = baseTest.extend<TourFixtures>({
   async captureScreen({ language }, provide) {
     const variants = TOUR_VARIANTS.filter((variant) => variant.language === language);
     await provide(async (page, name) => {
-      for (const { name: variantName, colorScheme, viewport } of variants) {
+      for (const { name: variantName, colorScheme, viewport, fontScale } of variants) {
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize(viewport);
+        // The server's own web pages have no font scale.
+        await page.evaluate((scale) => window.setFontScale?.(scale), fontScale);
         await page.waitForTimeout(ANIMATION_MS);
         await page.screenshot({
           path: path.join(SCREENSHOT_DIRECTORY, variantName, `${name}.png`),
