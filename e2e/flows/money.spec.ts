@@ -10,9 +10,11 @@ async function openSampleMoney(openApp, server) {
 
 test('the base currency is remembered', async ({ openApp, server }) => {
   const page = await openSampleMoney(openApp, server);
-  await page.getByRole('radio', { name: 'EUR' }).tap();
+  const lastCurrencyChip = page.getByRole('radio', { name: 'RUB' });
+  await lastCurrencyChip.tap();
   await page.reload();
-  await expect(page.getByText('1 EUR BUYS')).toBeVisible();
+  await expect(page.getByText('1 RUB BUYS')).toBeVisible();
+  await expect(lastCurrencyChip).toBeInViewport({ ratio: 1 });
 });
 
 test('the chart shows the value under the finger', async ({ openApp, server }) => {

@@ -1,4 +1,5 @@
-import { tapButton } from '../support/controls';
+import { createListing } from '@eloba/server/test/listings';
+import { submitDialog, tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 for (const reducedMotion of ['no-preference', 'reduce'] as const) {
@@ -19,3 +20,14 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
     await expect(option).toBeInViewport();
   });
 }
+
+test('a report keeps its text when its sheet is closed', async ({ openApp, server }) => {
+  const { id } = await createListing(await server.createMember());
+  const page = await openApp(await server.createMember(), `/listings/${id}`);
+  await tapButton(page, 'Report');
+  await page.getByLabel('Details').fill('The photos are stolen.');
+  await submitDialog(page, 'Close');
+
+  await tapButton(page, 'Report');
+  await expect(page.getByLabel('Details')).toHaveValue('The photos are stolen.');
+});

@@ -1,3 +1,5 @@
+import { showErrorToast } from './toast';
+
 interface Confirmation {
   title: string;
   message?: string;
@@ -16,4 +18,12 @@ export function setConfirmationPresenter(present: typeof showConfirmation): void
 /** Asks a yes-or-no question in a dialog and resolves with the answer. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   return new Promise((resolve) => showConfirmation?.({ ...confirmation, resolve }));
+}
+
+/** Runs `action` if the member confirms it, and shows its failure in a toast. */
+export async function runConfirmedAction(
+  confirmation: Confirmation,
+  action: () => Promise<unknown>,
+): Promise<void> {
+  if (await requestConfirmation(confirmation)) await action().catch(showErrorToast);
 }

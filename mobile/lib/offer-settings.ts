@@ -1,10 +1,9 @@
-import { requestConfirmation } from './confirmation';
+import { runConfirmedAction } from './confirmation';
 import { i18n } from './i18n';
 import { getServices } from './services';
 
 /** Explains a denied permission in a dialog whose button opens the device's settings. */
-export async function offerSettings(text: { title: string; message: string }): Promise<void> {
+export function offerSettings(text: { title: string; message: string }): Promise<void> {
   const confirmLabel = i18n.t('common.openSettings');
-  const isConfirmed = await requestConfirmation({ ...text, confirmLabel });
-  if (isConfirmed) await getServices().openSettings();
+  return runConfirmedAction({ ...text, confirmLabel }, getServices().openSettings);
 }

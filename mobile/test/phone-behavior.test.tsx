@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 import { readToken, writeToken } from '@/lib/api/token-store';
+import { requestConfirmation } from '@/lib/confirmation';
 import { renderApp, settleApp } from './app-harness';
 
 async function pressButton(name: string | RegExp) {
@@ -71,6 +72,14 @@ describe('a confirmation', () => {
     await pressButton('Sign out');
 
     expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('is declined when another one replaces it', async () => {
+    const handleAnswer = jest.fn();
+    act(() => void requestConfirmation({ title: 'First', confirmLabel: 'OK' }).then(handleAnswer));
+    await act(async () => void requestConfirmation({ title: 'Second', confirmLabel: 'OK' }));
+
+    expect(handleAnswer).toHaveBeenCalledWith(false);
   });
 });
 

@@ -7,7 +7,7 @@ import { GUTTER } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/common/use-bottom-inset';
 import { OfflineBanner } from './offline-banner';
 
-interface ScreenProps extends Partial<HeaderProps> {
+interface ScreenProps extends HeaderProps {
   /** Replaces the standard header. */
   header?: ReactNode;
   /** Pads the children and scrolls them, keeping the focused field above the keyboard. */

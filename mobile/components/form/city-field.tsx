@@ -1,8 +1,7 @@
 import type { City } from '@eloba/contract/cities';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { CityPicker } from '@/components/common/city-picker';
-import { Sheet } from '@/components/ui/sheet';
+import { CitySheet } from '@/components/common/city-sheet';
 import { usePreference } from '@/hooks/common/use-preference';
 import { type FormFieldProps, PickerField } from './field';
 
@@ -17,11 +16,6 @@ export function CityField<Values extends FieldValues>({
   const [isOpen, setIsOpen] = useState(false);
   const city: City | null | undefined = field.value;
 
-  function selectCity(selectedCity: City) {
-    field.onChange(selectedCity);
-    setIsOpen(false);
-  }
-
   return (
     <>
       <PickerField
@@ -31,9 +25,13 @@ export function CityField<Values extends FieldValues>({
         error={fieldState.error}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={labelProps.label} height="86%" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <CityPicker selectedId={city?.id} onSelect={selectCity} />
-      </Sheet>
+      <CitySheet
+        title={labelProps.label}
+        selectedId={city?.id}
+        onSelect={field.onChange}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { ChoiceCard } from '@/components/ui/choice-card';
+import { OptionSheet } from '@/components/ui/option-sheet';
 import type { Option } from '@/components/ui/options';
-import { Sheet } from '@/components/ui/sheet';
 import { type FormFieldProps, PickerField } from './field';
 
 /** Like `ChoiceField`, for options that are too many or too long for chips. */
@@ -25,20 +24,14 @@ export function SelectField<Values extends FieldValues>({
         error={fieldState.error}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={labelProps.label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        {options.map((option) => (
-          <ChoiceCard
-            key={option.label}
-            title={option.label}
-            icon={option.icon}
-            isSelected={option === selectedOption}
-            onPress={() => {
-              field.onChange(option.value);
-              setIsOpen(false);
-            }}
-          />
-        ))}
-      </Sheet>
+      <OptionSheet
+        title={labelProps.label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -1,18 +1,17 @@
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
 
-interface SubmitButtonProps {
-  label: string;
+interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'variant'> {
   /** The result of `useZodForm`. */
   formState: { submit(): void; submitError: unknown; isSubmitting: boolean };
 }
 
 /** A form's main button, under the reason of its last failed submission. */
-export function SubmitButton({ label, formState }: SubmitButtonProps) {
+export function SubmitButton({ formState, ...buttonProps }: SubmitButtonProps) {
   return (
     <>
       <ErrorNotice error={formState.submitError} />
-      <Button label={label} isLoading={formState.isSubmitting} onPress={formState.submit} />
+      <Button {...buttonProps} isLoading={formState.isSubmitting} onPress={formState.submit} />
     </>
   );
 }

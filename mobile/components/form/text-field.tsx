@@ -1,6 +1,7 @@
 import { countCharacters } from '@eloba/contract/text';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Input, type InputProps } from '@/components/ui/input';
+import { translateFieldError } from '@/lib/api/app-error';
 import { Field, type FormFieldProps } from './field';
 
 export interface TextFieldProps<Values extends FieldValues>
@@ -32,6 +33,7 @@ export function TextField<Values extends FieldValues>({
       <Input
         ref={field.ref}
         label={label}
+        accessibilityHint={fieldState.error ? translateFieldError(fieldState.error.message) : hint}
         value={text}
         onChangeText={field.onChange}
         onBlur={field.onBlur}

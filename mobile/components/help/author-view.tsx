@@ -31,9 +31,8 @@ function OfferRow({ offer: { helper, threadId, createdAt } }: { offer: HelpOffer
 export function AuthorView({ request }: { request: HelpRequest }) {
   const { t } = useTranslation();
   const offersQuery = useListHelpOffersInfiniteQuery(request.id);
-  const { renewRequest, resolveRequest, deleteRequest, isRenewing, isResolving } = useAuthorActions(
-    request.id,
-  );
+  const { renewRequest, resolveRequest, deleteRequest, isRenewing, isResolving, isDeleting } =
+    useAuthorActions(request.id);
   const isOpen = request.status === 'open';
 
   const headerActions = (
@@ -45,7 +44,12 @@ export function AuthorView({ request }: { request: HelpRequest }) {
           onPress={() => router.push(`/help/${request.id}/edit`)}
         />
       )}
-      <IconButton icon="trash-outline" label={t('help.delete')} onPress={deleteRequest} />
+      <IconButton
+        icon="trash-outline"
+        label={t('help.delete')}
+        isDisabled={isDeleting}
+        onPress={deleteRequest}
+      />
     </>
   );
   const footer = request.status !== 'resolved' && (

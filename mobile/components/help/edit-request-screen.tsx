@@ -1,32 +1,31 @@
 import type { HelpRequest } from '@eloba/contract/help';
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
 import { SubmitButton } from '@/components/form/submit-button';
-import { useFormDraft } from '@/hooks/common/use-form-draft';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { buildRequestInput, toFormValues } from '@/lib/help/form-values';
 import { navigateBack } from '@/lib/navigation';
-import { helpFormSchema, type HelpFormValues } from '@/schema/help-request.schema';
+import { helpFormSchema } from '@/schema/help-request.schema';
 import { useGetHelpRequestQuery, useUpdateHelpRequestMutation } from '@/store/api/help-api';
 import { RequestFields } from './request-fields';
 
 function RequestEditor({ request }: { request: HelpRequest }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [updateRequest] = useUpdateHelpRequestMutation();
-  const { form, control, ...formState } = useZodForm(
-    helpFormSchema,
-    toFormValues(request),
-    saveRequest,
-  );
-  const { deleteDraft } = useFormDraft(form, { key: `help/${request.id}` });
-
-  async function saveRequest(values: HelpFormValues): Promise<void> {
-    await updateRequest({ id: request.id, ...(await buildRequestInput(values, request)) }).unwrap();
-    await deleteDraft();
-    navigateBack();
-  }
+  const { control, ...formState } = useDraftForm({
+    schema: helpFormSchema,
+    defaultValues: toFormValues(request),
+    draft: { key: `help/${request.id}` },
+    onSubmit: async (values) =>
+      updateRequest({ id: request.id, ...(await buildRequestInput(values, request)) }).unwrap(),
+    onSuccess() {
+      // The member can leave the editor during a slow request.
+      if (navigation.isFocused()) navigateBack();
+    },
+  });
 
   const footer = <SubmitButton label={t('common.save')} formState={formState} />;
   return (

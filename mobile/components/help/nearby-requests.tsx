@@ -2,11 +2,10 @@ import type { City } from '@eloba/contract/cities';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CityPicker } from '@/components/common/city-picker';
+import { CitySheet } from '@/components/common/city-sheet';
 import { PagedList } from '@/components/common/paged-list';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
-import { Sheet } from '@/components/ui/sheet';
 import { usePosition } from '@/hooks/common/use-position';
 import { usePreference } from '@/hooks/common/use-preference';
 import type { SearchOrigin } from '@/lib/help/format-location';
@@ -38,11 +37,6 @@ export function NearbyRequests({ homeCity, showsMap }: { homeCity: City; showsMa
   const { position, isLocating, requestPosition } = usePosition();
   const Content = showsMap ? RequestMap : RequestList;
 
-  function selectCity(selectedCity: City) {
-    setCity(selectedCity);
-    setIsPickerOpen(false);
-  }
-
   return (
     <>
       <View className="flex-row items-center justify-between gap-2 px-gutter pb-1">
@@ -63,14 +57,13 @@ export function NearbyRequests({ homeCity, showsMap }: { homeCity: City; showsMa
         />
       </View>
       <Content key={city.id} origin={{ city, position }} />
-      <Sheet
+      <CitySheet
         title={t('common.city')}
-        height="86%"
+        selectedId={city.id}
+        onSelect={setCity}
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-      >
-        <CityPicker selectedId={city.id} onSelect={selectCity} />
-      </Sheet>
+      />
     </>
   );
 }

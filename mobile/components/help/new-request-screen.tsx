@@ -3,15 +3,14 @@ import { router, useNavigation } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/screen';
+import { SubmitButton } from '@/components/form/submit-button';
 import { EmergencyCallCard } from '@/components/missions/emergency-call-card';
-import { Button } from '@/components/ui/button';
 import { useAccount } from '@/hooks/common/use-account';
-import { useFormDraft } from '@/hooks/common/use-form-draft';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { buildRequestInput } from '@/lib/help/form-values';
-import { getServices } from '@/lib/services';
 import { helpFormSchema, type HelpFormValues } from '@/schema/help-request.schema';
 import { useAppDispatch } from '@/store/hooks';
+import type { UnsentHelpRequest } from '@/store/slices/help-outbox';
 import { queueHelpRequest, sendUnsentRequest } from '@/store/thunks/help-outbox';
 import { RequestFields } from './request-fields';
 
@@ -29,19 +28,23 @@ export function NewRequestScreen() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const homeCity = useAccount().homeCity ?? undefined;
-  const { form, control, submit, isSubmitting } = useZodForm(
-    helpFormSchema,
-    { ...DEFAULT_VALUES, city: homeCity },
-    sendRequest,
-  );
-  const { deleteDraft } = useFormDraft(form, { key: 'help/new' });
+  const { control, ...formState } = useDraftForm({
+    schema: helpFormSchema,
+    defaultValues: { ...DEFAULT_VALUES, city: homeCity },
+    draft: { key: 'help/new' },
+    onSubmit: queueRequest,
+    onSuccess: sendRequest,
+  });
   const city = useWatch({ control, name: 'city' });
 
-  async function sendRequest(values: HelpFormValues): Promise<void> {
+  async function queueRequest(values: HelpFormValues): Promise<UnsentHelpRequest> {
     const input = await buildRequestInput(values);
     const unsent = { id: randomUUID(), input, countryCode: values.city.countryCode };
     await dispatch(queueHelpRequest(unsent));
-    deleteDraft().catch(getServices().reportError);
+    return unsent;
+  }
+
+  async function sendRequest(unsent: UnsentHelpRequest): Promise<void> {
     const request = await dispatch(sendUnsentRequest(unsent));
     if (!navigation.isFocused()) return;
     if (request) router.replace(`/help/${request.id}`);
@@ -53,12 +56,7 @@ export function NewRequestScreen() {
       title={t('help.ask')}
       isScrollable
       footer={
-        <Button
-          icon="send-outline"
-          label={t('help.form.send')}
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
+        <SubmitButton icon="send-outline" label={t('help.form.send')} formState={formState} />
       }
     >
       <EmergencyCallCard countryCode={city.countryCode} message={t('help.form.callFirst')} />

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { isRetryableError, translateError } from '@/lib/api/app-error';
-import { requestConfirmation } from '@/lib/confirmation';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { listPrimaryEmergencyNumbers } from '@/lib/missions/emergency-numbers';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUnsentRequests, type UnsentHelpRequest } from '@/store/slices/help-outbox';
@@ -17,14 +17,14 @@ function UnsentRequestCard({ unsent }: { unsent: UnsentHelpRequest }) {
   const dispatch = useAppDispatch();
   const isRefused = unsent.error && !isRetryableError(unsent.error);
 
-  async function confirmDiscard() {
-    const isConfirmed = await requestConfirmation({
+  function confirmDiscard() {
+    const confirmation = {
       title: t('help.unsent.discardTitle'),
       message: t('help.unsent.discardMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) await dispatch(discardUnsentRequest(unsent.id));
+    };
+    return runConfirmedAction(confirmation, () => dispatch(discardUnsentRequest(unsent.id)));
   }
 
   return (

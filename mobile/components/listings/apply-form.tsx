@@ -8,8 +8,7 @@ import { TextField } from '@/components/form/text-field';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/common/use-account';
-import { useFormDraft } from '@/hooks/common/use-form-draft';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { showToast } from '@/lib/toast';
 import { useCreateApplicationMutation } from '@/store/api/listings-api';
 import { ApplicantDetails } from './applicant-details';
@@ -18,17 +17,16 @@ export function ApplyForm({ listing, onClose }: { listing: Listing; onClose(): v
   const { t } = useTranslation();
   const account = useAccount();
   const [createApplication] = useCreateApplicationMutation();
-  const { form, control, ...formState } = useZodForm(
-    createApplicationSchema,
-    { note: '', clientId: randomUUID() },
-    async (values): Promise<void> => {
-      await createApplication({ ...values, listingId: listing.id }).unwrap();
-      await deleteDraft();
+  const { control, ...formState } = useDraftForm({
+    schema: createApplicationSchema,
+    defaultValues: { note: '', clientId: randomUUID() },
+    draft: { key: `applications/${listing.id}` },
+    onSubmit: (values) => createApplication({ ...values, listingId: listing.id }).unwrap(),
+    onSuccess() {
       showToast(t('listings.apply.sent'));
       onClose();
     },
-  );
-  const { deleteDraft } = useFormDraft(form, { key: `applications/${listing.id}` });
+  });
 
   return (
     <>

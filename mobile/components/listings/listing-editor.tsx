@@ -7,13 +7,12 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { PillSwitch } from '@/components/ui/pill-switch';
-import { useFormDraft } from '@/hooks/common/use-form-draft';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { useSubmitListing } from '@/hooks/listings/use-submit-listing';
-import { requestConfirmation } from '@/lib/confirmation';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { showSubmittedToast } from '@/lib/listings/listing-status';
 import { navigateBack } from '@/lib/navigation';
-import { showErrorToast } from '@/lib/toast';
+import { getServices } from '@/lib/services';
 import { deleteLocalFile } from '@/lib/upload/local-files';
 import { listingFormSchema, type ListingFormValues } from '@/schema/listing.schema';
 import { ListingFields } from './listing-fields';
@@ -30,39 +29,44 @@ export function ListingEditor({ initialValues, listing }: ListingEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { submitListing, uploadProgress } = useSubmitListing(listing?.id);
-  const { form, control, submit, submitError, isSubmitting } = useZodForm(
-    listingFormSchema,
-    initialValues,
-    async (values): Promise<void> => {
-      const savedListing = await submitListing(values);
-      await deleteDraftAndPhotos();
-      showSubmittedToast(savedListing);
-      // The member can leave the editor during a slow upload.
-      if (!navigation.isFocused()) return;
-      if (listing) navigateBack();
-      else router.replace(`/listings/${savedListing.id}`);
-    },
-  );
-  const { deleteDraft } = useFormDraft(form, { key: `listings/${listing?.id ?? 'new'}` });
+  const { form, control, submit, submitError, isSubmitting, deleteDraft } = useDraftForm({
+    schema: listingFormSchema,
+    defaultValues: initialValues,
+    draft: { key: `listings/${listing?.id ?? 'new'}` },
+    onSubmit: submitListing,
+    onSuccess: leaveEditor,
+  });
   const kind = useWatch({ control, name: 'kind' });
   const { isDirty, errors } = form.formState;
   const fieldsError = Object.keys(errors).length > 0 && { code: 'invalid_request' };
   const needsReview = kind === 'job' || listing?.isHeld || listing?.status === 'rejected';
 
-  async function deleteDraftAndPhotos(): Promise<void> {
-    await deleteDraft();
+  function deleteLocalPhotos(): void {
     for (const photo of form.getValues('photos')) {
-      if ('path' in photo) await deleteLocalFile(photo);
+      if ('path' in photo) deleteLocalFile(photo).catch(getServices().reportError);
     }
   }
 
-  async function confirmDiscarding() {
-    const isConfirmed = await requestConfirmation({
+  function leaveEditor(savedListing: Listing): void {
+    deleteLocalPhotos();
+    showSubmittedToast(savedListing);
+    // The member can leave the editor during a slow upload.
+    if (!navigation.isFocused()) return;
+    if (listing) navigateBack();
+    else router.replace(`/listings/${savedListing.id}`);
+  }
+
+  function confirmDiscard() {
+    const confirmation = {
       title: t('listings.editor.discardTitle'),
       confirmLabel: t('listings.editor.discard'),
       isDestructive: true,
+    };
+    return runConfirmedAction(confirmation, async () => {
+      await deleteDraft();
+      deleteLocalPhotos();
+      navigateBack();
     });
-    if (isConfirmed) await deleteDraftAndPhotos().then(navigateBack, showErrorToast);
   }
 
   function selectKind(selectedKind: ListingKind) {
@@ -88,7 +92,7 @@ export function ListingEditor({ initialValues, listing }: ListingEditorProps) {
             icon="trash-outline"
             label={t('listings.editor.discard')}
             isDisabled={isSubmitting}
-            onPress={confirmDiscarding}
+            onPress={confirmDiscard}
           />
         )
       }

@@ -1,5 +1,5 @@
 import type { Listing } from '@eloba/contract/listings';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
@@ -12,9 +12,9 @@ import { PosterActionSheet, PosterButtons } from './poster-actions';
 /** The main action of a listing page: manage it, write to its poster, or apply. */
 export function ListingFooter({ listing, isOwn }: { listing: Listing; isOwn: boolean }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { openChat, isOpening } = useOpenChat(listing.posterId, { listingId: listing.id });
   const [isOpen, setIsOpen] = useState(false);
-  const isFocused = useIsFocused();
   const openSheet = () => setIsOpen(true);
   const closeSheet = () => setIsOpen(false);
 
@@ -26,7 +26,7 @@ export function ListingFooter({ listing, isOwn }: { listing: Listing; isOwn: boo
           listing={listing}
           isOpen={isOpen}
           onClose={closeSheet}
-          onDeleted={navigateBack}
+          onDeleted={() => navigation.isFocused() && navigateBack()}
         />
       </>
     );
@@ -49,8 +49,7 @@ export function ListingFooter({ listing, isOwn }: { listing: Listing; isOwn: boo
         isDisabled={listing.hasApplied}
         onPress={openSheet}
       />
-      {/* Closes while the applicant edits their profile, and reopens on their return. */}
-      <Sheet title={t('listings.apply.title')} isOpen={isOpen && isFocused} onClose={closeSheet}>
+      <Sheet title={t('listings.apply.title')} isOpen={isOpen} onClose={closeSheet}>
         <ApplyForm listing={listing} onClose={closeSheet} />
       </Sheet>
     </>

@@ -2,12 +2,11 @@ import type { Listing } from '@eloba/contract/listings';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ShareSheet } from '@/components/chats/share-sheet';
 import { getVisibleData, QueryPlaceholder } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { ReportSheet } from '@/components/moderation/report-sheet';
-import { BackButton } from '@/components/ui/header';
+import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { useAccount } from '@/hooks/common/use-account';
@@ -26,7 +25,7 @@ function HeaderActions({ listing, isOwn }: { listing: Listing; isOwn: boolean })
   const closeSheet = () => setOpenSheet(null);
 
   return (
-    <View className="flex-row">
+    <>
       {!isOwn && (
         <IconButton
           icon={isSaved ? 'bookmark' : 'bookmark-outline'}
@@ -51,7 +50,7 @@ function HeaderActions({ listing, isOwn }: { listing: Listing; isOwn: boolean })
       )}
       <ShareSheet target={openSheet === 'share' ? target : null} onClose={closeSheet} />
       <ReportSheet target={openSheet === 'report' ? target : null} onClose={closeSheet} />
-    </View>
+    </>
   );
 }
 
@@ -67,12 +66,7 @@ export function ListingScreen() {
   return (
     <Screen
       isScrollable
-      header={
-        <View className="min-h-[62px] flex-row items-center justify-between px-gutter">
-          <BackButton />
-          {listing && <HeaderActions listing={listing} isOwn={isOwn} />}
-        </View>
-      }
+      header={<Header actions={listing && <HeaderActions listing={listing} isOwn={isOwn} />} />}
       footer={listing && (isOwn || isLive) && <ListingFooter listing={listing} isOwn={isOwn} />}
     >
       {listing ? (

@@ -6,24 +6,25 @@ import { Card } from '@/components/ui/card';
 import { IconCircle } from '@/components/ui/icon';
 import { Quote } from '@/components/ui/quote';
 import { Row } from '@/components/ui/row';
-import { requestConfirmation } from '@/lib/confirmation';
-import { showErrorToast, showToast } from '@/lib/toast';
+import { runConfirmedAction } from '@/lib/confirmation';
+import { showToast } from '@/lib/toast';
 import { useListBannedUsersInfiniteQuery, useUnbanUserMutation } from '@/store/api/moderation-api';
 
 export function BannedUsers() {
   const { t } = useTranslation();
   const query = useListBannedUsersInfiniteQuery();
-  const [unbanUser] = useUnbanUserMutation();
+  const [unbanUser, unbanning] = useUnbanUserMutation();
 
-  async function confirmUnban({ id, displayName }: BannedUser) {
-    const isConfirmed = await requestConfirmation({
+  function confirmUnban({ id, displayName }: BannedUser) {
+    const confirmation = {
       title: displayName,
       message: t('moderation.unban.effect'),
       confirmLabel: t('moderation.unban.button'),
+    };
+    return runConfirmedAction(confirmation, async () => {
+      await unbanUser(id).unwrap();
+      showToast(t('moderation.outcomes.unban'));
     });
-    if (!isConfirmed) return;
-    await unbanUser(id).unwrap();
-    showToast(t('moderation.outcomes.unban'));
   }
 
   return (
@@ -46,7 +47,8 @@ export function BannedUsers() {
             isCompact
             variant="tinted"
             label={t('moderation.unban.button')}
-            onPress={() => confirmUnban(item).catch(showErrorToast)}
+            isLoading={unbanning.isLoading && unbanning.originalArgs === item.id}
+            onPress={() => confirmUnban(item)}
           />
         </Card>
       )}

@@ -43,15 +43,27 @@ function QueuedListingCard({
     approveListing({ id, revision })
       .unwrap()
       .then(() => showToast(t('moderation.outcomes.approve')), showErrorToast);
-  const sendRejection = (reason: string) => rejectListing({ id, revision, reason }).unwrap();
-  const sendBan = (reason: string) => banUser({ id: poster.id, reason }).unwrap();
+  const requestRejection = () =>
+    sheets.requestReason({
+      action: 'reject',
+      subjectId: id,
+      name,
+      sendDecision: (reason) => rejectListing({ id, revision, reason }).unwrap(),
+    });
+  const requestBan = () =>
+    sheets.requestReason({
+      action: 'ban',
+      subjectId: poster.id,
+      name,
+      sendDecision: (reason) => banUser({ id: poster.id, reason }).unwrap(),
+    });
 
   return (
     <Card>
       <OwnerRow
         user={poster}
         subtitle={t('listings.memberSince', { date: formatLongDate(poster.memberSince) })}
-        onBan={() => sheets.requestReason({ action: 'ban', name, decide: sendBan })}
+        onBan={requestBan}
       />
       <StatusBadge listing={listing} />
       <Touchable className="gap-2" onPress={() => router.push(`/listings/${id}`)}>
@@ -74,7 +86,7 @@ function QueuedListingCard({
           className="flex-1 px-2"
           variant="dangerOutline"
           label={t('moderation.reject.button')}
-          onPress={() => sheets.requestReason({ action: 'reject', name, decide: sendRejection })}
+          onPress={requestRejection}
         />
         <Button
           isCompact

@@ -22,17 +22,12 @@ type Tab = keyof typeof TAB_CONTENTS;
 export function QueueScreen() {
   const { t } = useTranslation();
   const [tab, setTab] = useState<Tab>('listings');
-  const { data: counts, refetch: refetchCounts } = useGetQueueCountsQuery();
+  const { data: counts } = useGetQueueCountsQuery();
   const TabContent = TAB_CONTENTS[tab];
 
   function buildOption(value: Tab, count = 0) {
     const title = t(`moderation.tabs.${value}.title`);
     return { value, label: count > 0 ? `${title} (${formatQueueCount(count)})` : title };
-  }
-
-  function selectTab(selectedTab: Tab) {
-    setTab(selectedTab);
-    void refetchCounts();
   }
 
   return (
@@ -46,7 +41,7 @@ export function QueueScreen() {
             buildOption('log'),
           ]}
           value={tab}
-          onChange={selectTab}
+          onChange={setTab}
         />
       </View>
       <QueueSheets>{(sheets) => <TabContent sheets={sheets} />}</QueueSheets>

@@ -57,7 +57,11 @@ export function QueueSheets({ children }: { children(sheets: QueueSheetControls)
           isOpen={request !== null}
           onClose={() => setRequest(null)}
         >
-          <ReasonForm request={lastRequest} onDone={() => setRequest(null)} />
+          <ReasonForm
+            key={`${lastRequest.action}/${lastRequest.subjectId}`}
+            request={lastRequest}
+            onDone={() => setRequest(null)}
+          />
         </Sheet>
       )}
       <Sheet

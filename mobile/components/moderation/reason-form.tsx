@@ -1,31 +1,33 @@
 import { decisionReasonSchema, MAX_DECISION_REASON_LENGTH } from '@eloba/contract/moderation';
 import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { showToast } from '@/lib/toast';
 
 export interface ReasonRequest {
   action: 'reject' | 'remove' | 'ban';
+  /** The listing, report case or member that the decision is about. */
+  subjectId: string;
   /** The display name of the member who will read the reason. */
   name: string;
-  decide(reason: string): Promise<unknown>;
+  sendDecision(reason: string): Promise<unknown>;
 }
 
 export function ReasonForm({ request, onDone }: { request: ReasonRequest; onDone(): void }) {
   const { t } = useTranslation();
-  const { action, name } = request;
-  const { control, submit, submitError, isSubmitting } = useZodForm(
-    decisionReasonSchema,
-    { reason: '' },
-    async ({ reason }) => {
-      await request.decide(reason);
+  const { action, subjectId, name } = request;
+  const { control, ...formState } = useDraftForm({
+    schema: decisionReasonSchema,
+    defaultValues: { reason: '' },
+    draft: { key: `decisions/${action}/${subjectId}` },
+    onSubmit: ({ reason }) => request.sendDecision(reason),
+    onSuccess() {
       showToast(t(`moderation.outcomes.${action}`));
       onDone();
     },
-  );
+  });
 
   return (
     <>
@@ -37,12 +39,10 @@ export function ReasonForm({ request, onDone }: { request: ReasonRequest; onDone
         maxCharacters={MAX_DECISION_REASON_LENGTH}
         multiline
       />
-      <ErrorNotice error={submitError} />
-      <Button
+      <SubmitButton
         variant="danger"
         label={t(`moderation.${action}.title`)}
-        isLoading={isSubmitting}
-        onPress={submit}
+        formState={formState}
       />
     </>
   );

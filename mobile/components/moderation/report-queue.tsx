@@ -43,8 +43,9 @@ function ReportCaseCard({
   function requestDecision(action: 'remove' | 'ban') {
     sheets.requestReason({
       action,
+      subjectId: id,
       name: owner?.displayName ?? '',
-      decide: (reason) => decideCase({ id, action, reason }).unwrap(),
+      sendDecision: (reason) => decideCase({ id, action, reason }).unwrap(),
     });
   }
 

@@ -10,8 +10,8 @@ import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { useLastPresentValue } from '@/hooks/common/use-last-present-value';
-import { useZodForm } from '@/hooks/common/use-zod-form';
 import { showToast } from '@/lib/toast';
 import { useCreateReportMutation } from '@/store/api/moderation-api';
 
@@ -23,15 +23,17 @@ export interface ReportSheetTarget {
 function ReportForm({ target, onSent }: { target: ReportSheetTarget; onSent(): void }) {
   const { t } = useTranslation();
   const [createReport] = useCreateReportMutation();
-  const { control, ...formState } = useZodForm(
-    reportReasonSchema,
-    { reason: '' },
-    async (values) => {
-      await createReport({ ...values, targetType: target.type, targetId: target.id }).unwrap();
+  const { control, ...formState } = useDraftForm({
+    schema: reportReasonSchema,
+    defaultValues: { reason: '' },
+    draft: { key: `reports/${target.type}/${target.id}` },
+    onSubmit: (values) =>
+      createReport({ ...values, targetType: target.type, targetId: target.id }).unwrap(),
+    onSuccess() {
       showToast(t('moderation.report.sent'));
       onSent();
     },
-  );
+  });
 
   return (
     <>

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { requestConfirmation } from '@/lib/confirmation';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { formatMoney, formatNumber } from '@/lib/format-number';
 import { showErrorToast, showToast } from '@/lib/toast';
 import { useDeleteProviderMutation, useUpdateProviderMutation } from '@/store/api/money-api';
@@ -15,7 +15,7 @@ import { FigureList } from './figure-list';
 
 export function ProviderFeesCard({ quote, onEdit }: { quote: ProviderQuote; onEdit(): void }) {
   const { t } = useTranslation();
-  const [updateProvider] = useUpdateProviderMutation();
+  const [updateProvider, update] = useUpdateProviderMutation();
   const [deleteProvider] = useDeleteProviderMutation();
 
   async function reconfirmFees() {
@@ -23,13 +23,13 @@ export function ProviderFeesCard({ quote, onEdit }: { quote: ProviderQuote; onEd
     showToast(t('money.admin.reconfirmed'));
   }
 
-  async function deleteFees() {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion() {
+    const confirmation = {
       title: t('money.admin.deleteTitle', { provider: quote.provider }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) await deleteProvider(quote.id).unwrap();
+    };
+    return runConfirmedAction(confirmation, () => deleteProvider(quote.id).unwrap());
   }
 
   return (
@@ -54,6 +54,7 @@ export function ProviderFeesCard({ quote, onEdit }: { quote: ProviderQuote; onEd
           isCompact
           className="flex-1"
           label={t('money.admin.reconfirm')}
+          isLoading={update.isLoading && update.originalArgs?.id === quote.id}
           onPress={() => reconfirmFees().catch(showErrorToast)}
         />
         <IconButton icon="create-outline" label={t('common.edit')} onPress={onEdit} />
@@ -61,7 +62,7 @@ export function ProviderFeesCard({ quote, onEdit }: { quote: ProviderQuote; onEd
           icon="trash-outline"
           tone="danger"
           label={t('common.delete')}
-          onPress={() => deleteFees().catch(showErrorToast)}
+          onPress={confirmDeletion}
         />
       </View>
     </Card>

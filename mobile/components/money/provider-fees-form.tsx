@@ -7,8 +7,7 @@ import { AmountField } from '@/components/form/amount-field';
 import { ChoiceField } from '@/components/form/choice-field';
 import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { useFormDraft } from '@/hooks/common/use-form-draft';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { providerFeesFormSchema } from '@/schema/provider-fees.schema';
 import { useCreateProviderMutation, useUpdateProviderMutation } from '@/store/api/money-api';
 
@@ -19,9 +18,9 @@ export function ProviderFeesForm({ quote, onSaved }: { quote?: ProviderQuote; on
   const [createProvider] = useCreateProviderMutation();
   const [updateProvider] = useUpdateProviderMutation();
 
-  const { form, control, ...formState } = useZodForm(
-    providerFeesFormSchema,
-    {
+  const { control, ...formState } = useDraftForm({
+    schema: providerFeesFormSchema,
+    defaultValues: {
       clientId: randomUUID(),
       provider: quote?.provider ?? '',
       sourceCurrency: quote?.sourceCurrency ?? 'USD',
@@ -29,13 +28,11 @@ export function ProviderFeesForm({ quote, onSaved }: { quote?: ProviderQuote; on
       feePercent: String(quote?.feePercent ?? ''),
       fxMarginPercent: String(quote?.fxMarginPercent ?? ''),
     },
-    async (values): Promise<void> => {
-      await (quote ? updateProvider({ ...values, id: quote.id }) : createProvider(values)).unwrap();
-      await deleteDraft();
-      onSaved();
-    },
-  );
-  const { deleteDraft } = useFormDraft(form, { key: `provider-fees/${quote?.id ?? 'new'}` });
+    draft: { key: `provider-fees/${quote?.id ?? 'new'}` },
+    onSubmit: (values) =>
+      (quote ? updateProvider({ ...values, id: quote.id }) : createProvider(values)).unwrap(),
+    onSuccess: onSaved,
+  });
   const currency = useWatch({ control, name: 'sourceCurrency' });
 
   return (

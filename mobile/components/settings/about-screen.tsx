@@ -10,14 +10,14 @@ import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 
-// Attributions keep the wording that their licences ask for, so they are not translated.
+// Attributions keep the wording that their licenses ask for, so they are not translated.
 const CREDITS = [
-  { source: '© OpenStreetMap contributors', licence: 'ODbL' },
-  { source: 'Emergency Numbers Data, EmergencyNumberAPI', licence: 'ODbL' },
-  { source: 'GeoNames', licence: 'CC BY 4.0' },
-  { source: 'Unicode CLDR', licence: 'Unicode License v3' },
-  { source: 'The Android Open Source Project, The Libphonenumber Authors', licence: 'Apache 2.0' },
-  { source: 'Wikidata, The World Factbook', licence: 'CC0' },
+  { source: '© OpenStreetMap contributors', license: 'ODbL' },
+  { source: 'Emergency Numbers Data, EmergencyNumberAPI', license: 'ODbL' },
+  { source: 'GeoNames', license: 'CC BY 4.0' },
+  { source: 'Unicode CLDR', license: 'Unicode License v3' },
+  { source: 'The Android Open Source Project, The Libphonenumber Authors', license: 'Apache 2.0' },
+  { source: 'Wikidata, The World Factbook', license: 'CC0' },
 ];
 
 export function AboutScreen() {
@@ -53,11 +53,11 @@ export function AboutScreen() {
         <Eyebrow text={t('settings.about.credits')} tone="muted" />
         <Card>
           <Text>{t('settings.about.creditsIntro')}</Text>
-          {CREDITS.map(({ source, licence }) => (
+          {CREDITS.map(({ source, license }) => (
             <View key={source}>
               <Text variant="label">{source}</Text>
               <Text variant="caption" tone="muted">
-                {licence}
+                {license}
               </Text>
             </View>
           ))}

@@ -8,9 +8,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { usePagedItems } from '@/hooks/common/use-paged-items';
-import { requestConfirmation } from '@/lib/confirmation';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { formatLongDate, formatTimeAgo } from '@/lib/format-time';
-import { showErrorToast } from '@/lib/toast';
 import { useListDevicesInfiniteQuery, useSignOutDevicesMutation } from '@/store/api/account-api';
 
 function DeviceRow({ device, onSignOut }: { device: SignedInDevice; onSignOut(): void }) {
@@ -47,14 +46,14 @@ export function DevicesScreen() {
   const hasOtherDevices = usePagedItems(query)?.some((device) => !device.isCurrent);
   const [signOutDevices, { isLoading }] = useSignOutDevicesMutation();
 
-  async function confirmSignOut(sessionId?: string) {
-    const isConfirmed = await requestConfirmation({
+  function confirmSignOut(sessionId?: string) {
+    const confirmation = {
       title: t(sessionId ? 'settings.devices.confirmOne' : 'settings.devices.confirmOthers'),
       message: t('settings.devices.confirmMessage'),
       confirmLabel: t('settings.signOut.action'),
       isDestructive: true,
-    });
-    if (isConfirmed) await signOutDevices({ sessionId }).unwrap().catch(showErrorToast);
+    };
+    return runConfirmedAction(confirmation, () => signOutDevices({ sessionId }).unwrap());
   }
 
   return (

@@ -1,8 +1,9 @@
-import { ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import type { SingleChoiceProps } from './options';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useSelectionScroll } from './use-selection-scroll';
 
 interface ChipProps {
   label: string;
@@ -11,6 +12,7 @@ interface ChipProps {
   isSelected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   accessibilityLabel?: string;
+  onLayout?(event: LayoutChangeEvent): void;
 }
 
 export function Chip({ label, icon, isSelected = false, role = 'button', ...props }: ChipProps) {
@@ -21,6 +23,7 @@ export function Chip({ label, icon, isSelected = false, role = 'button', ...prop
       aria-label={props.accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => props.onPress()}
+      onLayout={props.onLayout}
       className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-2 ${colors}`}
     >
       {icon && <Icon name={icon} size={16} tone={isSelected ? 'onAccent' : 'accent'} />}
@@ -44,6 +47,8 @@ export function ChipGroup<Value>({
   onChange,
   isScrollable,
 }: ChipGroupProps<Value>) {
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+  const { scrollRef, handleOptionLayout } = useSelectionScroll(selectedLabel);
   const group = (
     <View
       role="radiogroup"
@@ -58,6 +63,7 @@ export function ChipGroup<Value>({
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={isScrollable ? (event) => handleOptionLayout(option.label, event) : undefined}
         />
       ))}
     </View>
@@ -65,6 +71,7 @@ export function ChipGroup<Value>({
   if (!isScrollable) return group;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -16,9 +16,12 @@ export function ConfirmDialogHost() {
   useEffect(() => setConfirmationPresenter(setPending), []);
   useHideLayer('overlays', pending !== undefined);
 
-  // The keyboard would cover the buttons.
   useEffect(() => {
-    if (pending) Keyboard.dismiss();
+    if (!pending) return;
+    // The keyboard would cover the buttons.
+    Keyboard.dismiss();
+    // The caller of a confirmation that a newer one replaces would otherwise wait forever.
+    return () => pending.resolve(false);
   }, [pending]);
 
   if (!pending) return null;

@@ -11,7 +11,7 @@ export function BackButton({ tone, onPress = navigateBack }: { tone?: Tone; onPr
 }
 
 export interface HeaderProps {
-  title: string;
+  title?: string;
   /** Buttons at the trailing edge. */
   actions?: ReactNode;
   /** A tab's header: a large title and no back button. */
@@ -22,15 +22,17 @@ export function Header({ title, actions, isRoot }: HeaderProps) {
   return (
     <View className="min-h-[62px] flex-row items-center gap-2 px-gutter py-2">
       {!isRoot && <BackButton />}
-      <Text
-        role="heading"
-        variant="title"
-        numberOfLines={2}
-        className={`flex-1 ${isRoot ? 'text-[26px] leading-[34px]' : ''}`}
-      >
-        {title}
-      </Text>
-      <View className="flex-row items-center">{actions}</View>
+      {title !== undefined && (
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          className={`flex-1 ${isRoot ? 'text-[26px] leading-[34px]' : ''}`}
+        >
+          {title}
+        </Text>
+      )}
+      <View className="ml-auto flex-row items-center">{actions}</View>
     </View>
   );
 }

@@ -1,11 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { ABOVE_TAB_BAR_OFFSET } from '@/constants/layout';
 import { IconCircle } from './icon';
 import { Text } from './text';
-
-// Below the header, so that a toast never covers the back button.
-const TOP_OFFSET = 64;
 
 function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   if (!isVisible) return null;
@@ -13,7 +12,6 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   return (
     <View
       role="alert"
-      // It can cover a screen's tabs, which must stay usable.
       pointerEvents="none"
       className="max-w-[90%] flex-row items-center gap-3 rounded-card border border-border bg-overlay py-2.5 pl-3 pr-4 shadow-floating"
     >
@@ -31,8 +29,18 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
 
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
-/** Mounted once, at the app's root. */
+/** Mounted once, at the app's root. A toast clears the tab bar, a footer and the keyboard. */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
+  const bottomOffset = useSafeAreaInsets().bottom + ABOVE_TAB_BAR_OFFSET;
+  return (
+    // The library's own `avoidKeyboard` works only on iOS.
+    <KeyboardStickyView pointerEvents="none" style={StyleSheet.absoluteFill}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={bottomOffset}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
+  );
 }

@@ -10,9 +10,16 @@ import {
 } from '@/lib/storage/versioned-storage';
 import { useAccount } from './use-account';
 
+/** Omits `clientId` and empty text, which are not the member's input. */
+function serializeInput(values: unknown): string {
+  return JSON.stringify(values, (name, value) =>
+    name === 'clientId' || value === '' ? undefined : value,
+  );
+}
+
 /**
- * Stores the form's values on every change and restores them when the form next opens. Keep a
- * create request's `clientId` among the values, so that a retry after a restart reuses it.
+ * Stores the form's values while they differ from its defaults, and restores them when it next
+ * opens. Keep a create request's `clientId` among the values, so that a retry reuses it.
  * `draft.migrations` must be a module-level constant.
  */
 export function useFormDraft<Input extends FieldValues, Output>(
@@ -33,11 +40,12 @@ export function useFormDraft<Input extends FieldValues, Output>(
     }, reportError);
     const unsubscribe = subscribe({
       formState: { values: true },
-      callback({ name, values }) {
+      callback({ name, values, defaultValues }) {
         // A reset has no field name, and is not an edit.
         if (!name) return;
         canRestore = false;
-        writeRecord(record, values).catch(reportError);
+        const isEdited = serializeInput(values) !== serializeInput(defaultValues);
+        (isEdited ? writeRecord(record, values) : deleteRecord(record)).catch(reportError);
       },
     });
     return () => {

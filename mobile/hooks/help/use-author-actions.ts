@@ -1,5 +1,6 @@
+import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '@/lib/confirmation';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { navigateBack } from '@/lib/navigation';
 import { showErrorToast, showToast } from '@/lib/toast';
 import {
@@ -10,9 +11,10 @@ import {
 
 export function useAuthorActions(requestId: string) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [sendRenewal, { isLoading: isRenewing }] = useRenewHelpRequestMutation();
   const [sendResolution, { isLoading: isResolving }] = useResolveHelpRequestMutation();
-  const [sendDeletion] = useDeleteHelpRequestMutation();
+  const [sendDeletion, { isLoading: isDeleting }] = useDeleteHelpRequestMutation();
 
   async function renewRequest() {
     await sendRenewal(requestId)
@@ -20,24 +22,27 @@ export function useAuthorActions(requestId: string) {
       .then(() => showToast(t('help.renewed')), showErrorToast);
   }
 
-  async function resolveRequest() {
-    const isConfirmed = await requestConfirmation({
+  function resolveRequest() {
+    const confirmation = {
       title: t('help.resolveTitle'),
       message: t('help.resolveMessage'),
       confirmLabel: t('help.resolveConfirm'),
-    });
-    if (isConfirmed) await sendResolution(requestId).unwrap().catch(showErrorToast);
+    };
+    return runConfirmedAction(confirmation, () => sendResolution(requestId).unwrap());
   }
 
-  async function deleteRequest() {
-    const isConfirmed = await requestConfirmation({
+  function deleteRequest() {
+    const confirmation = {
       title: t('help.deleteTitle'),
       message: t('help.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
+    };
+    return runConfirmedAction(confirmation, async () => {
+      await sendDeletion(requestId).unwrap();
+      if (navigation.isFocused()) navigateBack();
     });
-    if (isConfirmed) await sendDeletion(requestId).unwrap().then(navigateBack, showErrorToast);
   }
 
-  return { renewRequest, resolveRequest, deleteRequest, isRenewing, isResolving };
+  return { renewRequest, resolveRequest, deleteRequest, isRenewing, isResolving, isDeleting };
 }

@@ -1,7 +1,7 @@
 import type { Listing } from '@eloba/contract/listings';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '@/lib/confirmation';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { getClosingOutcome, showSubmittedToast } from '@/lib/listings/listing-status';
 import { showErrorToast, showToast } from '@/lib/toast';
 import {
@@ -14,34 +14,38 @@ import {
 export function usePosterActions(listing: Listing, onDeleted?: () => void) {
   const { t } = useTranslation();
   const [updateListing] = useUpdateListingMutation();
-  const [relistListing] = useRelistListingMutation();
+  const [relistListing, relisting] = useRelistListingMutation();
   const [deleteListing] = useDeleteListingMutation();
   const { id, kind, status } = listing;
   const closeLabel = t(`listings.markAs.${getClosingOutcome(listing)}`);
 
-  async function confirmClosing() {
-    const message = t(kind === 'job' ? 'listings.closeJobMessage' : 'listings.closeMessage');
-    if (await requestConfirmation({ title: listing.title, message, confirmLabel: closeLabel })) {
-      await updateListing({ id, status: 'closed' }).unwrap();
-    }
+  function confirmClosing() {
+    const confirmation = {
+      title: listing.title,
+      message: t(kind === 'job' ? 'listings.closeJobMessage' : 'listings.closeMessage'),
+      confirmLabel: closeLabel,
+    };
+    return runConfirmedAction(confirmation, () => updateListing({ id, status: 'closed' }).unwrap());
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion() {
+    const confirmation = {
       title: t('listings.deleteTitle'),
       message: t(kind === 'job' ? 'listings.deleteJobMessage' : 'listings.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
+    };
+    return runConfirmedAction(confirmation, async () => {
+      await deleteListing(id).unwrap();
+      showToast(t('listings.deleted'));
+      onDeleted?.();
     });
-    if (!isConfirmed) return;
-    await deleteListing(id).unwrap();
-    showToast(t('listings.deleted'));
-    onDeleted?.();
   }
 
   const relistAction = {
     label: t(status === 'rejected' ? 'listings.resubmit' : 'listings.relist'),
     icon: 'refresh-outline',
+    isLoading: relisting.isLoading && relisting.originalArgs === id,
     onPress: () => relistListing(id).unwrap().then(showSubmittedToast, showErrorToast),
   } as const;
 
@@ -63,13 +67,13 @@ export function usePosterActions(listing: Listing, onDeleted?: () => void) {
       (status === 'live' || status === 'pending') && {
         label: closeLabel,
         icon: 'checkmark-done-outline' as const,
-        onPress: () => confirmClosing().catch(showErrorToast),
+        onPress: confirmClosing,
       },
       {
         label: t('common.delete'),
         icon: 'trash-outline',
         isDestructive: true,
-        onPress: () => confirmDeletion().catch(showErrorToast),
+        onPress: confirmDeletion,
       },
     ] as const
   ).filter((action) => action !== false);

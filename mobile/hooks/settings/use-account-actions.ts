@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/common/use-account';
-import { requestConfirmation } from '@/lib/confirmation';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { shareDownload } from '@/lib/share-download';
 import { hasUnsentData } from '@/lib/storage/account-storage';
 import { showErrorToast, showToast } from '@/lib/toast';
@@ -26,31 +26,27 @@ export function useAccountActions() {
 
   async function confirmSignOut() {
     const losesData = await hasUnsentData(account.id);
-    const isConfirmed = await requestConfirmation({
+    const confirmation = {
       title: t('settings.signOut.title'),
       message: t(losesData ? 'settings.signOut.unsentWarning' : 'settings.signOut.message'),
       confirmLabel: t(losesData ? 'settings.signOut.discard' : 'settings.signOut.action'),
       isDestructive: true,
-    });
-    if (isConfirmed) await dispatch(endSession());
+    };
+    await runConfirmedAction(confirmation, () => dispatch(endSession()));
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion() {
+    const confirmation = {
       title: t('settings.deletion.confirmTitle'),
       message: t('settings.deletion.confirmMessage'),
       confirmLabel: t('settings.deletion.confirm'),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    setIsDeleting(true);
-    try {
-      await dispatch(deleteAccount());
+    };
+    return runConfirmedAction(confirmation, async () => {
+      setIsDeleting(true);
+      await dispatch(deleteAccount()).finally(() => setIsDeleting(false));
       showToast(t('settings.deletion.done'));
-    } catch (error) {
-      showErrorToast(error);
-      setIsDeleting(false);
-    }
+    });
   }
 
   return { exportData, isExporting, confirmSignOut, confirmDeletion, isDeleting };

@@ -27,7 +27,7 @@ function fitAxis(values: number[]) {
   const min = Math.min(...values);
   const max = Math.max(...values);
   return {
-    centre: (min + max) / 2,
+    center: (min + max) / 2,
     span: Math.max(MIN_SPAN_DEGREES, (max - min) * SPAN_MARGIN_FACTOR),
   };
 }
@@ -35,5 +35,5 @@ function fitAxis(values: number[]) {
 export function fitRegion(points: Coordinates[]): MapRegion {
   const latAxis = fitAxis(points.map(({ lat }) => lat));
   const lngAxis = fitAxis(points.map(({ lng }) => lng));
-  return { lat: latAxis.centre, lng: lngAxis.centre, latSpan: latAxis.span, lngSpan: lngAxis.span };
+  return { lat: latAxis.center, lng: lngAxis.center, latSpan: latAxis.span, lngSpan: lngAxis.span };
 }

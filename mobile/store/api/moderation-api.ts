@@ -11,9 +11,12 @@ import type {
   ReportCase,
 } from '@eloba/contract/moderation';
 import type { CreateReportInput, Report } from '@eloba/contract/reports';
+import type { Dispatch } from '@reduxjs/toolkit';
 import { baseApi, CURSOR_PAGING } from './base-api';
 
 const DECISION_TAGS = ['Moderation', 'Listing'] as const;
+
+const taggedApi = baseApi.enhanceEndpoints({ addTagTypes: [...DECISION_TAGS, 'QueueCounts'] });
 
 function defineModerationList(url: string) {
   return {
@@ -23,10 +26,14 @@ function defineModerationList(url: string) {
       params: { cursor: pageParam },
     }),
     providesTags: ['Moderation'] as const,
+    // The counts in the tabs follow every load of a list, including a pull to refresh.
+    onQueryStarted(_argument: void, { dispatch }: { dispatch: Dispatch }): void {
+      dispatch(taggedApi.util.invalidateTags(['QueueCounts']));
+    },
   };
 }
 
-const moderationApi = baseApi.enhanceEndpoints({ addTagTypes: DECISION_TAGS }).injectEndpoints({
+const moderationApi = taggedApi.injectEndpoints({
   endpoints: (build) => ({
     createReport: build.mutation<Report, CreateReportInput>({
       query: (data) => ({ url: '/reports', method: 'POST', data }),
@@ -34,7 +41,7 @@ const moderationApi = baseApi.enhanceEndpoints({ addTagTypes: DECISION_TAGS }).i
     }),
     getQueueCounts: build.query<QueueCounts, void>({
       query: () => ({ url: '/moderation/counts' }),
-      providesTags: ['Moderation'],
+      providesTags: ['QueueCounts'],
     }),
     listQueuedListings: build.infiniteQuery<Page<QueuedListing>, void, string | null>(
       defineModerationList('/moderation/listings'),
