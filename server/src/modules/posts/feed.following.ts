@@ -8,18 +8,29 @@ import type { Post } from '@eloba/contract/posts';
 import { desc, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { definePreparedQuery } from '../../platform/database';
-import { decodeCursor, timeCursorSchema } from '../../platform/pagination';
+import { requireRow } from '../../platform/errors';
+import { buildPage, decodeCursor, timeCursorSchema } from '../../platform/pagination';
 import { memberships } from '../groups/groups.tables';
 import { follows, users } from '../people/people.tables';
 import { buildVisibleUserFilter } from '../people/people.visibility';
-import { buildPostPage, selectPosts, VIEWER_ID_PARAMETER as viewerId } from './posts.queries';
+import { type PostTuple, toPost } from './posts.format';
+import { selectPosts } from './posts.queries';
 import { posts } from './posts.tables';
 
 const SCANNED_POSTS_PER_ROW = 50;
 const FIRST_PAGE_CURSOR = ['infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
 
-const isLiveBeforeCursor = sql`status = 'live' and (created_at, id) <
-  ((select ${sql.placeholder('cursorTime')}::timestamptz), (select ${sql.placeholder('cursorId')}::uuid))`;
+// Binds each parameter once. OFFSET 0 hides the values from the planner, which then reuses one plan.
+const requestRow = sql`(
+  select ${sql.placeholder('viewerId')}::uuid, ${sql.placeholder('cursorTime')}::timestamptz,
+    ${sql.placeholder('cursorId')}::uuid
+  offset 0) as request(viewer_id, cursor_time, cursor_id)`;
+const viewerId = sql`request.viewer_id`;
+
+const isLiveBeforeCursor = sql`status = 'live'
+  and (created_at, id) < (request.cursor_time, request.cursor_id)`;
+// A block deletes the follow, so only a ban can hide a followee.
+const isFolloweeVisible = sql`(select not banned from ${users} where ${users.id} = author_id)`;
 const isAuthorVisible = sql`(
   select ${buildVisibleUserFilter(viewerId)} from ${users} where ${users.id} = author_id)`;
 const followeeIds = sql`select followee_id from ${follows} where follower_id = ${viewerId}`;
@@ -54,12 +65,12 @@ function selectPageIds(rowCount: number): SQL {
         select * from ${newestPublicPosts} as post
         where ${isAuthorFollowed}
         order by created_at desc, id desc offset 0) as post
-      where ${isAuthorVisible} ${limitToNewest(rowCount)}),
+      where ${isFolloweeVisible} ${limitToNewest(rowCount)}),
     active_followee as (
       select followee_id from (
         select * from (${followeeIds}) as followee, lateral ${selectNewestPosts(isByFollowee, 1)} as post
         order by created_at desc, id desc offset 0) as post
-      where ${isAuthorVisible} ${limitToNewest(rowCount)})
+      where ${isFolloweeVisible} ${limitToNewest(rowCount)})
     select id from (
       select * from scanned where ${isScanSufficient}
       union all
@@ -78,12 +89,15 @@ function selectPageIds(rowCount: number): SQL {
 
 // The row count is a literal, because PostgreSQL cannot plan well for a LIMIT that is a parameter.
 function defineFeedQuery(pageSize: number) {
-  return definePreparedQuery((db) =>
-    selectPosts(db, viewerId)
+  return definePreparedQuery((db) => {
+    const pageQuery = selectPosts(db, viewerId)
       .where(sql`${posts.id} = any(array(${selectPageIds(pageSize + 1)}))`)
-      .orderBy(desc(posts.createdAt), desc(posts.id))
-      .prepare(`following_feed_${pageSize}`),
-  );
+      .orderBy(desc(posts.createdAt), desc(posts.id));
+    return db
+      .select({ tuples: sql<PostTuple[]>`to_json(array${pageQuery})` })
+      .from(requestRow)
+      .prepare(`following_feed_${pageSize}`);
+  });
 }
 
 const getDefaultPageQuery = defineFeedQuery(DEFAULT_PAGE_SIZE);
@@ -99,5 +113,10 @@ export async function listFollowingFeed(
     : FIRST_PAGE_CURSOR;
   const getQuery = limit <= DEFAULT_PAGE_SIZE ? getDefaultPageQuery : getLargePageQuery;
   const rows = await getQuery(context.db).execute({ viewerId: userId, cursorTime, cursorId });
-  return buildPostPage(context, rows, limit);
+  return buildPage(
+    requireRow(rows, 'Page').tuples,
+    limit,
+    ([id, createdAt]) => [createdAt, id],
+    (tuple) => toPost(context, tuple),
+  );
 }

@@ -1,7 +1,8 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { removePost } from './posts.removal';
-import { selectPosts, toPost } from './posts.queries';
+import { toPost } from './posts.format';
+import { selectPosts } from './posts.queries';
 import { comments, postLikes, posts, savedPosts } from './posts.tables';
 
 function buildOwnPostFilter(userId: string) {
@@ -42,7 +43,7 @@ export async function exportPostData(context: ServerContext, userId: string) {
       .where(eq(table.userId, userId));
   const ownPosts = await selectPosts(db, userId, buildOwnPostFilter(userId));
   return {
-    posts: ownPosts.map((row) => toPost(context, row)),
+    posts: ownPosts.map(({ tuple }) => toPost(context, tuple)),
     comments: await db
       .select({ postId: comments.postId, text: comments.text, createdAt: comments.createdAt })
       .from(comments)

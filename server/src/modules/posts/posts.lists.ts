@@ -7,9 +7,13 @@ import { definePreparedQuery } from '../../platform/database';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
 import { findGroupRole } from '../groups/groups.access';
 import { users } from '../people/people.tables';
-import { selectPosts, toPost, VIEWER_ID_PARAMETER } from './posts.queries';
+import { toPost } from './posts.format';
+import { selectPosts } from './posts.queries';
 import { posts, postTags, savedPosts } from './posts.tables';
 import { buildVisiblePostFilter } from './posts.visibility';
+
+// A subquery hides a parameter's value from the planner, which therefore reuses one plan.
+const VIEWER_ID_PARAMETER = sql`(select ${sql.placeholder('viewerId')}::uuid)`;
 
 // The lateral join looks the ids up in order, so the query stops at the limit.
 const getVisiblePostsQuery = definePreparedQuery((db) => {
@@ -18,7 +22,7 @@ const getVisiblePostsQuery = definePreparedQuery((db) => {
     .limit(1)
     .as('post');
   return db
-    .select({ fields: post.fields, createdAt: post.createdAt })
+    .select({ tuple: post.tuple })
     .from(
       sql`unnest((select ${sql.placeholder('ids')}::uuid[])) with ordinality requested(id, position)`,
     )
@@ -36,7 +40,7 @@ export async function listPostsByIds(
   limit = ids.length,
 ): Promise<Post[]> {
   const rows = await getVisiblePostsQuery(context.db).execute({ viewerId, ids, limit });
-  return rows.map((row) => toPost(context, row));
+  return rows.map(({ tuple }) => toPost(context, tuple));
 }
 
 /** Picks the columns of the index that drives the list. Saved posts are ordered by save time. */

@@ -6,10 +6,9 @@ import { ApiError } from '../../platform/errors';
 import { dispatchDomainEvent } from '../../platform/module';
 import { deleteAttachedMedia } from '../media/media.service';
 import { deleteNotifications } from '../notifications/notifications.service';
-import { buildCanDeleteFilter } from './posts.queries';
 import { applyStatusChange, lockPost } from './posts.status';
 import { comments, postLikes, posts, savedPosts } from './posts.tables';
-import { requireVisiblePost } from './posts.visibility';
+import { buildCanDeleteFilter, requireVisiblePost } from './posts.visibility';
 import { removePostTags } from './tags.service';
 
 export const FAILED_POST_LIFETIME_MS = 7 * DAY_MS;

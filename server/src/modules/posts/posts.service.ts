@@ -6,7 +6,8 @@ import { ApiError, requireRow } from '../../platform/errors';
 import { findGroupRole } from '../groups/groups.access';
 import { attachMedia, retryAttachedMedia } from '../media/media.service';
 import { assertSoundUsable } from '../sounds/sounds.summary';
-import { selectPosts, toPost } from './posts.queries';
+import { toPost } from './posts.format';
+import { selectPosts } from './posts.queries';
 import { refreshPostStatus } from './posts.status';
 import { posts } from './posts.tables';
 import { buildVisiblePostFilter } from './posts.visibility';
@@ -16,7 +17,7 @@ export async function getPost(context: ServerContext, viewerId: string, id: stri
   const isOwnPost = and(eq(posts.authorId, viewerId), ne(posts.status, 'removed'));
   const isVisible = or(isOwnPost, buildVisiblePostFilter(viewerId));
   const rows = await selectPosts(context.db, viewerId, isVisible).where(eq(posts.id, id));
-  return toPost(context, requireRow(rows, 'Post'));
+  return toPost(context, requireRow(rows, 'Post').tuple);
 }
 
 async function findPostIdByClientId(

@@ -16,6 +16,11 @@ export function buildGroupRoleExpression(viewerId: ViewerId): SQL {
     where ${memberships.groupId} = ${posts.groupId} and ${memberships.userId} = ${viewerId}) end`;
 }
 
+/** True for the author and for the admins of the post's group. */
+export function buildCanDeleteFilter(viewerId: ViewerId): SQL {
+  return sql`(${posts.authorId} = ${viewerId} or ${buildGroupRoleExpression(viewerId)} = 'admin') is true`;
+}
+
 /**
  * The one rule for who may see a post, its comments and its media. The author must be joined as
  * `users`. A null `viewerId` is a signed-out visitor.
