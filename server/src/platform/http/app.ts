@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { constants as zlibConstants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import {
@@ -10,6 +9,7 @@ import {
   serializerCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { z } from 'zod';
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
@@ -43,6 +43,9 @@ declare module 'fastify' {
   }
 }
 
+// Built once here, because @fastify/helmet parses its options again on every request.
+const setSecurityHeaders = helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
+
 export type HttpApp = ReturnType<typeof createHttpApp>;
 
 export function createHttpApp({ config, logger }: ServerContext) {
@@ -67,12 +70,12 @@ export function createHttpApp({ config, logger }: ServerContext) {
     throw new ApiError('not_found', 'No route matches the method and path.');
   });
 
-  // Otherwise a phone's HTTP cache keeps private replies on disk after sign-out. Media overrides it.
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', (request, reply, done) => {
+    // Otherwise a phone's HTTP cache keeps private replies on disk after sign-out. Media overrides it.
     reply.header('Cache-Control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
-  app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
