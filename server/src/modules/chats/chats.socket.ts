@@ -21,7 +21,9 @@ export function registerChatEvents(gateway: SocketGateway, context: ServerContex
       const { message, audienceIds } = await writeMessage(viewer.id, input);
       // The sending socket gets the message in its acknowledgement.
       gateway.emitToUsers(audienceIds, messageNewEvent, message, socket);
-      if (audienceIds.length > 1) pushMessage(context, viewer.id, message).catch(logPushFailure);
+      if (context.push && audienceIds.length > 1) {
+        pushMessage(context, viewer.id, message).catch(logPushFailure);
+      }
       return { message };
     },
     MESSAGE_RATE,

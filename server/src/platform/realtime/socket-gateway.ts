@@ -1,7 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
 import type { ClientEvent, ServerEvent } from '@eloba/contract/socket-events';
 import { type DefaultEventsMap, Server, type Socket } from 'socket.io';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { convertToApiError } from '../http/error-handler';
@@ -71,9 +71,10 @@ export class SocketGateway {
     rate = DEFAULT_EVENT_RATE,
   ): void {
     const consumeHit = createBatchedRateLimiter(this.context, { name: event.name, ...rate });
+    const schema = z.compile(event.schema);
     this.eventHandlers.set(event.name, (socket, payload) => {
       consumeHit(socket.data.viewer.id);
-      return handle(socket.data.viewer, parseInput(event.schema, payload), socket);
+      return handle(socket.data.viewer, parseInput(schema, payload), socket);
     });
   }
 
