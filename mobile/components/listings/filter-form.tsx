@@ -57,9 +57,9 @@ export function FilterForm({ kind, filter, onApply, onReset }: FilterFormProps) 
           options={[{ value: null, label: t('listings.filter.anyPeriod') }, ...periodOptions]}
         />
       )}
-      <View className="flex-row gap-2 pt-1">
-        <Button variant="outline" label={t('common.clear')} onPress={onReset} />
-        <Button className="flex-1" label={t('listings.filter.apply')} onPress={submit} />
+      <View className="flex-row flex-wrap gap-2 pt-1">
+        <Button variant="outline" className="grow" label={t('common.clear')} onPress={onReset} />
+        <Button className="grow-[3]" label={t('listings.filter.apply')} onPress={submit} />
       </View>
     </>
   );

@@ -5,13 +5,14 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import type { EmptyStateProps } from '@/components/ui/states';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useListingUpdates } from '@/hooks/listings/use-listing-updates';
 import { useListListingsInfiniteQuery } from '@/store/api/listings-api';
 import { ListingFacts } from './listing-facts';
 import { ListingRow } from './listing-row';
 import { ListingTile } from './listing-tile';
 
-function renderJob({ item }: ListRenderItemInfo<Listing>) {
+function renderRow({ item }: ListRenderItemInfo<Listing>) {
   return (
     <View className="px-gutter pt-3">
       <ListingRow listing={item}>
@@ -40,7 +41,7 @@ export function ListingResults({ filter, header, empty }: ListingResultsProps) {
   const query = useListListingsInfiniteQuery(filter);
   const { refetch } = query;
   const hasSeveralPages = (query.currentData?.pages.length ?? 0) > 1;
-  const isJobList = filter.kind === 'job';
+  const isSingleColumn = useIsLargeText() || filter.kind === 'job';
 
   useListingUpdates();
   // The tab stays mounted. Refetching a list that is scrolled far down would shift its rows.
@@ -55,8 +56,8 @@ export function ListingResults({ filter, header, empty }: ListingResultsProps) {
       query={query}
       empty={empty}
       isEdgeToEdge
-      numColumns={isJobList ? 1 : 2}
-      renderItem={isJobList ? renderJob : renderTile}
+      numColumns={isSingleColumn ? 1 : 2}
+      renderItem={isSingleColumn ? renderRow : renderTile}
       ListHeaderComponent={header}
     />
   );

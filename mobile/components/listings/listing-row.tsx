@@ -4,19 +4,24 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { formatListingPrice, formatListingSubtitle } from '@/lib/listings/format-listing';
 import { ListingCover } from './listing-cover';
 import { ScamBadge } from './scam-warnings';
 
 export function ListingSummary({ listing }: { listing: Listing }) {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row items-center gap-3">
-      <ListingCover listing={listing} className="size-16 rounded-row" />
+    <View className={`gap-3 ${isLargeText ? '' : 'flex-row items-center'}`}>
+      <ListingCover
+        listing={listing}
+        className={`rounded-row ${isLargeText ? 'h-24' : 'size-16'}`}
+      />
       <View className="flex-1 gap-0.5">
-        <Text variant="label" numberOfLines={2} className="font-bold">
+        <Text variant="label" numberOfLines={isLargeText ? 4 : 2} className="font-bold">
           {listing.title}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="caption" tone="muted" numberOfLines={2}>
           {formatListingSubtitle(listing)}
         </Text>
         <Text variant="label" tone="accent">

@@ -58,7 +58,7 @@ export function PhotosField({ control }: { control: ListingControl }) {
           <Touchable
             disabled={isPicking}
             onPress={addPhotos}
-            className={`size-28 items-center justify-center gap-1 rounded-row border border-dashed border-accent bg-tint px-2 ${photos.length === 0 ? 'grow' : ''}`}
+            className={`min-h-28 min-w-28 items-center justify-center gap-1 rounded-row border border-dashed border-accent bg-tint px-2 ${photos.length === 0 ? 'grow' : ''}`}
           >
             {isPicking ? <Spinner /> : <Icon name="camera-outline" size={28} />}
             <Text variant="caption" tone="accent" className="text-center font-semibold">

@@ -80,17 +80,17 @@ function QueuedListingCard({
       {listing.description ? <Text>{listing.description}</Text> : null}
       <ScamWarnings listing={listing} />
       {reportCase && <CaseReports reportCase={reportCase} sheets={sheets} />}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           isCompact
-          className="flex-1 px-2"
+          className="grow"
           variant="dangerOutline"
           label={t('moderation.reject.button')}
           onPress={requestRejection}
         />
         <Button
           isCompact
-          className="flex-1 px-2"
+          className="grow"
           label={t('moderation.approve')}
           isLoading={approval.isLoading && approval.originalArgs?.id === id}
           onPress={sendApproval}

@@ -14,8 +14,8 @@ export function StaleBadge({ confirmedAt }: { confirmedAt: string }) {
 
 function DataAge({ lines, confirmedAt }: { lines: string[]; confirmedAt: string }) {
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="shrink grow">
         {lines.map((line) => (
           <Text key={line} variant="caption" tone="muted">
             {line}

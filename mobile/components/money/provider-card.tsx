@@ -22,8 +22,8 @@ export function ProviderCard({ quote, estimate, isFirst, nextEstimate }: Provide
   const extraAmount = isBest && nextEstimate ? estimate.recipient - nextEstimate.recipient : 0;
   return (
     <Card className={isBest ? 'border-2 border-accent' : ''}>
-      <View className="flex-row items-center gap-2">
-        <Text role="heading" variant="rowTitle" className="flex-1 font-bold">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Text role="heading" variant="rowTitle" className="shrink font-bold">
           {quote.provider}
         </Text>
         {isBest && <Badge label={t('money.best')} tone="onAccent" />}

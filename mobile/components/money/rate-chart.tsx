@@ -2,7 +2,7 @@ import type { RatePoint } from '@eloba/contract/rates';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { Text } from '@/components/ui/text';
 import { useThemeColor } from '@/components/ui/theme-color';
@@ -10,6 +10,7 @@ import { formatRate } from '@/lib/money/format-rate';
 
 const PLOT_HEIGHT = 130;
 const Y_AXIS_WIDTH = 58;
+const Y_AXIS_FONT_SIZE = 10;
 const EDGE_SPACING = 6;
 const POINTER_LABEL_WIDTH = 88;
 
@@ -40,6 +41,8 @@ export function RateChart({ points }: { points: RatePoint[] }) {
   const accentColor = useThemeColor('accent');
   const borderColor = useThemeColor('border');
   const mutedColor = useThemeColor('muted');
+  // The library cannot turn off font scaling for its labels, whose boxes have a fixed size.
+  const fontSize = Y_AXIS_FONT_SIZE / useWindowDimensions().fontScale;
   const [width, setWidth] = useState(0);
 
   const rates = points.map((point) => point.rate);
@@ -73,7 +76,7 @@ export function RateChart({ points }: { points: RatePoint[] }) {
             )}
             yAxisLabelWidth={Y_AXIS_WIDTH}
             yAxisThickness={0}
-            yAxisTextStyle={{ color: mutedColor, fontSize: 10, fontFamily: 'Montserrat_500Medium' }}
+            yAxisTextStyle={{ color: mutedColor, fontSize, fontFamily: 'Montserrat_500Medium' }}
             xAxisColor={borderColor}
             rulesColor={borderColor}
             rulesType="solid"

@@ -2,7 +2,7 @@ import { findRate, FOREIGN_CURRENCIES, type RateSnapshot } from '@eloba/contract
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountField } from '@/components/form/amount-field';
-import { Text } from '@/components/ui/text';
+import { MAX_HEADING_SCALES, Text } from '@/components/ui/text';
 import { usePreference } from '@/hooks/common/use-preference';
 import { useCalculatorForm } from '@/hooks/money/use-calculator-form';
 import { formatRate } from '@/lib/money/format-rate';
@@ -36,6 +36,7 @@ export function TransferComparison({ snapshots }: { snapshots: RateSnapshot[] })
         currency={currency}
         label={`${t('money.youSend')}, ${currency}`}
         placeholder="0"
+        maxFontSizeMultiplier={MAX_HEADING_SCALES.display}
         className="min-h-16 font-bold text-[28px]"
       />
       {snapshot ? (

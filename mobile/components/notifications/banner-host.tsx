@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,14 +23,12 @@ export function BannerHost() {
   const pathname = usePathname();
   const [banner, setBanner] = useState<Banner>();
 
-  useEffect(
-    () =>
-      banners.subscribe((next) => {
-        AccessibilityInfo.announceForAccessibility(`${next.title}. ${next.body}`);
-        setBanner((current) => (isPersistent(current) && !isPersistent(next) ? current : next));
-      }),
-    [],
-  );
+  const showBanner = useEffectEvent((next: Banner) => {
+    if (next.path === pathname) return;
+    AccessibilityInfo.announceForAccessibility(`${next.title}. ${next.body}`);
+    setBanner((current) => (isPersistent(current) && !isPersistent(next) ? current : next));
+  });
+  useEffect(() => banners.subscribe((next) => showBanner(next)), []);
 
   useEffect(() => {
     if (!banner || isPersistent(banner)) return;
@@ -38,7 +36,7 @@ export function BannerHost() {
     return () => clearTimeout(timer);
   }, [banner]);
 
-  // The member is already looking at the banner's target.
+  // The member has opened the banner's target by another route.
   if (banner?.path === pathname) setBanner(undefined);
   if (!banner) return null;
 

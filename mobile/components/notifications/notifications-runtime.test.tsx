@@ -1,6 +1,7 @@
 import type { Account } from '@eloba/contract/people';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { httpClient } from '@/lib/api/http-client';
@@ -59,6 +60,11 @@ describe('without a PushService', () => {
   it('shows no banner on its own target screen', () => {
     showAlert({ path: '/more' });
     expect(screen.queryByText(ALERT.title)).toBeNull();
+  });
+
+  it('announces no banner on its own target screen', () => {
+    showAlert({ path: '/more' });
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 
   it.each([

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Icon, IconCircle, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 interface ChoiceCardProps {
   title: string;
@@ -13,6 +14,7 @@ interface ChoiceCardProps {
 
 /** A full-width radio option that fills with the accent colour when selected. */
 export function ChoiceCard({ title, subtitle, icon, isSelected, onPress }: ChoiceCardProps) {
+  const isLargeText = useIsLargeText();
   const colors = isSelected ? 'border-accent bg-accent' : 'border-border bg-surface';
   return (
     <Touchable
@@ -21,7 +23,7 @@ export function ChoiceCard({ title, subtitle, icon, isSelected, onPress }: Choic
       onPress={() => onPress()}
       className={`min-h-[58px] flex-row items-center gap-3 rounded-card border px-4 py-3 ${colors}`}
     >
-      {icon && <IconCircle name={icon} />}
+      {icon && !isLargeText && <IconCircle name={icon} />}
       <View className="flex-1">
         <Text variant="rowTitle" tone={isSelected ? 'onAccent' : 'default'}>
           {title}

@@ -6,6 +6,7 @@ import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { type PendingConfirmation, setConfirmationPresenter } from '@/lib/confirmation';
 import { useHideLayer } from './accessibility-layer';
 import { Button } from './button';
+import { MAX_HEADING_SCALES } from './text';
 
 const FADE_ANIMATION = { entering: FadeIn.duration(150), exiting: FadeOut.duration(100) };
 
@@ -42,7 +43,12 @@ export function ConfirmDialogHost() {
           className="max-h-[85%] gap-3 rounded-sheet"
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3">
-            <Dialog.Title className="font-bold text-[20px]">{pending.title}</Dialog.Title>
+            <Dialog.Title
+              maxFontSizeMultiplier={MAX_HEADING_SCALES.title}
+              className="font-bold text-[20px]"
+            >
+              {pending.title}
+            </Dialog.Title>
             {pending.message ? (
               <Dialog.Description className="font-normal text-[14px]">
                 {pending.message}

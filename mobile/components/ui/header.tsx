@@ -27,6 +27,8 @@ export function Header({ title, actions, isRoot }: HeaderProps) {
           role="heading"
           variant="title"
           numberOfLines={2}
+          // The header does not scroll, and shares its width with buttons.
+          maxFontSizeMultiplier={isRoot ? 1.1 : 1.25}
           className={`flex-1 ${isRoot ? 'text-[26px] leading-[34px]' : ''}`}
         >
           {title}

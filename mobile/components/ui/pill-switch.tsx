@@ -2,10 +2,12 @@ import { View } from 'react-native';
 import type { SingleChoiceProps } from './options';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 export function PillSwitch<Value>({ options, value, onChange }: SingleChoiceProps<Value>) {
+  const shapeClasses = useIsLargeText() ? 'flex-wrap rounded-sheet' : 'rounded-full';
   return (
-    <View role="tablist" className="flex-row rounded-full border border-border bg-surface p-1">
+    <View role="tablist" className={`flex-row border border-border bg-surface p-1 ${shapeClasses}`}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

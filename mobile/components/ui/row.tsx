@@ -4,6 +4,7 @@ import { twMerge } from 'tailwind-merge';
 import { Icon, IconCircle, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 export interface RowProps {
   title: string;
@@ -19,7 +20,7 @@ export interface RowProps {
   className?: string;
 }
 
-/** An icon in a tinted circle beside a bold title and a muted line. */
+/** An icon in a tinted circle beside a bold title and a muted line. Large text displaces the icon. */
 export function Row({
   title,
   subtitle,
@@ -30,11 +31,23 @@ export function Row({
   onPress,
   ...props
 }: RowProps) {
+  const isLargeText = useIsLargeText();
   const contentClasses = 'min-h-[62px] flex-1 flex-row items-center gap-3 py-2';
+  const valueText = value ? (
+    <Text
+      variant="caption"
+      tone="accent"
+      className={`font-semibold ${isLargeText ? '' : 'max-w-[40%] text-right'}`}
+    >
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading ??
-        (icon && <IconCircle name={icon} tone={props.isDestructive ? 'danger' : 'accent'} />)}
+        (icon && !isLargeText && (
+          <IconCircle name={icon} tone={props.isDestructive ? 'danger' : 'accent'} />
+        ))}
       <View className="flex-1">
         <Text variant="label" tone={props.isDestructive ? 'danger' : 'default'}>
           {title}
@@ -44,12 +57,9 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <Text variant="caption" tone="accent" className="max-w-[40%] text-right font-semibold">
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeText && valueText}
       {onPress && trailing === undefined && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );

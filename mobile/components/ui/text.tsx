@@ -27,15 +27,22 @@ const buildTextClasses = tv({
     },
     tone: TONE_CLASSES,
   },
-  defaultVariants: { variant: 'body', tone: 'default' },
+  defaultVariants: { tone: 'default' },
 });
+
+// As in both platforms' own text styles, large type grows less than body text.
+export const MAX_HEADING_SCALES: Record<string, number> = {
+  display: 1.25,
+  title: 1.5,
+  rowTitle: 1.75,
+};
 
 export type TextProps = NativeTextProps & VariantProps<typeof buildTextClasses>;
 
-export function Text({ variant, tone, className, ...props }: TextProps) {
+export function Text({ variant = 'body', tone, className, ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE}
       className={buildTextClasses({ variant, tone, className })}
       {...props}
     />
