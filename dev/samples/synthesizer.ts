@@ -31,25 +31,42 @@ function sampleDrum(timeSec: number): number {
   return Math.sin(2 * Math.PI * cycleCount) * Math.exp(-timeSec * 16);
 }
 
+function renderNote(sampleNote: (timeSec: number) => number): Float32Array {
+  const note = new Float32Array(RING_SECONDS * SAMPLE_RATE);
+  return note.map((_level, index) => sampleNote(index / SAMPLE_RATE));
+}
+
+const plucksByFrequency = new Map<number, Float32Array>();
+
+function renderPluck(frequencyHz: number): Float32Array {
+  const note =
+    plucksByFrequency.get(frequencyHz) ??
+    renderNote((timeSec) => samplePluck(frequencyHz, timeSec));
+  plucksByFrequency.set(frequencyHz, note);
+  return note;
+}
+
 export function synthesizeTune({ tonicHz, scale, stepSec, melody, bass }: Tune): Int16Array {
   const steps = [...melody.replaceAll(' ', '')];
   const mix = new Float32Array(Math.ceil((steps.length * stepSec + RING_SECONDS) * SAMPLE_RATE));
   const getFrequency = (degree: string) => tonicHz * 2 ** ((scale[Number(degree)] ?? 0) / 12);
+  const drum = renderNote(sampleDrum);
 
-  function addNote(stepIndex: number, gain: number, sampleNote: (timeSec: number) => number) {
-    const startIndex = Math.floor(stepIndex * stepSec * SAMPLE_RATE);
-    const segment = mix.subarray(startIndex, startIndex + RING_SECONDS * SAMPLE_RATE);
-    segment.set(segment.map((level, index) => level + gain * sampleNote(index / SAMPLE_RATE)));
+  function addNote(stepIndex: number, gain: number, note: Float32Array) {
+    const segment = mix.subarray(Math.floor(stepIndex * stepSec * SAMPLE_RATE));
+    for (let index = 0; index < note.length; index++) {
+      segment[index] = (segment[index] ?? 0) + gain * (note[index] ?? 0);
+    }
   }
 
   steps.forEach((degree, stepIndex) => {
     const beat = stepIndex % STEPS_PER_BAR;
     const bassHz = getFrequency(bass.charAt(Math.floor(stepIndex / STEPS_PER_BAR))) / 2;
-    if (degree !== '-') addNote(stepIndex, 0.22, (time) => samplePluck(getFrequency(degree), time));
-    if (beat % 3 === 0) addNote(stepIndex, 0.13, (time) => samplePluck(bassHz, time));
-    if (beat === 0 || beat === 4) addNote(stepIndex, beat === 0 ? 0.25 : 0.12, sampleDrum);
+    if (degree !== '-') addNote(stepIndex, 0.22, renderPluck(getFrequency(degree)));
+    if (beat % 3 === 0) addNote(stepIndex, 0.13, renderPluck(bassHz));
+    if (beat === 0 || beat === 4) addNote(stepIndex, beat === 0 ? 0.25 : 0.12, drum);
   });
-  return Int16Array.from(mix, (level) => Math.tanh(level) * 32767);
+  return new Int16Array(mix.map((level) => Math.tanh(level) * 32767));
 }
 
 /** Wraps 16-bit mono samples in a WAV container. */

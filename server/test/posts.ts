@@ -1,5 +1,6 @@
 import type { CreatePostInput, Post } from '@eloba/contract/posts';
 import type { ApiClient } from './api-client';
+import { waitUntilProcessed } from './jobs';
 import { createPhoto } from './media-files';
 import type { TestServer } from './test-server';
 import { uploadProcessedMedia } from './uploads';
@@ -19,10 +20,7 @@ export async function publishPost(
   for (const file of files ?? [await createPhoto({ width: 36, height: 64 })]) {
     mediaKeys.push(await uploadProcessedMedia(server, author, file));
   }
-  let post: Post = await author.post('/posts', { ...input, mediaKeys });
-  while (post.status === 'processing') {
-    await server.runQueuedJobs();
-    post = await author.get(`/posts/${post.id}`);
-  }
-  return post;
+  const post: Post = await author.post('/posts', { ...input, mediaKeys });
+  if (post.status !== 'processing') return post;
+  return waitUntilProcessed<Post>(server, () => author.get(`/posts/${post.id}`));
 }

@@ -1,4 +1,5 @@
 import type { ApiClient } from './api-client';
+import { waitUntilProcessed } from './jobs';
 import type { TestServer } from './test-server';
 
 export function sendTusRequest(
@@ -47,9 +48,6 @@ export async function uploadProcessedMedia(
   bytes: Uint8Array,
 ) {
   const key = await uploadMedia(client, bytes);
-  // A background worker may hold the job, in which case running the queue returns at once.
-  while ((await client.get(`/media/${key}/status`)).status === 'processing') {
-    await server.runQueuedJobs();
-  }
+  await waitUntilProcessed(server, () => client.get(`/media/${key}/status`));
   return key;
 }
