@@ -4,24 +4,19 @@ import { getServices } from '../services';
 
 interface OngoingCallModule {
   start(notificationTitle: string): Promise<void>;
+  stop(): Promise<void>;
 }
 
-let callEnd = Promise.resolve();
-
-// The service in modules/ongoing-call runs this task, and stops itself when the task ends.
-AppRegistry.registerHeadlessTask('OngoingCall', () => () => callEnd);
+// Timers run in the background while a task is pending. The service finishes this one when it stops.
+AppRegistry.registerHeadlessTask('OngoingCall', () => () => new Promise(() => {}));
 
 /**
- * Starts Android's foreground service, without which a locked phone silences the microphone and
- * pauses JavaScript timers. Returns the function that stops it.
+ * Starts the foreground service in modules/ongoing-call, without which a locked Android phone
+ * silences the microphone and pauses JavaScript timers. Returns the function that stops it.
  */
 export function startOngoingCallService(notificationTitle: string): () => void {
-  let endCall: () => void;
-  callEnd = new Promise((resolve) => {
-    endCall = resolve;
-  });
-  requireNativeModule<OngoingCallModule>('OngoingCall')
-    .start(notificationTitle)
-    .catch(getServices().reportError);
-  return () => endCall();
+  const nativeModule = requireNativeModule<OngoingCallModule>('OngoingCall');
+  const { reportError } = getServices();
+  nativeModule.start(notificationTitle).catch(reportError);
+  return () => void nativeModule.stop().catch(reportError);
 }
