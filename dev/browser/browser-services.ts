@@ -33,7 +33,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     push: createBrowserPushService(),
     connectRealtime: connectSocket,
     createMediaSource: (url, token) => ({ uri: `${url}?access_token=${token}` }),
-    clearVideoCache: async () => {},
+    clearMediaCache: async () => {},
     DateTimePicker: BrowserDateTimePicker,
     openSettings: async () => showToast('A phone opens its settings here.'),
     shareText: async (text) => showToast(`A phone opens its share sheet with: ${text}`),

@@ -42,7 +42,7 @@ export interface AppServices extends CallServices, MapServices {
   connectRealtime: RealtimeConnector;
   /** Returns a source from which an image, video or audio player fetches `url` with `token`. */
   createMediaSource(url: string, token: string): MediaSource;
-  clearVideoCache(): Promise<void>;
+  clearMediaCache(): Promise<void>;
   /** Shown while mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   openSettings(): Promise<void>;

@@ -27,7 +27,7 @@ export function installTestServices(overrides: Partial<AppServices> = {}): AppSe
     secureStorage: createMemoryStorage(),
     push: null,
     createMediaSource: (uri) => ({ uri }),
-    clearVideoCache: async () => {},
+    clearMediaCache: async () => {},
     reportError(error) {
       throw error;
     },

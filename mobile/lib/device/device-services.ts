@@ -12,7 +12,7 @@ import { startCrashReporter } from './crash-reporter';
 import { DeviceDateTimePicker } from './date-time-picker';
 import { deviceFileStore } from './file-store';
 import { deviceMapServices } from './map-services';
-import { clearVideoCache, limitVideoCache } from './video-cache';
+import { clearMediaCache, limitVideoCache } from './media-cache';
 
 // A session can end while the phone is locked during a call, and a token must not enter a backup.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -44,7 +44,7 @@ export function createDeviceServices(): AppServices {
     push: null,
     connectRealtime: connectSocket,
     createMediaSource: (uri, token) => ({ uri, headers: { Authorization: `Bearer ${token}` } }),
-    clearVideoCache,
+    clearMediaCache,
     DateTimePicker: DeviceDateTimePicker,
     openSettings,
     async shareText(message) {

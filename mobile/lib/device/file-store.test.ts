@@ -19,13 +19,13 @@ const copyFile = jest.spyOn(File.prototype, 'copy');
 
 beforeEach(() => jest.clearAllMocks());
 
-test('a recording is moved out of the cache directory', async () => {
+it('moves a recording out of the cache directory', async () => {
   await deviceFileStore.importFile(`${Paths.cache.uri}recording.m4a`, 'voice.m4a');
 
   expect(moveFile).toHaveBeenCalledTimes(1);
 });
 
-test("a file in the member's library is copied, not moved", async () => {
+it("copies a file that is in the member's library", async () => {
   await deviceFileStore.importFile('file:///DCIM/video.mov', 'video.mov');
 
   expect(copyFile).toHaveBeenCalledTimes(1);

@@ -79,7 +79,7 @@ export function endSession(reason: AppError | null = null): AppThunk {
       deleteAccountData(account.id),
       Image.clearDiskCache(),
       Image.clearMemoryCache(),
-      getServices().clearVideoCache().catch(getServices().reportError),
+      getServices().clearMediaCache().catch(getServices().reportError),
     ]);
     await revokePendingTokens();
   };
