@@ -14,13 +14,17 @@ test('a new member signs in, onboards and stays signed in after a restart', asyn
   await expect(page.getByRole('button', { name: /Nərgiz/ })).toBeVisible();
 });
 
-test('a wrong code shows its reason, and the right one then works', async ({ openApp, server }) => {
+test('an incorrect code shows its reason, and Try again clears it for the correct one', async ({
+  openApp,
+  server,
+}) => {
   const page = await openApp(null);
   await requestCode(page, 'member@example.com');
   const code = server.getLatestCode();
   await page.getByLabel('Six-digit code').fill(code === '000000' ? '000001' : '000000');
   await expect(page.getByText('That code is not right')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeEnabled();
+  await page.getByRole('button', { name: 'Try again' }).tap();
+  await expect(page.getByLabel('Six-digit code')).toHaveValue('');
   await page.getByLabel('Six-digit code').fill(code);
   await expect(page.getByText('Choose your language')).toBeVisible();
 });

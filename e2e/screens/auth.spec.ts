@@ -1,4 +1,4 @@
-import { test } from '../support/tour';
+import { expect, test } from '../support/tour';
 
 test('sign-in and onboarding', async ({ openApp, server, t, captureScreen }) => {
   const page = await openApp(null);
@@ -6,6 +6,9 @@ test('sign-in and onboarding', async ({ openApp, server, t, captureScreen }) => 
 
   await page.getByLabel(t('auth.mailOrPhone')).fill('aysel@example.com');
   await captureScreen(page, 'auth-1-sign-in');
+  await expect(page.getByRole('button', { name: t('common.menu.emergency.title') })).toBeInViewport(
+    { ratio: 1 },
+  );
   await tapButton('auth.sendCode');
   await page.getByLabel(t('auth.code')).fill('123');
   await tapButton('auth.verify');

@@ -25,7 +25,13 @@ export function CodeInput({ label, ...props }: CodeInputProps) {
       maxLength={SIGN_IN_CODE_LENGTH}
       pattern={REGEXP_ONLY_DIGITS}
       pasteTransformer={(text) => text.replace(/\D/g, '')}
-      textInputProps={{ 'aria-label': label, accessibilityHint: undefined, autoFocus: true }}
+      // The library's own hint and value are in English.
+      textInputProps={{
+        'aria-label': label,
+        accessibilityHint: undefined,
+        accessibilityValue: undefined,
+        autoFocus: true,
+      }}
       className="justify-center gap-1.5"
     >
       <SlotGroup indexes={[0, 1, 2]} />

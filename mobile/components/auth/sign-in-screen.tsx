@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Screen } from '@/components/common/screen';
 import { TextField } from '@/components/form/text-field';
 import { Button } from '@/components/ui/button';
@@ -24,6 +25,8 @@ export function SignInScreen() {
   const endReason = useAppSelector((state) => state.session.endReason);
   const acceptsPhone = useGetSignInMethodsQuery().data?.phone;
   const [requestCode] = useRequestCodeMutation();
+  // Directly above the keyboard, the footer would be mistaken for the form's button.
+  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
 
   const { control, submit, submitError, isSubmitting } = useZodForm(
     addressFormSchema,
@@ -34,9 +37,18 @@ export function SignInScreen() {
     },
   );
 
+  const emergencyButton = (
+    <Button
+      isCompact
+      variant="dangerOutline"
+      icon="medkit-outline"
+      label={t('common.menu.emergency.title')}
+      onPress={() => router.push('/emergency')}
+    />
+  );
   return (
-    <Screen isScrollable>
-      <View className="items-center gap-3 pb-2 pt-8">
+    <Screen isScrollable footer={!isKeyboardOpen && emergencyButton}>
+      <View className="items-center gap-2 pt-1">
         <View className="flex-row items-center gap-1.5 rounded-full bg-tint py-2 pl-3 pr-5">
           <Logo size={32} />
           <Text variant="title" tone="accent">
@@ -78,12 +90,6 @@ export function SignInScreen() {
           onPress={submit}
         />
       </Card>
-      <Button
-        variant="dangerOutline"
-        icon="medkit-outline"
-        label={t('common.menu.emergency.title')}
-        onPress={() => router.push('/emergency')}
-      />
     </Screen>
   );
 }

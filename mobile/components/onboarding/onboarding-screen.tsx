@@ -17,10 +17,10 @@ import { LANGUAGE_OPTIONS } from '@/constants/languages';
 import { useFormDraft } from '@/hooks/common/use-form-draft';
 import { usePreference } from '@/hooks/common/use-preference';
 import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useAccountActions } from '@/hooks/settings/use-account-actions';
 import { useUpdateAccountMutation } from '@/store/api/account-api';
 import { useAppDispatch } from '@/store/hooks';
 import { preferencesChanged } from '@/store/slices/preferences';
-import { endSession } from '@/store/thunks/session';
 import { OnboardingHeader } from './onboarding-header';
 
 const STEPS = ['language', 'displayName', 'homeCityId', 'countryCode'] as const;
@@ -30,6 +30,7 @@ export function OnboardingScreen() {
   const dispatch = useAppDispatch();
   const language = usePreference('language');
   const [updateAccount] = useUpdateAccountMutation();
+  const { confirmSignOut } = useAccountActions();
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
@@ -69,7 +70,7 @@ export function OnboardingScreen() {
         <OnboardingHeader
           stepNumber={stepIndex + 1}
           stepCount={STEPS.length}
-          onBack={() => (stepIndex > 0 ? setStepIndex(stepIndex - 1) : dispatch(endSession()))}
+          onBack={() => (stepIndex > 0 ? setStepIndex(stepIndex - 1) : confirmSignOut())}
         />
       }
       footer={
@@ -129,7 +130,10 @@ export function OnboardingScreen() {
       {step === 'countryCode' && (
         <CountryPicker
           selectedCode={values.countryCode}
-          onSelect={(code) => form.setValue('countryCode', code)}
+          onSelect={(code) => {
+            Keyboard.dismiss();
+            form.setValue('countryCode', code);
+          }}
         />
       )}
     </Screen>
