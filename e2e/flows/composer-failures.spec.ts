@@ -53,7 +53,10 @@ test('an empty file is refused, and the rest of the selection is kept', async ({
   await expect(page.getByText('1/35')).toBeVisible();
 });
 
-test('a text file named .jpg is pointed out, and can be removed', async ({ server, openApp }) => {
+test('a text file named .jpg is identified in the error, and can be removed', async ({
+  server,
+  openApp,
+}) => {
   const member = await server.createMember();
   const page = await openApp(member, '/posts/new');
   await pickFiles(page, 'Photos', [
@@ -127,12 +130,13 @@ test('"Try again" publishes the draft after storage fails for 15 minutes of proc
 });
 
 test("an upload resumes from the server's offset after a restart", async ({ server, openApp }) => {
-  const page = await openApp(await server.createMember(), '/posts/new');
+  const member = await server.createMember();
+  const page = await openApp(member, '/posts/new');
   const { chunkIndexes } = await startStalledUpload(page);
   await expect(page.getByText('50%')).toBeVisible();
 
-  await page.goto('/');
-  await expect(page.getByRole('article')).toBeVisible();
+  await page.goto(`/people/${member.id}`);
+  await expect(page.getByRole('button', { name: 'Photos by' })).toBeVisible();
   expect(chunkIndexes).toEqual([0, 1, 1, 2]);
 });
 

@@ -1,7 +1,7 @@
 import { createGroupMember } from '@eloba/server/test/groups';
 import { createVideo, skipsFfmpegTests } from '@eloba/server/test/media-files';
 import { createAddress } from '@eloba/server/test/test-server';
-import { addPhotos, addVideo, publishDraft } from '../support/composer';
+import { addPhotos, addVideo, dragPhoto, publishDraft } from '../support/composer';
 import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { completeOnboarding, signIn } from '../support/sign-in';
@@ -41,6 +41,7 @@ test('a draft keeps its order, caption and audience over a restart', async ({
   await getButton(page, 'Remove photo 2').tap();
   await getButton(page, 'Photo 3').tap();
   await getButton(page, 'Photo 1').tap();
+  await dragPhoto(page, 2, 3);
   await page.getByLabel('Caption').fill('Novruz 🇦🇿');
   await page.getByRole('button', { name: 'Audience: Public' }).tap();
   await page.getByRole('radio', { name: 'Berlin' }).tap();
@@ -53,7 +54,7 @@ test('a draft keeps its order, caption and audience over a restart', async ({
     {
       caption: 'Novruz 🇦🇿',
       groupId: member.groupId,
-      media: [{ width: 1600 }, { width: 100 }, { width: 300 }],
+      media: [{ width: 1600 }, { width: 300 }, { width: 100 }],
     },
   ]);
 });

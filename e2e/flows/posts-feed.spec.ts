@@ -17,10 +17,16 @@ async function openFeed({ openApp, server }, captions: string[]) {
   return { page, author, viewer, post: posts[0] };
 }
 
-test('a slow drag past the middle turns the page', async ({ openApp, server }) => {
+test('a slow drag past the midpoint snaps to the next post', async ({ openApp, server }) => {
   const { page } = await openFeed({ openApp, server }, ['First', 'Second']);
   await swipeScreen(page, { y: -560, durationMs: 4000 });
   await expect(getActivePost(page).filter({ hasText: 'Second' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a swipe past the last post reports the end of the feed', async ({ openApp, server }) => {
+  const { page } = await openFeed({ openApp, server }, ['First']);
+  await swipeScreen(page, { y: -280 });
+  await expect(page.getByText('No more posts')).toBeVisible();
 });
 
 test('pulling down loads newer posts', async ({ openApp, server }) => {
@@ -45,7 +51,7 @@ test('an own post appears without a refresh, and its author can delete it', asyn
   await expect(getActivePost(page)).toContainText('First');
 });
 
-test('a double tap likes at once, and a failed request takes the like back', async ({
+test('a double tap likes at once, and a failed request rolls the like back', async ({
   openApp,
   server,
 }) => {

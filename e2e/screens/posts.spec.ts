@@ -67,6 +67,13 @@ test('the feed and its sheets', async ({ openApp, server, t, captureScreen }) =>
   await captureSheet('common.moreActions', 'posts-07-actions');
   await swipeToPost(page, 'Xəzərdə');
   await captureScreen(page, 'posts-08-video');
+  if (!skipsFfmpegTests) {
+    await page.getByRole('slider').hover({ position: { x: 20, y: 20 } });
+    await page.mouse.down();
+    await page.getByRole('slider').hover();
+    await captureScreen(page, 'posts-08-video-scrubbing');
+    await page.mouse.up();
+  }
 
   await page.getByRole('tab', { name: t('posts.feeds.trending') }).tap();
   await tapButton('posts.expandCaption');

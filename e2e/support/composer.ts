@@ -30,6 +30,17 @@ export async function addPhotos(page: Page, widths: number[]) {
   await getButton(page, `Photo ${widths.length}`).waitFor();
 }
 
+/** Long-presses a photo until its drag preview appears, and drops it on another photo. */
+export async function dragPhoto(page: Page, fromNumber: number, toNumber: number) {
+  const images = page.locator('img');
+  const imageCount = await images.count();
+  await getButton(page, `Photo ${fromNumber}`).hover();
+  await page.mouse.down();
+  await images.nth(imageCount).waitFor();
+  await getButton(page, `Photo ${toNumber}`).hover({ force: true });
+  await page.mouse.up();
+}
+
 export async function addVideo(page: Page, video: Buffer) {
   await pickFiles(page, 'Video', toPickedFile(video, 'clip.mp4', 'video/mp4'));
   await getButton(page, 'Remove video').waitFor();

@@ -1,12 +1,11 @@
 import { usePathname } from 'expo-router';
 import { useUploadRunner } from '@/hooks/composer/use-upload-runner';
 import { useStopClipOnNavigation } from '@/hooks/sounds/use-stop-clip-on-navigation';
-import { UploadPill } from './upload-pill';
+
+const UPLOAD_STATUS_PATHS = ['/', '/posts/upload'];
 
 export function ComposerRuntime() {
-  const pathname = usePathname();
-  const isOnFeed = pathname === '/';
-  useUploadRunner({ isStatusVisible: isOnFeed || pathname === '/posts/upload' });
+  useUploadRunner({ isStatusVisible: UPLOAD_STATUS_PATHS.includes(usePathname()) });
   useStopClipOnNavigation();
-  return isOnFeed ? <UploadPill /> : null;
+  return null;
 }

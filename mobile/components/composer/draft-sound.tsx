@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { useDraftValue } from '@/hooks/composer/use-draft-value';
 import { translateError } from '@/lib/api/app-error';
-import { stopClip } from '@/lib/sounds/clip-player';
+import { stopClip } from '@/lib/playback/clip-player';
 import { getSoundTitle } from '@/lib/sounds/sound-title';
 import { useGetSoundQuery } from '@/store/api/sounds-api';
 import { useAppDispatch } from '@/store/hooks';

@@ -1,20 +1,17 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useAppSelector } from '@/store/hooks';
 import { selectUpload } from '@/store/slices/uploads';
 
-// Clears the feed's header and the offline banner.
-const TOP_OFFSET = 112;
-
-/** Floats over the feed while a post is on its way, and leads back to the upload screen. */
+/** Shows the state of the current upload on the feed, and opens the upload screen. */
 export function UploadPill() {
   const { t } = useTranslation();
   const upload = useAppSelector(selectUpload);
-  const top = useSafeAreaInsets().top + TOP_OFFSET;
   if (!upload) return null;
   const title = t(`composer.phases.${upload.phase.name}.title`);
   const hasFailed = upload.phase.name === 'failed';
@@ -22,13 +19,20 @@ export function UploadPill() {
     <Touchable
       aria-label={title}
       onPress={() => router.push('/posts/upload')}
-      className="absolute left-gutter max-w-[70%] justify-center gap-1 rounded-row border border-border bg-surface px-3.5 py-2 shadow-floating"
-      style={{ top }}
+      className="ml-gutter max-w-[74%] flex-row items-center gap-2.5 self-start rounded-row border border-border bg-surface px-3 py-2"
     >
-      <Text variant="caption" tone={hasFailed ? 'danger' : 'default'} className="font-semibold">
-        {title}
-      </Text>
-      {!hasFailed && <ProgressBar fraction={upload.progress} label={t('composer.progress')} />}
+      {hasFailed ? (
+        <Icon name="alert-circle-outline" tone="danger" />
+      ) : (
+        <Icon name="cloud-upload-outline" />
+      )}
+      <View className="shrink gap-1">
+        <Text variant="caption" numberOfLines={2} className="font-semibold">
+          {title}
+        </Text>
+        {!hasFailed && <ProgressBar fraction={upload.progress} label={t('composer.progress')} />}
+      </View>
+      <Icon name="chevron-forward" size={16} tone="muted" />
     </Touchable>
   );
 }

@@ -1,38 +1,36 @@
-import { useEventListener } from 'expo';
-import { useVideoPlayer, type VideoContentFit, VideoView } from 'expo-video';
+import { useVideoPlayer, type VideoContentFit, type VideoPlayer } from 'expo-video';
+import { useEffect } from 'react';
 import { View } from 'react-native';
+import { InlineVideo } from '@/components/playback/inline-video';
+import { useIsScreenVisible } from '@/hooks/common/use-is-screen-visible';
 import { useLocalFileUri } from '@/hooks/common/use-local-file-uri';
+import { useIsAudioFocusHeld } from '@/hooks/playback/use-is-audio-focus-held';
 import type { LocalFile } from '@/lib/upload/file-store';
 
-const FULL_SIZE = { width: '100%', height: '100%' } as const;
+function configurePlayer(player: VideoPlayer) {
+  player.loop = true;
+  player.muted = true;
+  player.audioMixingMode = 'mixWithOthers';
+}
 
-/** Loops a picked video silently over its parent. */
-export function VideoPreview({
-  file,
-  contentFit,
-}: {
-  file: LocalFile;
-  contentFit: VideoContentFit;
-}) {
-  const player = useVideoPlayer(useLocalFileUri(file.path) ?? null, (newPlayer) => {
-    newPlayer.loop = true;
-    newPlayer.muted = true;
-    newPlayer.audioMixingMode = 'mixWithOthers';
-  });
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'readyToPlay') player.play();
-  });
+function PreviewPlayer({ uri, contentFit }: { uri: string; contentFit: VideoContentFit }) {
+  const player = useVideoPlayer(uri, configurePlayer);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
-      <VideoView
-        player={player}
-        contentFit={contentFit}
-        nativeControls={false}
-        allowsVideoFrameAnalysis={false}
-        // Android does not clip a surface view to rounded corners.
-        surfaceType="textureView"
-        style={FULL_SIZE}
-      />
+      <InlineVideo player={player} contentFit={contentFit} />
     </View>
   );
+}
+
+/** Loops a picked video silently over its parent. */
+export function VideoPreview(props: { file: LocalFile; contentFit: VideoContentFit }) {
+  const uri = useLocalFileUri(props.file.path);
+  const isVisible = useIsScreenVisible();
+  // On iOS, every loop of a video resets the audio session, which cuts off the microphone.
+  const isMicrophoneInUse = useIsAudioFocusHeld(['recording', 'call']);
+  if (!uri || !isVisible || isMicrophoneInUse) return null;
+  return <PreviewPlayer uri={uri} contentFit={props.contentFit} />;
 }

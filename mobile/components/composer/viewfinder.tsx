@@ -21,6 +21,9 @@ import { formatDuration } from '@/lib/format-time';
 import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
+// Close to the 2.5 Mbit/s that the server keeps. A phone's default would multiply the upload's size.
+const VIDEO_BITS_PER_SECOND = 3_000_000;
+
 const SHUTTERS = {
   picture: { labelKey: 'composer.takePhoto', classes: 'size-14 rounded-full bg-white' },
   video: { labelKey: 'composer.startRecording', classes: 'size-14 rounded-full bg-danger' },
@@ -33,11 +36,13 @@ export function Viewfinder() {
   const isDraftFull = fileCount >= (useDraftValue('kind') === 'video' ? 1 : MAX_POST_PHOTOS);
   const [mode, setMode] = useState<CameraMode>('picture');
   const [facing, setFacing] = useState<CameraType>('back');
+  const [isFlashOn, setIsFlashOn] = useState(false);
   const [isReady, setIsReady] = useState(false);
   const [microphonePermission, requestMicrophone] = useMicrophonePermissions();
   const { cameraRef, isRecording, isSaving, elapsedSec, takePhoto, toggleRecording } =
     useCameraCapture();
   const isMuted = !microphonePermission?.granted;
+  const usesFlash = isFlashOn && facing === 'back';
   const shutter = SHUTTERS[isRecording ? 'recording' : mode];
 
   useEffect(() => {
@@ -49,6 +54,13 @@ export function Viewfinder() {
     setMode(nextMode);
   }
 
+  const flashButton = facing === 'back' && (
+    <IconButton
+      icon={isFlashOn ? 'flash' : 'flash-off-outline'}
+      label={t(isFlashOn ? 'composer.turnFlashOff' : 'composer.turnFlashOn')}
+      onPress={() => setIsFlashOn(!isFlashOn)}
+    />
+  );
   const controls = (
     <View className="flex-row items-center justify-around">
       <IconButton
@@ -79,7 +91,7 @@ export function Viewfinder() {
   );
 
   return (
-    <Screen title={t('composer.camera')} footer={controls}>
+    <Screen title={t('composer.camera')} actions={flashButton} footer={controls}>
       <StatusBar style="light" />
       <CameraView
         ref={cameraRef}
@@ -87,6 +99,9 @@ export function Viewfinder() {
         facing={facing}
         mute={isMuted}
         videoQuality="720p"
+        videoBitrate={VIDEO_BITS_PER_SECOND}
+        flash={usesFlash ? 'on' : 'off'}
+        enableTorch={usesFlash && isRecording}
         onCameraReady={() => setIsReady(true)}
         onMountError={() => showToast(t('composer.cameraUnavailable'), 'error')}
         style={StyleSheet.absoluteFill}

@@ -4,7 +4,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RemoteImage } from '@/components/ui/image';
-import { useAudioFocus } from '@/hooks/posts/use-audio-focus';
+import { useAudioFocus } from '@/hooks/playback/use-audio-focus';
 import { getMediaSource } from '@/lib/api/http-client';
 
 const VIDEO_STYLE = { flex: 1, width: '100%', minHeight: 0 } as const;

@@ -59,7 +59,7 @@ export function EmptyFeed({ feed, onOpenTrending }: { feed: FeedName; onOpenTren
             <HomeGroupButton />
             <Button
               variant="outline"
-              label={t('posts.empty.findPeople')}
+              label={t('people.findPeople')}
               onPress={() => router.push('/search')}
             />
             <Button

@@ -1,6 +1,7 @@
 import { type FeedName, postUpdatedEvent } from '@eloba/contract/posts';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { UploadPill } from '@/components/composer/upload-pill';
 import { usePagedItems } from '@/hooks/common/use-paged-items';
 import { useRealtimeEvent } from '@/hooks/common/use-realtime-event';
 import { useListPostsInfiniteQuery } from '@/store/api/posts-api';
@@ -46,14 +47,14 @@ export function FeedScreen() {
     if (status === 'live') openFeed('following');
   });
 
-  const header = (
+  const subheader = (
     <>
-      <FeedHeader feed={feed} onSelect={openFeed} />
       {feed === 'trending' && <TrendingTopics />}
+      <UploadPill />
     </>
   );
   return (
-    <PagerScreen header={header}>
+    <PagerScreen header={<FeedHeader feed={feed} onSelect={openFeed} />} subheader={subheader}>
       <FeedPosts key={resetCount} feed={feed} onOpenTrending={() => openFeed('trending')} />
     </PagerScreen>
   );

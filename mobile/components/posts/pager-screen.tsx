@@ -10,20 +10,33 @@ import { ErrorState } from '@/components/ui/states';
 import { useBottomInset } from '@/hooks/common/use-bottom-inset';
 import { Scrim } from './overlay/scrim';
 
-/** An edge-to-edge screen that is dark in both themes, with `header` floating over its content. */
-export function PagerScreen({ header, children }: { header: ReactNode; children: ReactNode }) {
+const HEADER_MARGIN = 8;
+
+interface PagerScreenProps {
+  header: ReactNode;
+  /** Sits below the header's scrim, so it needs a background of its own. */
+  subheader?: ReactNode;
+  /** A pager fills the screen behind the header; a placeholder takes the space below it. */
+  children: ReactNode;
+}
+
+/** An edge-to-edge screen that is dark in both themes. */
+export function PagerScreen({ header, subheader, children }: PagerScreenProps) {
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
     <ScopedTheme theme="dark">
       {isFocused && <StatusBar style="light" />}
       <View className="flex-1 bg-background">
-        {children}
-        <Scrim edge="top" />
-        <View pointerEvents="box-none" className="absolute inset-x-0 gap-1 pt-2" style={{ top }}>
-          {header}
+        <View pointerEvents="box-none" className="z-10 gap-1">
+          <View pointerEvents="box-none" style={{ paddingTop: top + HEADER_MARGIN }}>
+            <Scrim edge="top" />
+            {header}
+          </View>
+          {subheader}
           <OfflineBanner />
         </View>
+        {children}
       </View>
     </ScopedTheme>
   );
@@ -36,17 +49,14 @@ interface PagerPlaceholderProps {
 }
 
 export function PagerPlaceholder({ query, empty }: PagerPlaceholderProps) {
-  const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const hasFailed = Boolean(query.error) && !query.isFetching;
   return (
-    <View className="flex-1 pt-14" style={{ marginTop: top }}>
-      <ScrollView contentContainerClassName="grow justify-center">
-        <View style={{ paddingBottom: bottomInset }}>
-          {empty ??
-            (hasFailed ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Spinner />)}
-        </View>
-      </ScrollView>
-    </View>
+    <ScrollView contentContainerClassName="grow justify-center">
+      <View style={{ paddingBottom: bottomInset }}>
+        {empty ??
+          (hasFailed ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Spinner />)}
+      </View>
+    </ScrollView>
   );
 }

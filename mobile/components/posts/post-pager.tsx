@@ -1,11 +1,12 @@
 import type { Post } from '@eloba/contract/posts';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { useFeedPlayback } from '@/hooks/posts/use-feed-playback';
-import { SNAP_ANIMATION, usePagerGesture } from '@/hooks/posts/use-pager-gesture';
+import { type PagerEdge, SNAP_ANIMATION, usePagerGesture } from '@/hooks/posts/use-pager-gesture';
 import { usePagerPosition } from '@/hooks/posts/use-pager-position';
-import { showErrorToast } from '@/lib/toast';
+import { showErrorToast, showToast } from '@/lib/toast';
 import { SoundPlayers } from './media/sound-players';
 import { PostPage } from './post-page';
 import { RefreshIndicator } from './refresh-indicator';
@@ -21,7 +22,8 @@ interface PostPagerProps {
   initialPostId?: string;
   initialSheet?: OpenPostSheet;
   onRefresh(): Promise<{ error?: unknown }>;
-  onEndReached?(): void;
+  /** Absent when the last page is loaded. */
+  onEndReached?(): Promise<{ error?: unknown }>;
   onPostDeleted?(): void;
 }
 
@@ -29,11 +31,13 @@ function SizedPager({
   posts,
   pageHeight,
   onRefresh,
+  onEndReached,
   ...props
 }: PostPagerProps & { pageHeight: number }) {
+  const { t } = useTranslation();
   const carouselRef = useRef<CarouselRef>(null);
   const [openSheet, setOpenSheet] = useState(props.initialSheet ?? null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isLoading, setIsLoading] = useState(false);
   const { activeIndex, offset, resetTouch, ...position } = usePagerPosition(
     posts,
     pageHeight,
@@ -41,24 +45,30 @@ function SizedPager({
   );
   const playback = useFeedPlayback(posts[activeIndex]);
 
-  const handleEndReached = useEffectEvent(() => props.onEndReached?.());
+  const handleEndReached = useEffectEvent(() => onEndReached?.());
   useEffect(() => {
     if (posts.length - activeIndex <= END_REACHED_POST_COUNT) handleEndReached();
   }, [posts, activeIndex]);
 
-  const refreshPosts = useCallback(async () => {
-    resetTouch();
-    setIsRefreshing(true);
-    const { error } = await onRefresh();
-    setIsRefreshing(false);
-    if (error) showErrorToast(error);
-  }, [onRefresh, resetTouch]);
+  // A pull past the last post repeats the request for the next page, which may have failed.
+  const handlePull = useCallback(
+    async (edge: PagerEdge) => {
+      const loadPosts = edge === 'start' ? onRefresh : onEndReached;
+      if (!loadPosts) return showToast(t('posts.noMorePosts'));
+      if (edge === 'start') resetTouch();
+      setIsLoading(true);
+      const { error } = await loadPosts();
+      setIsLoading(false);
+      if (error) showErrorToast(error);
+    },
+    [onRefresh, onEndReached, resetTouch, t],
+  );
   const configurePanGesture = usePagerGesture({
     offset,
     targetIndex: position.targetIndex,
     pageHeight,
     pageCount: posts.length,
-    onRefresh: refreshPosts,
+    onPull: handlePull,
   });
   const stepPager = useCallback(
     (direction: 'next' | 'prev') => carouselRef.current?.[direction](),
@@ -89,6 +99,8 @@ function SizedPager({
             isPlaying={index === activeIndex && playback.isPlaying}
             isAudible={index === activeIndex && playback.isAudible}
             onTogglePause={playback.togglePause}
+            onHoldChange={playback.setIsHeld}
+            onSeek={playback.setVideoSeek}
             onStep={stepPager}
             onOpenSheet={setOpenSheet}
           />
@@ -100,9 +112,10 @@ function SizedPager({
           activeIndex={activeIndex}
           targetIndex={position.targetIndex}
           isAudible={playback.isAudible}
+          videoSeek={playback.videoSeek}
         />
       )}
-      <RefreshIndicator offset={offset} isRefreshing={isRefreshing} />
+      <RefreshIndicator offset={offset} isRefreshing={isLoading} />
       <PostSheets
         posts={posts}
         openSheet={openSheet}

@@ -3,7 +3,7 @@ import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-nativ
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Spinner } from '@/components/ui/spinner';
-import { REFRESH_OFFSET } from '@/hooks/posts/use-pager-gesture';
+import { PULL_DISTANCE } from '@/hooks/posts/use-pager-gesture';
 
 export function RefreshIndicator({
   offset,
@@ -14,7 +14,7 @@ export function RefreshIndicator({
 }) {
   const { top } = useSafeAreaInsets();
   const style = useAnimatedStyle(() => {
-    const fraction = isRefreshing ? 1 : clamp(offset.get() / REFRESH_OFFSET, 0, 1);
+    const fraction = isRefreshing ? 1 : clamp(offset.get() / PULL_DISTANCE, 0, 1);
     return { opacity: fraction, transform: [{ rotate: `${fraction * 360}deg` }] };
   });
   return (

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -12,7 +12,6 @@ import { useRecorder } from '@/hooks/sounds/use-recorder';
 import { type AppError, toAppError } from '@/lib/api/app-error';
 import { formatDuration } from '@/lib/format-time';
 import { getServices } from '@/lib/services';
-import { stopClip } from '@/lib/sounds/clip-player';
 import type { LocalFile } from '@/lib/upload/file-store';
 import { deleteLocalFile } from '@/lib/upload/local-files';
 import { pickAudio } from '@/lib/upload/pick-audio';
@@ -28,7 +27,6 @@ interface AudioInputProps {
 function SelectedAudio({ file, isLocked, onChange }: AudioInputProps & { file: LocalFile }) {
   const { t } = useTranslation();
   const uri = useLocalFileUri(file.path);
-  useEffect(() => stopClip, []);
 
   function removeFile() {
     onChange(null);
@@ -73,7 +71,7 @@ function AudioSources({ onChange }: Pick<AudioInputProps, 'onChange'>) {
       <Button
         variant="danger"
         icon="stop"
-        label={`${t('composer.stopRecording')} · ${formatDuration(durationSec)}`}
+        label={`${t('sounds.stopRecording')} · ${formatDuration(durationSec)}`}
         onPress={() => runAction(async () => onChange((await finishRecording()).file))}
       />
     );

@@ -32,7 +32,7 @@ export function SoundCard({ sound }: { sound: Sound }) {
         ) : (
           <Badge icon="ribbon-outline" label={t('sounds.licensed.badge')} />
         )}
-        <Badge icon="albums-outline" label={t('sounds.useCount', { count: sound.useCount })} />
+        <Badge icon="albums-outline" label={t('posts.postCount', { count: sound.useCount })} />
       </View>
       <View className="flex-row items-center gap-3">
         <PreviewButton url={sound.audioUrl} title={title} />

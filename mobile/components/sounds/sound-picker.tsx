@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/button';
 import { PillSwitch } from '@/components/ui/pill-switch';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
-import { stopClip } from '@/lib/sounds/clip-player';
 import { useListSoundsInfiniteQuery, useSetSoundSavedMutation } from '@/store/api/sounds-api';
 import { SoundForm } from './sound-form';
 import { SoundRow } from './sound-row';
@@ -22,7 +21,6 @@ function SoundBrowser({ onSelect, onAdd }: Pick<SoundPickerProps, 'onSelect'> & 
   const [list, setList] = useState<(typeof LIST_NAMES)[number]>('trending');
   const [searchText, setSearchText] = useState('');
   const query = useListSoundsInfiniteQuery(searchText ? { q: searchText } : { list });
-  useEffect(() => stopClip, []);
 
   return (
     <>

@@ -52,7 +52,7 @@ export function SoundRow({ sound, onPress, actions }: SoundRowProps) {
           {sound.artist}
         </Text>
         <Text variant="caption" tone="muted">
-          {`${formatDuration(sound.durationSec)} · ${t('sounds.useCount', { count: sound.useCount })}`}
+          {`${formatDuration(sound.durationSec)} · ${t('posts.postCount', { count: sound.useCount })}`}
         </Text>
       </Touchable>
       {actions ?? <SaveSoundButton sound={sound} />}

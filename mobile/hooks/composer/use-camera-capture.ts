@@ -1,10 +1,13 @@
 import { MAX_VIDEO_SECONDS } from '@eloba/contract/media';
-import type { CameraView } from 'expo-camera';
+import type { CameraRecordingOptions, CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { importLocalFile } from '@/lib/upload/local-files';
 import { importPhoto } from '@/lib/upload/pick-photos';
 import { useElapsedSeconds } from '../sounds/use-elapsed-seconds';
 import { useMediaImport } from './use-media-import';
+
+// iOS applies the camera's `videoBitrate` only when a codec is named.
+const RECORDING_OPTIONS: CameraRecordingOptions = { maxDuration: MAX_VIDEO_SECONDS, codec: 'avc1' };
 
 /** Captures into the draft with the camera that receives `cameraRef`. */
 export function useCameraCapture() {
@@ -23,7 +26,7 @@ export function useCameraCapture() {
     importMedia('video', async (accountId) => {
       setIsRecording(true);
       try {
-        const video = await cameraRef.current?.recordAsync({ maxDuration: MAX_VIDEO_SECONDS });
+        const video = await cameraRef.current?.recordAsync(RECORDING_OPTIONS);
         return video && (await importLocalFile(accountId, video.uri));
       } finally {
         setIsRecording(false);

@@ -13,13 +13,11 @@ export function useMediaImport() {
   const account = useAccount();
   const [isImporting, setIsImporting] = useState(false);
 
-  /** Returns true when a file was added. */
-  async function importMedia(kind: PostDraft['kind'], getFiles: FileSource): Promise<boolean> {
+  async function importMedia(kind: PostDraft['kind'], getFiles: FileSource): Promise<void> {
     setIsImporting(true);
     const files = [(await getFiles(account.id).catch(showErrorToast)) ?? []].flat();
     setIsImporting(false);
     if (files.length > 0) dispatch(draftFilesAdded({ kind, files }));
-    return files.length > 0;
   }
 
   return { isImporting, importMedia };

@@ -73,3 +73,9 @@ it('plays the next post after one was paused', async () => {
   rerender(SILENT_SLIDESHOW);
   expect(result.current.isPlaying).toBe(true);
 });
+
+it('is silent while the post is held', async () => {
+  const { result } = await renderPlayback(VIDEO);
+  await act(async () => result.current.setIsHeld(true));
+  expect(result.current).toMatchObject({ isPlaying: false, isAudible: false, isPaused: false });
+});

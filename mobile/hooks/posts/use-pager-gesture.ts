@@ -8,8 +8,10 @@ export const SNAP_ANIMATION = {
   duration: 280,
   easing: Easing.out(Easing.cubic),
 } as const;
-export const REFRESH_OFFSET = 50;
+export const PULL_DISTANCE = 50;
 const MIN_FLICK_VELOCITY = 200;
+
+export type PagerEdge = 'start' | 'end';
 
 interface PagerGestureOptions {
   /** The carousel's scroll offset: 0 on the first page, negative further down. */
@@ -17,26 +19,29 @@ interface PagerGestureOptions {
   targetIndex: SharedValue<number>;
   pageHeight: number;
   pageCount: number;
-  onRefresh(): void;
+  /** Runs when the pager is released beyond its first or last page. */
+  onPull(edge: PagerEdge): void;
 }
 
 /**
- * Returns the vertical carousel's `onConfigurePanGesture`. It adds pull to refresh, and replaces
+ * Returns the vertical carousel's `onConfigurePanGesture`. It detects pulls, and replaces
  * the carousel's snapping, which ignores a slow drag and reports its target only on arrival.
  */
 export function usePagerGesture(options: PagerGestureOptions) {
-  const { offset, targetIndex, pageHeight, pageCount, onRefresh } = options;
+  const { offset, targetIndex, pageHeight, pageCount, onPull } = options;
   return useCallback(
     (gesture: CarouselPanGesture) => {
       gesture.activeOffsetY([-10, 10]).onEnd(({ velocityY }) => {
         'worklet';
-        if (offset.get() > REFRESH_OFFSET) scheduleOnRN(onRefresh);
+        const lastPageOffset = -(pageCount - 1) * pageHeight;
+        if (offset.get() > PULL_DISTANCE) scheduleOnRN(onPull, 'start');
+        if (offset.get() < lastPageOffset - PULL_DISTANCE) scheduleOnRN(onPull, 'end');
         const flickBias = Math.abs(velocityY) < MIN_FLICK_VELOCITY ? 0 : -Math.sign(velocityY) / 2;
         const index = clamp(Math.round(-offset.get() / pageHeight + flickBias), 0, pageCount - 1);
         targetIndex.set(index);
         offset.set(withTiming(-index * pageHeight, SNAP_ANIMATION));
       });
     },
-    [offset, targetIndex, pageHeight, pageCount, onRefresh],
+    [offset, targetIndex, pageHeight, pageCount, onPull],
   );
 }

@@ -2,7 +2,7 @@ import type { Post } from '@eloba/contract/posts';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
-import { useNearestIndex } from './use-nearest-index';
+import { useRoundedValue } from './use-rounded-value';
 
 function findPostIndex(posts: Post[], id: string | undefined, fallbackIndex: number): number {
   const index = posts.findIndex((post) => post.id === id);
@@ -17,7 +17,7 @@ export function usePagerPosition(posts: Post[], pageHeight: number, initialPostI
   const [initialIndex] = useState(() => findPostIndex(posts, initialPostId, 0));
   const offset = useSharedValue(-initialIndex * pageHeight);
   const progress = useSharedValue(initialIndex);
-  const nearestIndex = useNearestIndex(progress, initialIndex);
+  const nearestIndex = useRoundedValue(progress, initialIndex);
   // The page that the pager will rest on. A flick sets it before `nearestIndex` changes.
   const targetIndex = useSharedValue(initialIndex);
   useAnimatedReaction(

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { getClipState, pauseClip, playClip, subscribeToClip } from '@/lib/sounds/clip-player';
+import { getClipState, pauseClip, playClip, subscribeToClip } from '@/lib/playback/clip-player';
 
 /**
  * Controls one audio file, given by a media URL or a local URI. All callers share one player and

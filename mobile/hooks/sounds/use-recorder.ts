@@ -5,7 +5,7 @@ import { CodedError } from '@/lib/api/app-error';
 import type { LocalFile } from '@/lib/upload/file-store';
 import { importLocalFile } from '@/lib/upload/local-files';
 import { useAccount } from '../common/use-account';
-import { useAudioFocus } from '../posts/use-audio-focus';
+import { useAudioFocus } from '../playback/use-audio-focus';
 import { useElapsedSeconds } from './use-elapsed-seconds';
 
 const RECORDING_OPTIONS = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64000 };

@@ -1,7 +1,7 @@
 import type { Sound } from '@eloba/contract/sounds';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/lib/confirmation';
-import { stopClip } from '@/lib/sounds/clip-player';
+import { stopClip } from '@/lib/playback/clip-player';
 import { getSoundTitle } from '@/lib/sounds/sound-title';
 import { showErrorToast } from '@/lib/toast';
 import { useSetSoundSavedMutation, useWithdrawSoundMutation } from '@/store/api/sounds-api';

@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { stopClip } from '@/lib/sounds/clip-player';
+import { stopClip } from '@/lib/playback/clip-player';
 
 export function useStopClipOnNavigation(): void {
   const pathname = usePathname();

@@ -13,7 +13,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
 });
 
-it('tells the previous holder that it has lost the focus', () => {
+it('calls onLoss of the previous holder', () => {
   const onLoss = jest.fn();
   claimAudioFocus('feed', onLoss);
   claimAudioFocus('playback');
@@ -44,7 +44,7 @@ it('restores the loudspeaker mode for the feed after a recording', async () => {
   });
 });
 
-it('leaves the audio mode alone once a call has the focus', async () => {
+it('does not set the audio mode once a call has the focus', async () => {
   claimAudioFocus('playback').release();
   claimAudioFocus('call');
   await flushPromises();

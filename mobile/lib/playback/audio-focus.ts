@@ -1,4 +1,5 @@
 import { type AudioMode, setAudioModeAsync } from 'expo-audio';
+import { createEmitter } from '../emitter';
 import { getServices } from '../services';
 
 export type AudioFocusKind = 'feed' | 'playback' | 'recording' | 'call';
@@ -27,7 +28,7 @@ const AUDIO_MODES: Record<AudioFocusKind, Partial<AudioMode> | null> = {
   call: null,
 };
 
-const listeners = new Set<() => void>();
+const holderChanged = createEmitter<void>();
 let holder: { kind: AudioFocusKind; onLoss?(): void } | null = null;
 let audioModeUpdate = Promise.resolve();
 
@@ -40,7 +41,7 @@ function setHolder(nextHolder: typeof holder): void {
   holder = nextHolder;
   // Updates run in sequence and read the latest holder, so a late one cannot undo a newer claim.
   audioModeUpdate = audioModeUpdate.then(applyAudioMode).catch(getServices().reportError);
-  for (const listener of [...listeners]) listener();
+  holderChanged.emit();
 }
 
 /**
@@ -66,8 +67,4 @@ export function getAudioFocusKind(): AudioFocusKind | null {
   return holder?.kind ?? null;
 }
 
-/** Returns a function that ends the subscription. */
-export function subscribeToAudioFocus(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
+export const subscribeToAudioFocus = holderChanged.subscribe;

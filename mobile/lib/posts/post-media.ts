@@ -15,6 +15,15 @@ export function getAddedSound({ id, sound }: Post): SoundSummary | null {
   return sound?.sourcePostId === id ? null : sound;
 }
 
+/** Returns the position in a sound that has looped from `startSec` for `elapsedSec`. */
+export function getSoundPosition(
+  durationSec: number,
+  startSec: number,
+  elapsedSec: number,
+): number {
+  return startSec + (elapsedSec % Math.max(1, durationSec - startSec));
+}
+
 export function isAudiblePost(post: Post): boolean {
   return post.hasAudio || post.sound !== null;
 }

@@ -14,7 +14,9 @@ export interface Reaction {
 }
 
 export const postsApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ['Post', 'SavedPosts', 'Follow', 'Profile', 'Sound'] })
+  .enhanceEndpoints({
+    addTagTypes: ['Post', 'PostGrid', 'SavedPosts', 'Follow', 'Profile', 'Sound'],
+  })
   .injectEndpoints({
     endpoints: (build) => ({
       listPosts: build.infiniteQuery<Page<Post>, PostSource, string | null>({
@@ -25,6 +27,7 @@ export const postsApi = baseApi
             : { url: '/posts', params: { ...queryArg, cursor } },
         providesTags: (_result, _error, source) => [
           'Post',
+          'feed' in source ? null : 'PostGrid',
           'saved' in source ? 'SavedPosts' : null,
           'feed' in source && source.feed === 'following' ? 'Follow' : null,
         ],

@@ -87,7 +87,10 @@ export function runUpload(signal: AbortSignal): AppThunk<Promise<UploadOutcome>>
         return 'failed';
       }
       // A post that was removed before it went live leaves its draft.
-      if (status === 'live') void dispatch(deletePostDraft());
+      if (status === 'live') {
+        void dispatch(deletePostDraft());
+        dispatch(postsApi.util.invalidateTags(['PostGrid', 'Sound']));
+      }
       dispatch(uploadEnded());
       return status === 'live' ? 'live' : 'stopped';
     } catch (cause) {

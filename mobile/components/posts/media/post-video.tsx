@@ -1,19 +1,26 @@
 import type { VisualMedia } from '@eloba/contract/media';
 import { useEvent, useEventListener } from 'expo';
-import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
-import { useCallback, useEffect, useState } from 'react';
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+import { type Ref, useCallback, useEffect, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
+import { InlineVideo } from '@/components/playback/inline-video';
 import { Badge } from '@/components/ui/badge';
 import { Spinner } from '@/components/ui/spinner';
 import { getMediaSource } from '@/lib/api/http-client';
 import { getContentFit } from '@/lib/posts/post-media';
 
 const RETRY_DELAY_MS = 5000;
-const FULL_SIZE = { width: '100%', height: '100%' } as const;
+
+export interface PostVideoHandle {
+  seekTo(targetSec: number): void;
+  /** Seeks only within the downloaded part, so that a drag does not start a request per frame. */
+  previewFrame(targetSec: number): void;
+}
 
 interface PostVideoProps {
+  ref: Ref<PostVideoHandle>;
   media: VisualMedia;
   /** The position in seconds. It outlives the player, so that playback resumes where it stopped. */
   positionSec: SharedValue<number>;
@@ -25,7 +32,7 @@ interface PostVideoProps {
 function configurePlayer(player: VideoPlayer) {
   player.loop = true;
   player.muted = true;
-  // Lets another app's music go on for as long as the player is muted.
+  // Lets another app's music continue for as long as the player is muted.
   player.audioMixingMode = 'auto';
   // Bounds what a video costs in data when the member swipes past it.
   player.bufferOptions = { preferredForwardBufferDuration: 10 };
@@ -43,6 +50,7 @@ function seekPlayer(player: VideoPlayer, positionSec: number) {
 }
 
 function PlayerView({
+  ref,
   media,
   positionSec,
   isActive,
@@ -59,8 +67,15 @@ function PlayerView({
   useEventListener(
     player,
     'timeUpdate',
-    ({ currentTime }) => isActive && positionSec.set(currentTime),
+    ({ currentTime }) => isPlaying && positionSec.set(currentTime),
   );
+
+  useImperativeHandle(ref, () => ({
+    seekTo: (targetSec) => seekPlayer(player, targetSec),
+    previewFrame(targetSec) {
+      if (targetSec <= player.bufferedPosition) seekPlayer(player, targetSec);
+    },
+  }));
 
   useEffect(() => {
     if (!isActive) positionSec.set(0);
@@ -77,16 +92,7 @@ function PlayerView({
 
   return (
     <View className="pointer-events-none absolute inset-0">
-      <VideoView
-        player={player}
-        style={FULL_SIZE}
-        contentFit={getContentFit(media)}
-        nativeControls={false}
-        allowsVideoFrameAnalysis={false}
-        // Android's default surface neither clips a cropped video nor shows the poster through it.
-        surfaceType="textureView"
-        playsInline
-      />
+      <InlineVideo player={player} contentFit={getContentFit(media)} />
       {isPlaying && (
         <View className="absolute inset-x-16 top-1/3 flex-row justify-center">
           {status === 'loading' && <Spinner />}

@@ -7,7 +7,7 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
-import { useSlideIndex } from '@/hooks/posts/use-nearest-index';
+import { useSlideIndex } from '@/hooks/posts/use-rounded-value';
 import { SNAP_ANIMATION } from '@/hooks/posts/use-pager-gesture';
 import { useSlideTimer } from '@/hooks/posts/use-slide-timer';
 import { FittedImage } from './fitted-image';

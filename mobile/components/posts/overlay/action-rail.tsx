@@ -53,7 +53,7 @@ export function ActionRail({ post, isPlaying, onOpenSheet }: ActionRailProps) {
   const { t } = useTranslation();
   const { isLiked, isSaved, likeCount, toggleLike, toggleSave } = usePostReactions(post);
   return (
-    <View className="items-center gap-2">
+    <View className="mr-2.5 items-center gap-2 self-end">
       <IconButton
         icon="ellipsis-horizontal"
         tone="onMedia"

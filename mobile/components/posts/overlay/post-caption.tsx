@@ -13,16 +13,21 @@ const MAX_EXPANDED_HEIGHT_FRACTION = 0.3;
 
 export function PostCaption({ caption }: { caption: string }) {
   const { t } = useTranslation();
-  const maxHeight = useWindowDimensions().height * MAX_EXPANDED_HEIGHT_FRACTION;
+  const { height, fontScale } = useWindowDimensions();
+  const maxHeight = height * MAX_EXPANDED_HEIGHT_FRACTION;
   const [isExpanded, setIsExpanded] = useState(false);
   const segments = useMemo(() => splitCaption(caption), [caption]);
   const isLong =
-    caption.length > MAX_UNCOLLAPSED_LENGTH || caption.split('\n').length > COLLAPSED_LINE_COUNT;
+    caption.length * fontScale > MAX_UNCOLLAPSED_LENGTH ||
+    caption.split('\n').length > COLLAPSED_LINE_COUNT;
+  const toggleExpanded = () => setIsExpanded(!isExpanded);
 
   const captionText = (
     <Text
       tone="onMedia"
       numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
+      suppressHighlighting
+      onPress={isLong ? toggleExpanded : undefined}
       className="font-medium"
     >
       {segments.map(({ text, tagName }, index) =>
@@ -55,7 +60,7 @@ export function PostCaption({ caption }: { caption: string }) {
         tone="onMedia"
         size={30}
         label={t(isExpanded ? 'posts.collapseCaption' : 'posts.expandCaption')}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggleExpanded}
       />
     </View>
   );

@@ -1,17 +1,22 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-const SCRIMS = {
-  top: { colors: ['#000000b3', '#00000066', '#00000000'], classes: 'top-0 h-40' },
-  bottom: { colors: ['#00000000', '#00000099', '#000000d9'], classes: 'bottom-0 h-1/2' },
-} as const;
+// Black at 55% gives white text a contrast of 4.7:1 on white media.
+const FADE_COLORS = ['#0000008c', '#00000076', '#00000046', '#00000016', '#00000000'] as const;
 
-/** Darkens an edge of the media, so that white text stays readable on it. */
-export function Scrim({ edge }: { edge: keyof typeof SCRIMS }) {
-  const { colors, classes } = SCRIMS[edge];
+const FADES = {
+  top: { classes: '-bottom-16 h-16', start: { x: 0.5, y: 0 }, end: { x: 0.5, y: 1 } },
+  bottom: { classes: '-top-32 h-32', start: { x: 0.5, y: 1 }, end: { x: 0.5, y: 0 } },
+};
+
+/** Darkens the media behind its whole parent, which lies on the screen's `edge`, then fades out. */
+export function Scrim({ edge }: { edge: keyof typeof FADES }) {
+  const { classes, ...direction } = FADES[edge];
   return (
-    <View className={`pointer-events-none absolute inset-x-0 ${classes}`}>
-      <LinearGradient colors={colors} style={StyleSheet.absoluteFill} />
+    <View className="pointer-events-none absolute inset-0 bg-black/55">
+      <View className={`absolute inset-x-0 ${classes}`}>
+        <LinearGradient {...direction} colors={FADE_COLORS} style={StyleSheet.absoluteFill} />
+      </View>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useFormDraft } from '@/hooks/common/use-form-draft';
 import { useZodForm } from '@/hooks/common/use-zod-form';
@@ -63,16 +64,24 @@ export function CommentForm({ postId, onSent }: { postId: string; onSent(): void
           value={field.value}
           onChangeText={handleChangeText}
           isInvalid={fieldState.invalid}
+          // The field is cleared when the request succeeds, which would discard text typed meanwhile.
+          readOnly={isSubmitting}
           className="max-h-28 min-h-11 flex-1 rounded-[22px] py-2.5"
         />
-        <IconButton
-          icon="arrow-up"
-          tone="onAccent"
-          size={44}
-          label={t('posts.comments.send')}
-          isDisabled={isSubmitting || field.value.trim() === ''}
-          onPress={submit}
-        />
+        {isSubmitting ? (
+          <View className="size-11 justify-center">
+            <Spinner />
+          </View>
+        ) : (
+          <IconButton
+            icon="arrow-up"
+            tone="onAccent"
+            size={44}
+            label={t('posts.comments.send')}
+            isDisabled={field.value.trim() === ''}
+            onPress={submit}
+          />
+        )}
       </View>
     </View>
   );

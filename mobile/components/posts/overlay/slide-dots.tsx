@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 import { Text } from '@/components/ui/text';
-import { useSlideIndex } from '@/hooks/posts/use-nearest-index';
+import { useSlideIndex } from '@/hooks/posts/use-rounded-value';
 
 const MAX_DOT_COUNT = 9;
 
@@ -16,7 +16,7 @@ export function SlideDots({ progress, total }: { progress: SharedValue<number>; 
       accessible
       role="img"
       aria-label={t('posts.photoPosition', { position: slideIndex + 1, total })}
-      className="flex-row items-center justify-center gap-1.5"
+      className="pointer-events-none flex-row items-center justify-center gap-1.5"
     >
       {Array.from({ length: dotCount }, (_, index) => (
         <View
@@ -31,26 +31,6 @@ export function SlideDots({ progress, total }: { progress: SharedValue<number>; 
           allowFontScaling={false}
         >{`${slideIndex + 1}/${total}`}</Text>
       )}
-    </View>
-  );
-}
-
-export function VideoProgress({
-  positionSec,
-  durationSec,
-}: {
-  positionSec: SharedValue<number>;
-  durationSec: number;
-}) {
-  const fillStyle = useAnimatedStyle(() => ({
-    transformOrigin: 'left',
-    transform: [{ scaleX: Math.min(1, positionSec.get() / durationSec) }],
-  }));
-  return (
-    <View className="overflow-hidden rounded-full bg-white/30">
-      <Animated.View style={fillStyle}>
-        <View className="h-[3px] bg-white" />
-      </Animated.View>
     </View>
   );
 }

@@ -2,8 +2,9 @@ import { type AudioStatus, createAudioPlayer } from 'expo-audio';
 import { AppState } from 'react-native';
 import { CodedError } from '../api/app-error';
 import { getMediaSource, REQUEST_TIMEOUT_MS } from '../api/http-client';
-import { claimAudioFocus } from '../playback/audio-focus';
+import { createEmitter } from '../emitter';
 import { showErrorToast } from '../toast';
+import { claimAudioFocus } from './audio-focus';
 
 const STATUS_INTERVAL_MS = 200;
 
@@ -13,13 +14,13 @@ export interface ClipState {
   positionSec: number;
 }
 
-const listeners = new Set<() => void>();
+const clipChanged = createEmitter<void>();
 let clipState: ClipState | null = null;
 let releasePlayer: (() => void) | undefined;
 
 function setClipState(nextState: ClipState | null): void {
   clipState = nextState;
-  for (const listener of listeners) listener();
+  clipChanged.emit();
 }
 
 function endPlayback(nextState: ClipState | null): void {
@@ -34,10 +35,7 @@ export function getClipState(url: string | undefined): ClipState | null {
   return clipState && clipState.url === url ? clipState : null;
 }
 
-export function subscribeToClip(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
+export const subscribeToClip = clipChanged.subscribe;
 
 export function stopClip(): void {
   endPlayback(null);
