@@ -18,7 +18,7 @@ test('profiles, search and the inbox', async ({ openApp, server, t, captureScree
   const page = await openApp(aysel, `/people/${aysel.id}`);
   await page.getByText('AutoCAD').waitFor();
   await captureScreen(page, 'people-1-own-profile');
-  await tapButton(page, t('people.edit.title'));
+  await tapButton(page, t('people.edit.open'));
   await captureScreen(page, 'people-2-edit');
   await tapButton(page, t('people.edit.removeCvFile'));
   await page.getByLabel(t('people.edit.cvLink')).fill('my cv');

@@ -13,7 +13,7 @@ export function OwnProfileActions() {
         isCompact
         variant="outline"
         icon="create-outline"
-        label={t('people.edit.title')}
+        label={t('people.edit.open')}
         className="grow"
         onPress={() => router.push('/people/edit')}
       />

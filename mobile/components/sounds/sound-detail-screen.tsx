@@ -6,6 +6,7 @@ import { getVisibleData, QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { PostGrid } from '@/components/posts/post-grid';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { useSoundActions } from '@/hooks/sounds/use-sound-actions';
 import { composeWithSound } from '@/lib/sounds/compose-with-sound';
 import { useGetSoundQuery } from '@/store/api/sounds-api';
@@ -16,16 +17,16 @@ function SoundActions({ sound }: { sound: Sound }) {
   const { t } = useTranslation();
   const { toggleSaved } = useSoundActions(sound);
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        variant="outline"
-        className="grow"
+    <View className="flex-row items-center gap-2">
+      <IconButton
+        tone="accent"
+        size={52}
         icon={sound.isSaved ? 'bookmark' : 'bookmark-outline'}
         label={t(sound.isSaved ? 'common.saved' : 'common.save')}
         onPress={toggleSaved}
       />
       <Button
-        className="grow-[3]"
+        className="flex-1"
         label={t('sounds.use')}
         onPress={() => composeWithSound(sound.id)}
       />
