@@ -1,6 +1,7 @@
 import '@/test/native-modules';
 import { act, render, screen } from '@testing-library/react-native';
 import { claimAudioFocus } from '@/lib/playback/audio-focus';
+import { createMemoryFileStore } from '@/test/memory-file-store';
 import { installTestServices } from '@/test/test-services';
 import { VideoPreview } from './video-preview';
 
@@ -9,7 +10,7 @@ jest.mock('@/hooks/common/use-is-screen-visible', () => ({ useIsScreenVisible: (
 const countPlayers = () => screen.UNSAFE_root.findAllByType('VideoView').length;
 
 it.each(['recording', 'call'])('has no player for the duration of a %s', async (kind) => {
-  installTestServices();
+  installTestServices({ files: createMemoryFileStore() });
   render(<VideoPreview file={{ path: 'clip.mp4', size: 1 }} contentFit="cover" />);
 
   const claim = await act(async () => claimAudioFocus(kind));
