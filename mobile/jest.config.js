@@ -23,18 +23,15 @@ function createProject(platform, testPattern) {
     testPathIgnorePatterns: ['/node_modules/', '/locales/'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/empty-module.js', '^@/(.*)$': '<rootDir>/$1' },
-    transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
-      ],
-    },
+    transform: { '\\.[jt]sx?$': ['<rootDir>/test/babel-transformer.js', { platform }] },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };
 }
 
 module.exports = {
   testTimeout: 60_000,
+  // Compiling takes most of a first run, and each further worker would repeat it.
+  maxWorkers: 1,
   // Files in test/platforms run on both platforms; every other test runs once.
   projects: [
     createProject('ios', '**/*.test.{ts,tsx}'),
