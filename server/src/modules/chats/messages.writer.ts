@@ -18,7 +18,19 @@ import {
 } from './messages.store';
 
 // Small batches let PostgreSQL store one while this process delivers the previous one.
-const MAX_BATCH_SIZE = 48;
+const MAX_BATCH_SIZE = 25;
+
+/** Keeps two batches in flight. They never share a thread, so neither finds the other's locks. */
+function createBatchInserter(context: ServerContext) {
+  const insertBatch = (drafts: MessageDraft[]) => insertDrafts(context, drafts);
+  const insertInEvenThread = createBatcher(MAX_BATCH_SIZE, insertBatch);
+  const insertInOddThread = createBatcher(MAX_BATCH_SIZE, insertBatch);
+
+  return function insertInBatch(draft: MessageDraft) {
+    const isEvenThreadId = parseInt(draft.threadId.slice(-1), 16) % 2 === 0;
+    return isEvenThreadId ? insertInEvenThread(draft) : insertInOddThread(draft);
+  };
+}
 
 async function attachMessageMedia(
   transaction: ServerContext,
@@ -45,9 +57,7 @@ function storeMediaMessage(context: ServerContext, draft: MessageDraft): Promise
 /** Returns the write path of `message:send`. Its promise resolves after the commit. */
 export function createMessageWriter(context: ServerContext) {
   const enqueueTask = createSenderQueue();
-  const insertInBatch = createBatcher(MAX_BATCH_SIZE, (drafts: MessageDraft[]) =>
-    insertDrafts(context, drafts),
-  );
+  const insertInBatch = createBatchInserter(context);
 
   async function storeDraft(draft: MessageDraft): Promise<StoredMessage> {
     if (draft.type === 'image' || draft.type === 'voice') return storeMediaMessage(context, draft);
