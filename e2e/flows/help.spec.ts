@@ -36,7 +36,7 @@ test('a member can choose to share their precise location', async ({ openApp, se
   await expect(page.getByText('52.48123, 13.43568')).toBeVisible();
 });
 
-test('an unsent request says so, survives a restart and is sent once', async ({
+test('an unsent request is flagged, persists across a restart and is sent once', async ({
   openApp,
   server,
 }) => {

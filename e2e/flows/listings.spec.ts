@@ -6,7 +6,10 @@ import { tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { fillListing } from '../support/listings';
 
-test('a draft with photos survives a failed save and a restart', async ({ openApp, server }) => {
+test('a draft with photos persists across a failed save and a restart', async ({
+  openApp,
+  server,
+}) => {
   const poster = await server.createMember();
   const page = await openApp(poster, '/listings/new?kind=housing');
   await fillListing(page, 'Sunny room', 'Flatshare');
@@ -31,7 +34,7 @@ test('a draft with photos survives a failed save and a restart', async ({ openAp
   await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
 });
 
-test('a retry after a lost response gives one listing, with the latest text', async ({
+test('a retry after a lost response creates one listing, with the latest text', async ({
   openApp,
   server,
 }) => {

@@ -8,7 +8,7 @@ async function openSampleMoney(openApp, server) {
   return page;
 }
 
-test('the base currency is remembered', async ({ openApp, server }) => {
+test('the base currency is restored after a restart', async ({ openApp, server }) => {
   const page = await openSampleMoney(openApp, server);
   const lastCurrencyChip = page.getByRole('radio', { name: 'RUB' });
   await lastCurrencyChip.tap();
@@ -17,7 +17,7 @@ test('the base currency is remembered', async ({ openApp, server }) => {
   await expect(lastCurrencyChip).toBeInViewport({ ratio: 1 });
 });
 
-test('the chart shows the value under the finger', async ({ openApp, server }) => {
+test('the chart shows the value at the touch position', async ({ openApp, server }) => {
   const page = await openSampleMoney(openApp, server);
   await page.getByRole('img', { name: /^Lowest/ }).hover();
   await page.mouse.down();

@@ -20,7 +20,10 @@ test('the language switches offline and reaches the account later', async ({ ope
   await expect.poll(async () => (await member.get('/me')).language).toBe('ru');
 });
 
-test("a second account on the device gets nothing of the first's", async ({ openApp, server }) => {
+test('a second account on the device receives no data of the first', async ({
+  openApp,
+  server,
+}) => {
   const first = await server.createMember();
   const second = await server.createMember();
   const sender = await connectNewMember(server, { displayName: 'Leyla' });
@@ -53,6 +56,7 @@ test('a member exports their data and deletes the account', async ({ openApp, se
   expect(JSON.parse(await readFile(await download.path(), 'utf8')).account.id).toBe(member.id);
 
   await tapButton(page, 'Delete my account');
+  await expect(page.getByText('This cannot be undone.')).toBeInViewport({ ratio: 1 });
   await tapButton(page, 'Delete for good');
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   await expect(page.getByText('Your session has ended')).toBeHidden();

@@ -27,6 +27,11 @@ export function formatNumber(value: number, minDecimals = 0, maxDecimals = minDe
   return wholeDigits.replace(/\B(?=(\d{3})+$)/g, group) + (decimals && decimal + decimals);
 }
 
+/** Formats `value` as a field's initial text: unrounded, ungrouped, and empty without a value. */
+export function formatNumberInput(value: number | null | undefined): string {
+  return String(value ?? '').replace('.', SEPARATORS[i18n.language as Language].decimal);
+}
+
 /** Formats an amount with its currency code. A whole amount has no decimals unless asked for. */
 export function formatMoney(
   amount: number,

@@ -1,4 +1,4 @@
-import { formatDuration, formatLongDate } from './format-time';
+import { formatDuration, formatLongDate, formatTimeAgo } from './format-time';
 import { i18n } from './i18n';
 
 it.each([
@@ -15,4 +15,13 @@ it.each([
   [59.6, '1:00'],
 ])('formats %d seconds as %s', (durationSec, expectedText) => {
   expect(formatDuration(durationSec)).toBe(expectedText);
+});
+
+it.each([
+  [-600, 'just now'],
+  [5, 'just now'],
+  [300, '5 minutes ago'],
+])('formats an age of %d seconds as "%s"', async (ageSec, expectedText) => {
+  await i18n.changeLanguage('en');
+  expect(formatTimeAgo(Date.now() - ageSec * 1000)).toBe(expectedText);
 });

@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '@eloba/contract/durations';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
+import { i18n } from './i18n';
 
 dayjs.extend(relativeTime);
 
@@ -20,7 +22,7 @@ export function formatDateTime(time: Time): string {
 
 /** Formats a past time as "5 minutes ago". A slow device clock never yields a future phrase. */
 export function formatTimeAgo(time: Time): string {
-  return dayjs(Math.min(dayjs(time).valueOf(), Date.now())).fromNow();
+  return dayjs().diff(time) < MINUTE_MS ? i18n.t('common.justNow') : dayjs(time).fromNow();
 }
 
 export function formatDuration(durationSec: number): string {

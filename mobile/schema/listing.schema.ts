@@ -9,6 +9,7 @@ import {
 } from '@eloba/contract/listings';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
+import { formatNumberInput } from '@/lib/format-number';
 import { getLocalCurrency } from '@/lib/listings/local-currency';
 import { localFileSchema } from './photo.schema';
 
@@ -81,9 +82,9 @@ export function toListingForm(listing: Listing): ListingFormValues {
   return {
     ...listing,
     clientId: listing.id,
-    price: String(listing.price ?? ''),
-    deposit: String(listing.deposit ?? ''),
-    rooms: String(listing.rooms ?? ''),
+    price: formatNumberInput(listing.price),
+    deposit: formatNumberInput(listing.deposit),
+    rooms: formatNumberInput(listing.rooms),
     availableFrom: listing.availableFrom ?? '',
     photos: listing.photos.map((key, index) => ({
       key,

@@ -50,12 +50,13 @@ describe('a sheet', () => {
   });
 });
 
-test('a field in a sheet opens its own sheet', async () => {
+test('the sheet of a field hides its parent sheet from screen readers', async () => {
   await renderApp('/marketplace');
   await pressButton(/^Filter/);
   await pressButton(/^City/);
 
   expect(queryHeading('City')).toBeOnTheScreen();
+  expect(queryHeading('Filters')).toBeNull();
 });
 
 describe('a confirmation', () => {

@@ -10,9 +10,9 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { isOpenCritical } from '@/lib/help/urgency';
 import { useCreateHelpOfferMutation } from '@/store/api/help-api';
 import { RequestDetails } from './request-details';
-import { isOpenCritical } from './request-heading';
 
 function OfferFooter({ request }: { request: HelpRequest }) {
   const { t } = useTranslation();

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import type { SearchOrigin } from '@/lib/help/format-location';
+import { isOpenCritical } from '@/lib/help/urgency';
 import { RequestFacts } from './request-facts';
-import { isOpenCritical, RequestHeading } from './request-heading';
+import { RequestHeading } from './request-heading';
 
 interface RequestCardProps {
   request: HelpRequest;

@@ -11,10 +11,11 @@ import { copyText } from '@/lib/copy-text';
 import { formatDateTime } from '@/lib/format-time';
 import { formatCoordinates } from '@/lib/geography';
 import { findPhoneNumber, getContactDetails } from '@/lib/help/contact';
+import { isOpenCritical } from '@/lib/help/urgency';
 import { getServices } from '@/lib/services';
 import { openDialer } from '@/lib/system-apps';
 import { RequestFacts } from './request-facts';
-import { isOpenCritical, RequestHeading } from './request-heading';
+import { RequestHeading } from './request-heading';
 
 const PREVIEW_SPAN_DEGREES = 0.05;
 

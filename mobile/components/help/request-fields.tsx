@@ -5,8 +5,8 @@ import { ChoiceField } from '@/components/form/choice-field';
 import { CityField } from '@/components/form/city-field';
 import { TextField } from '@/components/form/text-field';
 import type { HelpFormValues } from '@/schema/help-request.schema';
+import { CATEGORY_ICONS } from './category-icons';
 import { LocationField } from './location-field';
-import { CATEGORY_ICONS } from './request-heading';
 
 export function RequestFields({ control }: { control: Control<HelpFormValues, unknown> }) {
   const { t } = useTranslation();

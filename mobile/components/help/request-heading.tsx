@@ -1,28 +1,18 @@
-import type { HelpCategory, HelpRequest, HelpUrgency } from '@eloba/contract/help';
+import type { HelpRequest, HelpUrgency } from '@eloba/contract/help';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
-import { IconCircle, type IconName } from '@/components/ui/icon';
+import { IconCircle } from '@/components/ui/icon';
 import { Text, type Tone } from '@/components/ui/text';
 import { formatTimeAgo } from '@/lib/format-time';
-
-export const CATEGORY_ICONS: Record<HelpCategory, IconName> = {
-  medical: 'medkit-outline',
-  legal: 'document-text-outline',
-  housing: 'home-outline',
-  money: 'wallet-outline',
-  other: 'hand-left-outline',
-};
+import { isOpenCritical } from '@/lib/help/urgency';
+import { CATEGORY_ICONS } from './category-icons';
 
 const URGENCY_TONES: Record<HelpUrgency, Tone> = {
   low: 'accent',
   high: 'warning',
   critical: 'danger',
 };
-
-export function isOpenCritical({ status, urgency }: HelpRequest): boolean {
-  return status === 'open' && urgency === 'critical';
-}
 
 export function RequestHeading({ request }: { request: HelpRequest }) {
   const { t } = useTranslation();

@@ -10,10 +10,10 @@ import { useThemeColor } from '@/components/ui/theme-color';
 import { usePagedItems } from '@/hooks/common/use-paged-items';
 import type { SearchOrigin } from '@/lib/help/format-location';
 import { fitRegion, groupByPosition } from '@/lib/help/map-layout';
+import { isOpenCritical } from '@/lib/help/urgency';
 import { getServices } from '@/lib/services';
 import { useListNearbyHelpRequestsInfiniteQuery } from '@/store/api/help-api';
 import { RequestCard } from './request-card';
-import { isOpenCritical } from './request-heading';
 
 export function RequestMap({ origin }: { origin: SearchOrigin }) {
   const { t } = useTranslation();

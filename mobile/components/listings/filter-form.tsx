@@ -7,6 +7,7 @@ import { ChoiceField } from '@/components/form/choice-field';
 import { CityField } from '@/components/form/city-field';
 import { Button } from '@/components/ui/button';
 import { useZodForm } from '@/hooks/common/use-zod-form';
+import { formatNumberInput } from '@/lib/format-number';
 import { listingFilterFormSchema, type MarketplaceFilter } from '@/schema/listing-filter.schema';
 import { CURRENCY_OPTIONS, getPeriodOptions } from './listing-options';
 
@@ -21,7 +22,11 @@ export function FilterForm({ kind, filter, onApply, onReset }: FilterFormProps) 
   const { t } = useTranslation();
   const { control, submit } = useZodForm(
     listingFilterFormSchema,
-    { ...filter, minPrice: String(filter.minPrice ?? ''), maxPrice: String(filter.maxPrice ?? '') },
+    {
+      ...filter,
+      minPrice: formatNumberInput(filter.minPrice),
+      maxPrice: formatNumberInput(filter.maxPrice),
+    },
     async (values) => onApply(values),
   );
   const currency = useWatch({ control, name: 'currency' });

@@ -2,6 +2,7 @@ import type { Listing, ListingKind } from '@eloba/contract/listings';
 import { router, useNavigation } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -38,7 +39,10 @@ export function ListingEditor({ initialValues, listing }: ListingEditorProps) {
   });
   const kind = useWatch({ control, name: 'kind' });
   const { isDirty, errors } = form.formState;
-  const fieldsError = Object.keys(errors).length > 0 && { code: 'invalid_request' };
+  // On a small phone, this notice and the keyboard together leave the fields no room.
+  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
+  const fieldsError = !isKeyboardOpen &&
+    Object.keys(errors).length > 0 && { code: 'invalid_request' };
   const needsReview = kind === 'job' || listing?.isHeld || listing?.status === 'rejected';
 
   function deleteLocalPhotos(): void {

@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/badge';
 import type { IconName } from '@/components/ui/icon';
 import { formatMoney } from '@/lib/format-number';
 import { formatLongDate } from '@/lib/format-time';
-import { CATEGORY_ICONS } from './listing-cover';
+import { CATEGORY_ICONS } from './category-icons';
 
 /** The category and each detail that the poster filled in, as badges. */
 export function ListingFacts({ listing }: { listing: Listing }) {

@@ -6,7 +6,7 @@ import { ImageViewer } from '@/components/common/image-viewer';
 import { RemoteImage } from '@/components/ui/image';
 import { Touchable } from '@/components/ui/touchable';
 import { GUTTER } from '@/constants/layout';
-import { PhotoCounter } from './listing-cover';
+import { PhotoCounter } from './photo-counter';
 
 const MAX_GALLERY_HEIGHT = 320;
 

@@ -7,7 +7,7 @@ import {
   type PricePeriod,
 } from '@eloba/contract/listings';
 import { i18n } from '@/lib/i18n';
-import { CATEGORY_ICONS } from './listing-cover';
+import { CATEGORY_ICONS } from './category-icons';
 
 const PERIODS_BY_KIND: Record<ListingKind, readonly PricePeriod[]> = {
   job: PRICE_PERIODS,

@@ -13,11 +13,13 @@ export function ListingSummary({ listing }: { listing: Listing }) {
   const isLargeText = useIsLargeText();
   return (
     <View className={`gap-3 ${isLargeText ? '' : 'flex-row items-center'}`}>
-      <ListingCover
-        listing={listing}
-        className={`rounded-row ${isLargeText ? 'h-24' : 'size-16'}`}
-      />
-      <View className="flex-1 gap-0.5">
+      {(!isLargeText || listing.media.length > 0) && (
+        <ListingCover
+          listing={listing}
+          className={`rounded-row ${isLargeText ? 'h-40' : 'size-16'}`}
+        />
+      )}
+      <View className={`gap-0.5 ${isLargeText ? '' : 'flex-1'}`}>
         <Text variant="label" numberOfLines={isLargeText ? 4 : 2} className="font-bold">
           {listing.title}
         </Text>

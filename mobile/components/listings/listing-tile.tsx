@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { formatListingPrice, formatListingSubtitle } from '@/lib/listings/format-listing';
-import { ListingCover, PhotoCounter } from './listing-cover';
+import { ListingCover } from './listing-cover';
+import { PhotoCounter } from './photo-counter';
 import { ScamBadge } from './scam-warnings';
 
 /** A cell of the two-column catalogue grid. */

@@ -4,6 +4,7 @@ import {
   reportReasonSchema,
   type ReportTargetType,
 } from '@eloba/contract/reports';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/form/choice-field';
 import { SubmitButton } from '@/components/form/submit-button';
@@ -34,6 +35,7 @@ function ReportForm({ target, onSent }: { target: ReportSheetTarget; onSent(): v
       onSent();
     },
   });
+  const category = useWatch({ control, name: 'category' }) ?? 'other';
 
   return (
     <>
@@ -51,6 +53,7 @@ function ReportForm({ target, onSent }: { target: ReportSheetTarget; onSent(): v
         control={control}
         name="reason"
         label={t('moderation.report.details')}
+        isOptional={category !== 'other'}
         maxCharacters={MAX_REPORT_REASON_LENGTH}
         multiline
       />

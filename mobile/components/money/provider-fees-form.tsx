@@ -8,6 +8,7 @@ import { ChoiceField } from '@/components/form/choice-field';
 import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
 import { useDraftForm } from '@/hooks/common/use-draft-form';
+import { formatNumberInput } from '@/lib/format-number';
 import { providerFeesFormSchema } from '@/schema/provider-fees.schema';
 import { useCreateProviderMutation, useUpdateProviderMutation } from '@/store/api/money-api';
 
@@ -24,9 +25,9 @@ export function ProviderFeesForm({ quote, onSaved }: { quote?: ProviderQuote; on
       clientId: randomUUID(),
       provider: quote?.provider ?? '',
       sourceCurrency: quote?.sourceCurrency ?? 'USD',
-      feeFixed: String(quote?.feeFixed ?? ''),
-      feePercent: String(quote?.feePercent ?? ''),
-      fxMarginPercent: String(quote?.fxMarginPercent ?? ''),
+      feeFixed: formatNumberInput(quote?.feeFixed),
+      feePercent: formatNumberInput(quote?.feePercent),
+      fxMarginPercent: formatNumberInput(quote?.fxMarginPercent),
     },
     draft: { key: `provider-fees/${quote?.id ?? 'new'}` },
     onSubmit: (values) =>

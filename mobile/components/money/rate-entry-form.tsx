@@ -2,7 +2,7 @@ import type { ForeignCurrency, RateSnapshot } from '@eloba/contract/rates';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { requestConfirmation } from '@/lib/confirmation';
 import { formatRate } from '@/lib/money/format-rate';
 import { rateEntryFormSchema } from '@/schema/rate-entry.schema';
@@ -34,15 +34,16 @@ export function RateEntryForm({ currency, snapshot, onSaved }: RateEntryFormProp
     });
   }
 
-  const { control, ...formState } = useZodForm(
-    rateEntryFormSchema,
-    { base: currency, rate: '', sourceName: '' },
-    async (values) => {
+  const { control, ...formState } = useDraftForm({
+    schema: rateEntryFormSchema,
+    defaultValues: { base: currency, rate: '', sourceName: '' },
+    draft: { key: `rates/${currency}` },
+    async onSubmit(values) {
       if (!(await confirmChange(values.rate))) return;
       await enterRate(values).unwrap();
       onSaved();
     },
-  );
+  });
 
   return (
     <>

@@ -3,6 +3,7 @@ import { compareProviders } from '@eloba/contract/transfers';
 import { useTranslation } from 'react-i18next';
 import { QueryPlaceholder } from '@/components/common/query-view';
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { useListProvidersQuery } from '@/store/api/money-api';
 import { MissingData } from './missing-data';
 import { ProviderCard } from './provider-card';
@@ -17,7 +18,12 @@ export function TransferResults({ amount, snapshot }: { amount: number; snapshot
 
   return (
     <>
-      <Notice message={t(amount > 0 ? 'money.disclaimer' : 'money.enterAmount')} />
+      {amount === 0 && <Notice message={t('money.enterAmount')} />}
+      {amount > 0 && (
+        <Text variant="caption" tone="muted">
+          {t('money.disclaimer')}
+        </Text>
+      )}
       {!quotes && <QueryPlaceholder query={query} />}
       {quotes?.length === 0 && <MissingData kind="providers" />}
       {results.map((result, index) => (

@@ -3,6 +3,7 @@ import { twMerge } from 'tailwind-merge';
 import { Icon, type IconName } from './icon';
 import { Spinner } from './spinner';
 import { Text, type Tone } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 const VARIANTS = {
   primary: { classes: 'bg-accent', tone: 'onAccent' },
@@ -34,6 +35,8 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { classes, tone } = VARIANTS[variant];
+  const isLargeText = useIsLargeText();
+  const iconElement = icon && !isLargeText && <Icon name={icon} size={18} tone={tone} />;
   return (
     <HeroButton
       feedbackVariant="none"
@@ -49,7 +52,7 @@ export function Button({
         props.className,
       )}
     >
-      {isLoading ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={18} tone={tone} />}
+      {isLoading ? <Spinner tone={tone} /> : iconElement}
       <Text variant="label" tone={tone} className="shrink text-center">
         {label}
       </Text>

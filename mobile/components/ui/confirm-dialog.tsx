@@ -1,18 +1,21 @@
 import { Dialog } from 'heroui-native/dialog';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { type PendingConfirmation, setConfirmationPresenter } from '@/lib/confirmation';
 import { useHideLayer } from './accessibility-layer';
 import { Button } from './button';
 import { MAX_HEADING_SCALES } from './text';
 
+const MAX_HEIGHT_FRACTION = 0.8;
 const FADE_ANIMATION = { entering: FadeIn.duration(150), exiting: FadeOut.duration(100) };
 
 /** Mounted once, at the app's root. */
 export function ConfirmDialogHost() {
   const { t } = useTranslation();
+  // A percentage would refer to the library's wrapper, which is only as tall as the content.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const [pending, setPending] = useState<PendingConfirmation>();
   useEffect(() => setConfirmationPresenter(setPending), []);
   useHideLayer('overlays', pending !== undefined);
@@ -40,7 +43,8 @@ export function ConfirmDialogHost() {
           animation={FADE_ANIMATION}
           isSwipeable={false}
           onAccessibilityEscape={() => submitAnswer(false)}
-          className="max-h-[85%] gap-3 rounded-sheet"
+          className="gap-3 rounded-sheet"
+          style={{ maxHeight }}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3">
             <Dialog.Title
@@ -50,7 +54,7 @@ export function ConfirmDialogHost() {
               {pending.title}
             </Dialog.Title>
             {pending.message ? (
-              <Dialog.Description className="font-normal text-[14px]">
+              <Dialog.Description className="font-normal text-[14px] leading-[21px]">
                 {pending.message}
               </Dialog.Description>
             ) : null}

@@ -13,7 +13,11 @@ import { useHideLayer } from './accessibility-layer';
 import { IconButton } from './icon-button';
 import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
+import { useIsSheetCovered } from './use-is-sheet-covered';
 import { useSheetModal } from './use-sheet-modal';
+
+// By default a horizontal drag also moves the sheet, and never reaches a scroll view inside it.
+const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
 
 export const IsInSheetContext = createContext(false);
 
@@ -60,6 +64,7 @@ export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) 
   // Sheets are drawn above every screen, so one hides while another screen covers its owner.
   const isVisible = useIsFocused() && isOpen;
   const { modalRef, handleDismiss } = useSheetModal(isVisible, onClose);
+  const isCovered = useIsSheetCovered(isVisible);
   useHideLayer('screens', isVisible);
 
   const content = (
@@ -68,6 +73,8 @@ export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) 
         role="dialog"
         aria-modal
         aria-label={title}
+        accessibilityElementsHidden={isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
         onAccessibilityEscape={onClose}
         className={height ? 'flex-1' : ''}
         style={{ paddingBottom: insets.bottom }}
@@ -91,6 +98,7 @@ export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) 
       enableDynamicSizing={!height}
       topInset={insets.top}
       stackBehavior="push"
+      activeOffsetY={DRAG_ACTIVATION_OFFSETS}
       keyboardBlurBehavior="restore"
       accessible={false}
       accessibilityRole={null}

@@ -13,14 +13,14 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
     <View
       role="alert"
       pointerEvents="none"
-      className="max-w-[90%] flex-row items-center gap-3 rounded-card border border-border bg-overlay py-2.5 pl-3 pr-4 shadow-floating"
+      className="max-w-[90%] flex-row items-center gap-3 rounded-card bg-foreground py-2.5 pl-3 pr-4 shadow-floating"
     >
       <IconCircle
         name={isError ? 'alert' : 'checkmark'}
         size={32}
         tone={isError ? 'danger' : 'accent'}
       />
-      <Text variant="label" className="shrink">
+      <Text variant="label" className="shrink text-background">
         {text1}
       </Text>
     </View>
