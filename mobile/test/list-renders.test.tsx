@@ -1,7 +1,7 @@
 import { typingEvent } from '@eloba/contract/chats';
 import { messageNewEvent } from '@eloba/contract/messages';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from './app-harness';
+import { renderApp, settleApp } from './app-harness';
 import { SAMPLE_ID, SAMPLE_RESPONSES } from './sample-responses';
 
 const THREAD_URL = `/chats/${SAMPLE_ID}`;
@@ -40,10 +40,22 @@ it('does not render the feed for a like', async () => {
 it.each([
   [THREAD_URL, 'Message'],
   ['/chats', 'Search chats'],
+  ['/communities', 'Search cities'],
   ['/marketplace', /^Search/],
 ])('does not render the list at %s for a keystroke', async (url, label) => {
   await openScreen(url);
   const input = screen.getByLabelText(label);
+  expect(await countRenderedLists(() => fireEvent.changeText(input, 'S'))).toBe(0);
+  expect(input).toHaveDisplayValue('S');
+});
+
+it('renders neither the comments nor the feed for a keystroke in a comment', async () => {
+  // The sheet's list warns that it has no native scroll view.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await openScreen('/');
+  fireEvent.press(screen.getByLabelText(/^Comments/));
+  await settleApp();
+  const input = screen.getByLabelText(/^Add (a )?comment/);
   expect(await countRenderedLists(() => fireEvent.changeText(input, 'S'))).toBe(0);
   expect(input).toHaveDisplayValue('S');
 });

@@ -97,6 +97,7 @@ export const SAMPLE_RESPONSES = {
   '/sounds': createPage(soundSchema),
   '/sounds/:id': createSample(soundSchema),
   '/tags': createPage(posts.tagSchema),
+  '/posts/:id/comments': createPage(posts.commentSchema),
   '/threads': createPage(chats.threadSchema),
   '/threads/:id': createSample(chats.threadSchema),
   '/threads/:id/changes': { ...createSample(messages.threadChangesSchema), deletedSeqs: [] },

@@ -13,6 +13,10 @@ function Inbox() {
   return <PagedList query={useListNotificationsInfiniteQuery()} />;
 }
 
+function Inboxes({ listKeys }: { listKeys: string[] }) {
+  return listKeys.map((key) => <Inbox key={key} />);
+}
+
 function runAndSettle(action: () => unknown) {
   act(() => void action());
   return act(() => jest.advanceTimersByTimeAsync(100));
@@ -26,7 +30,9 @@ async function renderTenPages() {
     return { config, status: 200, data: { items: [{ id }], nextCursor: id } };
   });
   httpClient.defaults.adapter = adapter;
-  render(<Inbox />, { wrapper: ({ children }) => <Provider store={store}>{children}</Provider> });
+  render(<Inboxes listKeys={['first']} />, {
+    wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
+  });
   for (let index = 0; index < 10; index++) await runAndSettle(screen.root.props.onEndReached);
   expect(screen.root.props.data).toHaveLength(10);
   return adapter.mockClear();
@@ -40,6 +46,13 @@ it('fetches one page on pull to refresh', async () => {
 
 it('fetches three pages when a long list reopens', async () => {
   const adapter = await renderTenPages();
-  await runAndSettle(() => screen.rerender(<Inbox key="reopened" />));
+  await runAndSettle(() => screen.rerender(<Inboxes listKeys={['reopened']} />));
   expect(adapter).toHaveBeenCalledTimes(3);
+});
+
+it('keeps its pages when another list of the same query unmounts', async () => {
+  await renderTenPages();
+  await runAndSettle(() => screen.rerender(<Inboxes listKeys={['first', 'second']} />));
+  await runAndSettle(() => screen.rerender(<Inboxes listKeys={['first']} />));
+  expect(screen.root.props.data).toHaveLength(10);
 });

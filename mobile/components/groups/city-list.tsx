@@ -20,10 +20,12 @@ export function CityList({ renderCity, header, onRefresh }: CityListProps) {
   const [searchText, setSearchText] = useState('');
   const query = useListGroupsInfiniteQuery({ q: searchText });
 
-  function refetch() {
+  const refetch: typeof query.refetch = (options) => {
+    // Started first, because an invalidation by `onRefresh` would refetch every loaded page.
+    const request = query.refetch(options);
     onRefresh?.();
-    return query.refetch();
-  }
+    return request;
+  };
 
   return (
     <>

@@ -7,10 +7,12 @@ const MAX_AGE_SEC = 60;
 
 /** Returns the newest available copy of the directory, without waiting for the network. */
 export function useDirectory(): Mission[] | undefined {
+  const [storedMissions] = useStoredRecord(directoryRecord);
+  // The download waits for the stored copy, so that it does not delay the first rows.
   const { data, fulfilledTimeStamp } = useListMissionsQuery(undefined, {
+    skip: storedMissions === undefined,
     refetchOnMountOrArgChange: MAX_AGE_SEC,
   });
-  const [storedMissions] = useStoredRecord(directoryRecord);
   // Before a response, `data` comes from the account's read cache, which can be the older copy.
   if (fulfilledTimeStamp) return data;
   return storedMissions === null ? BUNDLED_MISSIONS : storedMissions;

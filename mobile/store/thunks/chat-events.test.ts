@@ -186,7 +186,7 @@ describe('sending', () => {
     expect(files.hasFile(file.path)).toBe(false);
   });
 
-  it('moves on when a stalled upload is discarded', async () => {
+  it('sends the next message when a stalled upload is discarded', async () => {
     const { app, server, http, files, connect } = createFixture();
     http.getFault = ({ method }) => (method === 'patch' ? 'stall' : undefined);
     const file = files.writeFile('photo.jpg', new Uint8Array(10));

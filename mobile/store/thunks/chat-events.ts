@@ -23,8 +23,8 @@ import {
 } from './chat-session';
 import {
   ALL_THREADS,
+  applyPresence,
   applyReadReceipt,
-  patchThreads,
   selectListedThread,
   selectListedThreads,
 } from './thread-cache';
@@ -53,7 +53,7 @@ function showMessageAlert(message: Message): AppThunk {
   };
 }
 
-/** Keeps the account's threads in step with the server. Returns a function that stops it. */
+/** Keeps the account's threads in sync with the server. Returns a function that stops it. */
 export function startChatSync(): AppThunk<() => void> {
   return (dispatch, getState) => {
     const session = dispatch(getChatSession());
@@ -106,11 +106,7 @@ export function startChatSync(): AppThunk<() => void> {
         dispatch(applyReadReceipt(receipt, accountId));
       }),
       realtime.subscribe(presenceEvent, ({ userId, ...presence }) => {
-        dispatch(
-          patchThreads((thread) => {
-            if (thread.peer?.id === userId) thread.presence = presence;
-          }),
-        );
+        dispatch(applyPresence(userId, presence));
       }),
       realtime.subscribe(messageDeletedEvent, ({ id, threadId, seq }) => {
         getHistory(threadId).receiveDeletion(seq).catch(ignoreFailure);
