@@ -11,23 +11,27 @@ async function createThread(server: TestServer) {
   return { member, peer, threadId: await createDirectThread(member, peer) };
 }
 
-test('a queued photo survives a restart, is sent and opens full screen', async ({
+test('queued photos survive a restart, form a mosaic and open full screen', async ({
   server,
   openApp,
 }) => {
   const { member, threadId } = await createThread(server);
   const page = await openApp(member, `/chats/${threadId}`);
   await page.route('**/media', (route) => route.abort());
-  await page.getByRole('button', { name: 'Add photo' }).tap();
+  await page.getByRole('button', { name: 'Attach' }).tap();
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from gallery' }).tap();
+  await page.getByRole('button', { name: 'Gallery' }).tap();
   const photo = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await createPhoto() };
-  await (await fileChooser).setFiles(photo);
+  await (await fileChooser).setFiles(new Array(5).fill(photo));
+  await expect(page.getByText('+1')).toBeVisible();
   await expect(getDeliveryIcons(page, 'Pending')).toBeVisible();
 
   await page.reload();
   await page.unroute('**/media');
-  await page.getByRole('button', { name: 'Open photo' }).tap();
+  await page.getByRole('button', { name: 'Show all photos (5)' }).tap();
+  const tiles = page.getByRole('button', { name: 'Open photo' });
+  await expect(tiles).toHaveCount(5);
+  await tiles.last().tap();
   await expect(page.locator('img[src*="image.webp"]')).toHaveJSProperty('naturalWidth', 400);
 });
 

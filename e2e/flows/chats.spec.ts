@@ -28,7 +28,7 @@ test('a request is accepted, and typing, receipts, replies and deletions are liv
   const senderPage = await openApp(aysel, '/chats');
   const recipientPage = await openApp(rashad, '/chats');
 
-  await tapButton(senderPage, 'New chat');
+  await senderPage.getByLabel('Search chats').fill('Rashad');
   await tapButton(senderPage, /Rəşad/);
   await sendText(senderPage, 'Salam, bax: https://example.com');
   await expect(recipientPage.getByRole('tab', { name: 'Chats, unread: 1' })).toBeVisible();
@@ -103,7 +103,10 @@ test("a listing's card goes with the first message about it", async ({ server, o
   await expect(page.getByText(listing.title)).toHaveCount(0);
 });
 
-test('a thread of 10,000 messages opens at its end and pages back', async ({ server, openApp }) => {
+test('a thread of 10,000 messages opens at its end, pages back and scrolls to a quoted message', async ({
+  server,
+  openApp,
+}) => {
   const { aysel, rashad, threadId } = await createFriends(server);
   await insertHistory(server.context, threadId, rashad.id, 10_000);
   const page = await openApp(aysel, `/chats/${threadId}`);
@@ -117,9 +120,12 @@ test('a thread of 10,000 messages opens at its end and pages back', async ({ ser
   }).toPass({ intervals: [100] });
   expect(await log.getByText(/^Message \d+$/).count()).toBeLessThan(60);
 
-  await sendMessage(rashad, threadId, 'Newest');
+  await sendMessage(rashad, threadId, 'Newest', { replyToSeq: 9950 });
   await tapButton(page, 'Go to newest message');
   await expect(log.getByText('Newest')).toBeInViewport();
+
+  await tapButton(page, /Message 9950/);
+  await expect(log.getByText('Message 9951')).toBeInViewport();
 });
 
 test('a thread opens at its first unread message', async ({ server, openApp }) => {

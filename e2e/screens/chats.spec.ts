@@ -1,3 +1,4 @@
+import { renderArtwork } from '@eloba/dev/seed/artwork';
 import { seedChats } from '@eloba/dev/seed/chats';
 import { seedGroups } from '@eloba/dev/seed/groups';
 import { createSeedContext } from '@eloba/dev/seed/seed-context';
@@ -5,6 +6,7 @@ import { appendMessage } from '@eloba/server/modules/chats/messages.append';
 import { createDirectThread, sendMessage } from '@eloba/server/test/chats';
 import { createListing } from '@eloba/server/test/listings';
 import { publishPost } from '@eloba/server/test/posts';
+import { uploadProcessedMedia } from '@eloba/server/test/uploads';
 import type { Page } from '@playwright/test';
 import { test } from '../support/tour';
 
@@ -49,8 +51,14 @@ test('chats of an active member', async ({ server, openApp, t, captureScreen }) 
   await page.getByRole('checkbox').first().waitFor();
   await captureScreen(page, 'chats-19-add-members');
 
-  await page.goto(`/chats/${seed.members.aysel.account.homeCityId}`);
-  await page.getByRole('log').waitFor();
+  const { rashad } = seed.members;
+  for (const scene of ['baku', 'mountains', 'sea', 'novruz', 'berlin'] as const) {
+    const photo = await renderArtwork(scene, { width: 320, height: 320 });
+    const key = await uploadProcessedMedia(server, rashad, photo);
+    await sendMessage(rashad, rashad.account.homeCityId, key, { type: 'image' });
+  }
+  await page.goto(`/chats/${rashad.account.homeCityId}`);
+  await page.getByRole('log').getByText('+1').scrollIntoViewIfNeeded();
   await captureScreen(page, 'chats-20-city-thread');
 
   await page.goto('/chats/new-group');
@@ -65,6 +73,9 @@ test('chats of a new member', async ({ server, openApp, t, captureScreen }) => {
   await page.getByText(t('chats.empty.title')).waitFor();
   await captureScreen(page, 'chats-13-empty');
 
+  await page.getByLabel(t('chats.searchChats')).fill('Qarayev');
+  await page.getByText(peer.account.displayName).waitFor();
+  await captureScreen(page, 'chats-21-search');
   const threadId = await createDirectThread(member, peer);
   await tapButton(page, t('chats.newChat'));
   await captureScreen(page, 'chats-14-new-chat');

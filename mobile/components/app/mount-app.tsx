@@ -1,4 +1,5 @@
 import '../../global.css';
+import '@/lib/i18n';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';

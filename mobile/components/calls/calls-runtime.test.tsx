@@ -32,20 +32,20 @@ describe('an outgoing call', () => {
   test.each([
     ['declined', 'Call declined'],
     ['missed', 'No answer'],
-  ])('that is %s says so', async (outcome, text) => {
+  ])('that is %s shows its outcome', async (outcome, text) => {
     await app.dialPeer();
     await app.emitEvent('call:end', { outcome });
     expect(screen.getByText(text)).toBeTruthy();
     expect(app.activeResources).toEqual(new Set());
   });
 
-  test('to a busy member says so', async () => {
+  test('to a busy member shows its outcome', async () => {
     app.server.startReply = { call: app.buildCall([], { outcome: 'busy' }) };
     await app.dialPeer();
     expect(screen.getByText('Busy on another call')).toBeTruthy();
   });
 
-  test('into a full call says so', async () => {
+  test('into a full call shows the refusal', async () => {
     app.server.startReply = { error: { code: 'call_full' } };
     await app.dialPeer();
     expect(screen.getByText(/This call is full/)).toBeTruthy();
@@ -79,7 +79,7 @@ describe('an outgoing call', () => {
     expect(screen.queryByText('Continue with voice only')).toBeNull();
   });
 
-  test('goes ahead once a denied permission has been granted', async () => {
+  test('starts once a denied permission has been granted', async () => {
     app.deniedDevices.add('camera');
     await app.dialPeer('video');
     app.deniedDevices.clear();
@@ -105,7 +105,7 @@ describe('an incoming call', () => {
     expect(showToast).toHaveBeenCalledWith('Answered on another device');
   });
 
-  test('is announced as missed when the caller gives up', async () => {
+  test('is announced as missed when the caller cancels', async () => {
     await app.emitEvent('call:end', { outcome: 'missed' });
     expect(showToast).toHaveBeenCalledWith('Missed call: Rauf', 'error');
   });
@@ -135,7 +135,7 @@ describe('a connected call', () => {
     expect(screen.getByText('1:05')).toBeTruthy();
   });
 
-  test('mutes the microphone track and tells the server', async () => {
+  test('mutes the microphone track and syncs the state', async () => {
     await pressControl('Mute');
     expect(app.tracks.microphone.enabled).toBe(false);
     expect(app.listSent('call:sync').at(-1)).toMatchObject({ isMuted: true });

@@ -7,6 +7,9 @@ import { hangUpCall, joinCall } from '@/lib/calls/call-commands';
 import type { CallState } from '@/lib/calls/call-state';
 import { CallIdentity } from './call-identity';
 
+// Three labels share the screen's width.
+const MAX_LABEL_FONT_SCALE = 1.25;
+
 interface AnswerButtonProps {
   icon: IconName;
   label: string;
@@ -18,7 +21,7 @@ function AnswerButton({ icon, label, tone, onPress }: AnswerButtonProps) {
   return (
     <Touchable aria-label={label} onPress={onPress} className="flex-1 items-center gap-2">
       <IconCircle name={icon} size={68} tone={tone} />
-      <Text variant="label" className="text-center">
+      <Text variant="label" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} className="text-center">
         {label}
       </Text>
     </Touchable>

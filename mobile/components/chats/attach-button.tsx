@@ -1,15 +1,23 @@
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '@/components/ui/action-sheet';
+import { View } from 'react-native';
+import { IconCircle, type IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useAccount } from '@/hooks/common/use-account';
 import { CodedError } from '@/lib/api/app-error';
+import { MAX_ALBUM_SIZE } from '@/lib/chats/message-items';
 import { showComposerError } from '@/lib/chats/show-composer-error';
 import type { LocalFile } from '@/lib/upload/file-store';
 import { importPhoto, pickPhotos } from '@/lib/upload/pick-photos';
 
-const MAX_PICKED_PHOTOS = 10;
+interface AttachButtonProps {
+  onPick(files: LocalFile[]): Promise<void>;
+  onRecord(): void;
+}
 
 async function takePhoto(accountId: string): Promise<LocalFile[]> {
   const { granted } = await requestCameraPermissionsAsync();
@@ -18,10 +26,24 @@ async function takePhoto(accountId: string): Promise<LocalFile[]> {
   return photo ? [await importPhoto(accountId, photo)] : [];
 }
 
-export function AttachButton({ onPick }: { onPick(files: LocalFile[]): Promise<void> }) {
+export function AttachButton({ onPick, onRecord }: AttachButtonProps) {
   const { t } = useTranslation();
   const account = useAccount();
   const [isOpen, setIsOpen] = useState(false);
+
+  const options: { label: string; icon: IconName; onPress(): void }[] = [
+    {
+      label: t('chats.attach.library'),
+      icon: 'images-outline',
+      onPress: () => pickPhotos(account.id, MAX_ALBUM_SIZE).then(onPick).catch(showComposerError),
+    },
+    {
+      label: t('chats.attach.camera'),
+      icon: 'camera-outline',
+      onPress: () => takePhoto(account.id).then(onPick).catch(showComposerError),
+    },
+    { label: t('chats.types.voice'), icon: 'mic-outline', onPress: onRecord },
+  ];
 
   return (
     <>
@@ -32,24 +54,23 @@ export function AttachButton({ onPick }: { onPick(files: LocalFile[]): Promise<v
         size={42}
         onPress={() => setIsOpen(true)}
       />
-      <ActionSheet
-        title={t('chats.attach.title')}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          {
-            label: t('chats.attach.library'),
-            icon: 'images-outline',
-            onPress: () =>
-              pickPhotos(account.id, MAX_PICKED_PHOTOS).then(onPick).catch(showComposerError),
-          },
-          {
-            label: t('chats.attach.camera'),
-            icon: 'camera-outline',
-            onPress: () => takePhoto(account.id).then(onPick).catch(showComposerError),
-          },
-        ]}
-      />
+      <Sheet title={t('chats.attach.title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <View className="flex-row flex-wrap justify-evenly gap-3 pt-1">
+          {options.map(({ label, icon, onPress }) => (
+            <Touchable
+              key={icon}
+              className="min-w-20 items-center gap-2"
+              onPress={() => {
+                setIsOpen(false);
+                onPress();
+              }}
+            >
+              <IconCircle name={icon} size={54} />
+              <Text variant="label">{label}</Text>
+            </Touchable>
+          ))}
+        </View>
+      </Sheet>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { Thread } from '@eloba/contract/chats';
 import { type Message, messageTextSchema } from '@eloba/contract/messages';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
@@ -12,8 +13,9 @@ import { translateFieldError } from '@/lib/api/app-error';
 import { showComposerError } from '@/lib/chats/show-composer-error';
 import type { MessageContent } from '@/store/thunks/chat-session';
 import { AttachButton } from './attach-button';
-import { ComposerContext, MessageInput, RecordingStatus } from './composer-parts';
 import { ListingCard } from './message-cards';
+import { MessageInput } from './message-input';
+import { RecordingStatus } from './recording-status';
 import { ReplyQuote } from './reply-quote';
 
 interface MessageComposerProps {
@@ -22,12 +24,29 @@ interface MessageComposerProps {
   onClearReply(): void;
 }
 
+interface AttachmentProps {
+  removeLabel: string;
+  onRemove(): void;
+  children: ReactNode;
+}
+
+/** What the next message refers to, shown above the input. */
+function Attachment({ removeLabel, onRemove, children }: AttachmentProps) {
+  return (
+    <View className="flex-row items-center pl-1 pt-1">
+      <View className="flex-1">{children}</View>
+      <IconButton icon="close" label={removeLabel} size={32} isPlain onPress={onRemove} />
+    </View>
+  );
+}
+
 export function MessageComposer({ thread, repliedMessage, onClearReply }: MessageComposerProps) {
   const { t } = useTranslation();
   const { text, changeText } = useMessageDraft(thread);
   const { listingId, clearListing, sendMessages } = useMessageSender(thread.id);
   const recorder = useRecorder();
-  useVoiceNoteRequest(thread.id, () => recorder.startRecording().catch(showComposerError));
+  const startRecording = () => recorder.startRecording().catch(showComposerError);
+  useVoiceNoteRequest(thread.id, startRecording);
   const body = text.trim();
   const textErrorCode = body && messageTextSchema.safeParse(body).error?.issues[0]?.message;
   const hasContent = body !== '' || recorder.isRecording;
@@ -49,7 +68,7 @@ export function MessageComposer({ thread, repliedMessage, onClearReply }: Messag
   }
 
   async function runMainAction() {
-    if (!hasContent) return recorder.startRecording();
+    if (!hasContent) return startRecording();
     if (!recorder.isRecording) return sendText();
     await sendContents([{ type: 'voice', body: '', ...(await recorder.finishRecording()) }]);
   }
@@ -57,14 +76,14 @@ export function MessageComposer({ thread, repliedMessage, onClearReply }: Messag
   return (
     <View className="gap-1 rounded-[26px] border border-border bg-surface p-1.5 shadow-floating">
       {listingId !== undefined && (
-        <ComposerContext removeLabel={t('chats.removeListing')} onRemove={clearListing}>
+        <Attachment removeLabel={t('chats.removeListing')} onRemove={clearListing}>
           <ListingCard id={listingId} />
-        </ComposerContext>
+        </Attachment>
       )}
       {repliedMessage && (
-        <ComposerContext removeLabel={t('chats.cancelReply')} onRemove={onClearReply}>
+        <Attachment removeLabel={t('chats.cancelReply')} onRemove={onClearReply}>
           <ReplyQuote threadId={thread.id} seq={repliedMessage.seq} />
-        </ComposerContext>
+        </Attachment>
       )}
       {textErrorCode ? <Notice tone="danger" message={translateFieldError(textErrorCode)} /> : null}
       <View className="flex-row items-end gap-1">
@@ -76,6 +95,7 @@ export function MessageComposer({ thread, repliedMessage, onClearReply }: Messag
         ) : (
           <>
             <AttachButton
+              onRecord={startRecording}
               onPick={(files) =>
                 sendContents(files.map((file) => ({ type: 'image', body: '', file })))
               }

@@ -1,6 +1,6 @@
 import type { Thread } from '@eloba/contract/chats';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, View } from 'react-native';
 import { QueryPlaceholder } from '@/components/common/query-view';
@@ -8,7 +8,12 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { EmptyState } from '@/components/ui/states';
 import { useThreadMessages } from '@/hooks/chats/use-thread-messages';
-import { type ChatMessage, isStoredMessage, type MessageItem } from '@/lib/chats/message-items';
+import {
+  type ChatMessage,
+  isStoredMessage,
+  listItemMessages,
+  type MessageItem,
+} from '@/lib/chats/message-items';
 import { MessageRow } from './message-row';
 
 const SCROLL_ANCHOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
@@ -16,6 +21,10 @@ const NEAR_END_VIEWPORT_COUNT = 1.5;
 
 const getItemKey = ({ id }: MessageItem) => id;
 const getItemType = ({ message }: MessageItem) => message.type;
+
+function includesMessage(item: MessageItem, seq: number): boolean {
+  return listItemMessages(item).some((message) => isStoredMessage(message) && message.seq === seq);
+}
 
 interface MessageListProps {
   thread: Thread;
@@ -35,6 +44,12 @@ export function MessageList({ thread, onSelectMessage }: MessageListProps) {
   useEffect(() => {
     if (queuedKey) listRef.current?.scrollToEnd();
   }, [queuedKey]);
+
+  const scrollToMessage = useCallback((seq: number) => {
+    const list = listRef.current;
+    const item = list?.props.data?.find((candidate) => includesMessage(candidate, seq));
+    if (item) list?.scrollToItem({ item, viewPosition: 0.5, animated: true });
+  }, []);
 
   function trackEndDistance(remainingHeight: number, viewportHeight: number) {
     setEndDistance(remainingHeight > NEAR_END_VIEWPORT_COUNT * viewportHeight ? 'far' : 'near');
@@ -108,6 +123,7 @@ export function MessageList({ thread, onSelectMessage }: MessageListProps) {
             showsSender={thread.kind !== 'direct' && !item.isOwn}
             readSeq={item.isOwn ? thread.othersReadSeq : 0}
             onSelect={onSelectMessage}
+            onShowMessage={scrollToMessage}
           />
         )}
       />

@@ -8,24 +8,22 @@ import { Touchable } from '@/components/ui/touchable';
 import { translateError } from '@/lib/api/app-error';
 import { formatMessageDay } from '@/lib/chats/format-chat';
 import {
-  type ChatMessage,
   getMessageTime,
+  getRefusalCode,
   isStoredMessage,
   type MessageItem,
 } from '@/lib/chats/message-items';
-import { MessageBubble } from './message-bubble';
+import { MessageBubble, type MessageBubbleProps } from './message-bubble';
 
-interface MessageRowProps extends MessageItem {
+interface MessageRowProps extends MessageItem, Omit<MessageBubbleProps, 'senderName'> {
   showsSender: boolean;
-  readSeq: number;
-  onSelect(message: ChatMessage): void;
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   const { t } = useTranslation();
   const { message, isOwn, showsSender, startsRun } = props;
   const sender = showsSender && startsRun && isStoredMessage(message) ? message.sender : null;
-  const refusalCode = isStoredMessage(message) ? undefined : message.refusalCode;
+  const refusalCode = getRefusalCode(message);
   const selectMessage = () => props.onSelect(message);
 
   return (
@@ -60,13 +58,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
             )}
           </View>
         )}
-        <MessageBubble
-          message={message}
-          isOwn={isOwn}
-          senderName={sender?.displayName}
-          readSeq={props.readSeq}
-          onSelect={selectMessage}
-        />
+        <MessageBubble {...props} senderName={sender?.displayName} />
       </View>
       {refusalCode !== undefined && (
         <Touchable className="max-w-[78%] justify-center self-end" onPress={selectMessage}>

@@ -6,9 +6,9 @@ import { splitLinks } from '@/lib/chats/split-links';
 import { openLink } from '@/lib/open-link';
 import { showErrorToast } from '@/lib/toast';
 
-const FOLDED_LINE_COUNT = 12;
-// Longer than the folded lines on any phone, so unfolding always shows more.
-const MIN_FOLDED_LENGTH = 600;
+const COLLAPSED_LINE_COUNT = 12;
+// Longer than the collapsed lines on any phone, so expanding always shows more.
+const MIN_COLLAPSED_LENGTH = 600;
 
 interface MessageTextProps {
   text: string;
@@ -16,16 +16,20 @@ interface MessageTextProps {
   onLongPress(): void;
 }
 
+function isLongText(text: string): boolean {
+  return text.length >= MIN_COLLAPSED_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT;
+}
+
 export function MessageText({ text, isOwn, onLongPress }: MessageTextProps) {
   const { t } = useTranslation();
-  const [isFolded, setIsFolded] = useRecyclingState(text.length >= MIN_FOLDED_LENGTH, [text]);
+  const [isCollapsed, setIsCollapsed] = useRecyclingState(() => isLongText(text), [text]);
   const linkTone = isOwn ? 'onAccent' : 'accent';
 
   return (
     <>
       <Text
         tone={isOwn ? 'onAccent' : 'default'}
-        numberOfLines={isFolded ? FOLDED_LINE_COUNT : undefined}
+        numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
         className="px-2 pt-1 font-medium"
       >
         {splitLinks(text).map(({ text: segmentText, url }, index) =>
@@ -45,8 +49,8 @@ export function MessageText({ text, isOwn, onLongPress }: MessageTextProps) {
           ),
         )}
       </Text>
-      {isFolded && (
-        <Touchable className="justify-center px-2" onPress={() => setIsFolded(false)}>
+      {isCollapsed && (
+        <Touchable className="justify-center px-2" onPress={() => setIsCollapsed(false)}>
           <Text variant="label" tone={linkTone}>
             {t('common.loadMore')}
           </Text>

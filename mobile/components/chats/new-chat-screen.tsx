@@ -1,22 +1,12 @@
-import type { UserSummary } from '@eloba/contract/people';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { Screen } from '@/components/common/screen';
-import { PersonRow } from '@/components/people/person-row';
 import { SearchField } from '@/components/ui/search-field';
-import { Spinner } from '@/components/ui/spinner';
-import { useOpenChat } from '@/hooks/chats/use-open-chat';
 import { useSearchPeopleInfiniteQuery } from '@/store/api/people-api';
-
-function RecipientRow({ user }: { user: UserSummary }) {
-  const { openChat, isOpening } = useOpenChat(user.id, { navigation: 'replace' });
-  return (
-    <PersonRow user={user} trailing={isOpening ? <Spinner /> : undefined} onPress={openChat} />
-  );
-}
+import { RecipientRow } from './recipient-row';
 
 export function NewChatScreen() {
   const { t } = useTranslation();
@@ -31,7 +21,7 @@ export function NewChatScreen() {
       </View>
       <PagedList
         query={query}
-        renderItem={({ item }) => <RecipientRow user={item} />}
+        renderItem={({ item }) => <RecipientRow user={item} navigation="replace" />}
         empty={{
           icon: 'search-outline',
           title: t(searchText ? 'common.noResults' : 'chats.findPeople'),

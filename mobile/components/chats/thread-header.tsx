@@ -14,6 +14,7 @@ import { ThreadMenu } from './thread-menu';
 
 // On a narrower screen, four buttons and the avatar would leave the name no room.
 const MIN_WIDTH_WITH_AVATAR = 360;
+const MAX_HEADER_FONT_SCALE = 1.25;
 
 function getDetailsPath({ id, kind, peer }: Thread) {
   if (kind === 'direct') return peer && `/people/${peer.id}`;
@@ -22,7 +23,7 @@ function getDetailsPath({ id, kind, peer }: Thread) {
 
 export function ThreadHeader({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isOnline = useIsPeerOnline(thread);
   const typingLabel = useTypingLabel(thread);
   const status = typingLabel ?? formatThreadStatus(thread, isOnline);
@@ -38,15 +39,21 @@ export function ThreadHeader({ thread }: { thread: Thread }) {
         onPress={openDetails}
         className="flex-1 flex-row items-center gap-2 px-1.5 opacity-100"
       >
-        {width >= MIN_WIDTH_WITH_AVATAR && <ThreadAvatar thread={thread} size={40} />}
+        {width / fontScale >= MIN_WIDTH_WITH_AVATAR && <ThreadAvatar thread={thread} size={40} />}
         <View className="flex-1">
-          <Text variant="label" numberOfLines={1} className="font-bold">
+          <Text
+            variant="label"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            className="font-bold"
+          >
             {formatThreadTitle(thread)}
           </Text>
           {status !== '' && (
             <Text
               variant="caption"
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               tone={typingLabel || isOnline ? 'accent' : 'muted'}
             >
               {status}

@@ -7,6 +7,7 @@ import { IconCircle } from '@/components/ui/icon';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Selection } from '@/hooks/chats/use-selection';
 import { formatThreadTitle } from '@/lib/chats/format-chat';
 import { useListThreadsInfiniteQuery } from '@/store/api/chats-api';
@@ -14,6 +15,7 @@ import { ThreadAvatar } from './thread-avatar';
 
 export function ThreadPicker({ selection }: { selection: Selection<Thread> }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [searchText, setSearchText] = useState('');
   // Not sorted live: a new message must not move the tile that is about to be tapped.
   const query = useListThreadsInfiniteQuery({ q: searchText });
@@ -52,7 +54,7 @@ export function ThreadPicker({ selection }: { selection: Selection<Thread> }) {
       </View>
       <PagedList
         query={query}
-        numColumns={3}
+        numColumns={isLargeText ? 2 : 3}
         renderItem={renderThread}
         empty={{
           icon: 'chatbubbles-outline',

@@ -29,6 +29,7 @@ export function AttendeesScreen() {
         />
       </View>
       <PagedList
+        key={state}
         query={query}
         empty={{
           icon: 'people-outline',

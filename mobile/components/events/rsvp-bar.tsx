@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon, TONE_BACKGROUNDS } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showErrorToast } from '@/lib/toast';
 import { useSetRsvpMutation } from '@/store/api/events-api';
@@ -15,7 +16,7 @@ function RsvpStatus({ waitlistPosition: position }: Pick<CommunityEvent, 'waitli
     <View
       role="status"
       aria-live="polite"
-      className={`min-h-13 flex-1 flex-row items-center justify-center gap-1.5 rounded-full px-3 py-1 ${TONE_BACKGROUNDS[tone]}`}
+      className={`min-h-13 shrink grow flex-row items-center justify-center gap-1.5 rounded-full px-3 py-1 ${TONE_BACKGROUNDS[tone]}`}
     >
       <Icon name={position ? 'hourglass-outline' : 'checkmark-circle'} size={18} tone={tone} />
       <Text variant="label" tone={tone} className="shrink">
@@ -27,6 +28,7 @@ function RsvpStatus({ waitlistPosition: position }: Pick<CommunityEvent, 'waitli
 
 export function RsvpBar({ event }: { event: CommunityEvent }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [setRsvp, { isLoading }] = useSetRsvpMutation();
   const { rsvpState } = event;
   const isFull = event.goingCount === event.capacity;
@@ -55,11 +57,11 @@ export function RsvpBar({ event }: { event: CommunityEvent }) {
         </Text>
       )}
       {rsvpState ? (
-        <View className="flex-row gap-2">
+        <View className={`gap-2 ${isLargeText ? '' : 'flex-row'}`}>
           <RsvpStatus waitlistPosition={event.waitlistPosition} />
           <Button
             variant="outline"
-            className="max-w-[45%] px-4"
+            className={isLargeText ? '' : 'max-w-[45%] px-4'}
             label={t('events.notGoing')}
             isLoading={isLoading}
             onPress={cancelRsvp}

@@ -1,10 +1,11 @@
 import type { Group } from '@eloba/contract/groups';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { SectionHeading } from '@/components/common/section-heading';
 import { EventCard } from '@/components/events/event-card';
-import { Button } from '@/components/ui/button';
+import type { ButtonProps } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { type PagedQuery, usePagedItems } from '@/hooks/common/use-paged-items';
@@ -14,20 +15,9 @@ import { formatMemberCount } from '@/lib/groups/format-member-count';
 import { useListGroupsInfiniteQuery } from '@/store/api/groups-api';
 import { GroupAvatar } from './group-avatar';
 
-function Heading({ title, action }: { title: string; action?: ReactNode }) {
-  return (
-    <View className="min-h-11 flex-row items-center gap-2">
-      <Text role="heading" variant="rowTitle" className="flex-1 font-bold">
-        {title}
-      </Text>
-      {action}
-    </View>
-  );
-}
-
 interface CarouselSectionProps<Item> {
   title: string;
-  action?: ReactNode;
+  action?: ButtonProps;
   query: PagedQuery<Item>;
   renderItem(item: Item): ReactElement;
 }
@@ -38,7 +28,7 @@ function CarouselSection<Item>({ query, renderItem, ...headingProps }: CarouselS
   if (!items?.length) return null;
   return (
     <View className="pb-3">
-      <Heading {...headingProps} />
+      <SectionHeading {...headingProps} />
       <FlatList
         horizontal
         data={items}
@@ -86,19 +76,11 @@ export function CommunitiesOverview() {
       />
       <CarouselSection
         title={t('events.upcoming')}
-        action={
-          <Button
-            isCompact
-            variant="ghost"
-            className="min-w-11 px-1"
-            label={t('groups.seeAll')}
-            onPress={() => router.push('/events')}
-          />
-        }
+        action={{ label: t('groups.seeAll'), onPress: () => router.push('/events') }}
         query={eventsQuery}
         renderItem={(event) => <EventCard event={event} className="w-[268px]" />}
       />
-      <Heading title={t('groups.nearestCities')} />
+      <SectionHeading title={t('groups.nearestCities')} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { formatMemberCount } from '@/lib/groups/format-member-count';
 import { Cover } from './cover';
 import { GroupAvatar } from './group-avatar';
 import { JoinButton } from './join-button';
+import { LeaveButton } from './leave-button';
 
 export function GroupHeader({ group }: { group: Group }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function GroupHeader({ group }: { group: Group }) {
           <View className="rounded-full bg-background p-1">
             <GroupAvatar city={group} size={96} />
           </View>
-          <JoinButton group={group} />
+          {group.membership ? <LeaveButton group={group} /> : <JoinButton group={group} />}
         </View>
         <Text role="heading" variant="display">
           {group.names[language]}

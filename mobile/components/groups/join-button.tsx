@@ -3,46 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { usePreference } from '@/hooks/common/use-preference';
-import { requestConfirmation } from '@/lib/confirmation';
 import { showErrorToast } from '@/lib/toast';
-import { useJoinGroupMutation, useLeaveGroupMutation } from '@/store/api/groups-api';
+import { useJoinGroupMutation } from '@/store/api/groups-api';
 
-/** Joins the group, or leaves it after a confirmation. */
 export function JoinButton({ group, isIconOnly }: { group: Group; isIconOnly?: boolean }) {
   const { t } = useTranslation();
   const name = group.names[usePreference('language')];
-  const [joinGroup, joinRequest] = useJoinGroupMutation();
-  const [leaveGroup, leaveRequest] = useLeaveGroupMutation();
+  const [joinGroup, request] = useJoinGroupMutation();
   // A recycled list row can show another group while a request is pending.
-  const isLoading = [joinRequest, leaveRequest].some(
-    (request) => request.isLoading && request.originalArgs === group.id,
-  );
-
-  async function confirmLeave() {
-    const isConfirmed = await requestConfirmation({
-      title: t('groups.leaveTitle', { name }),
-      message: t(
-        group.membership?.role === 'admin' ? 'groups.leaveAsAdmin' : 'groups.leaveMessage',
-      ),
-      confirmLabel: t('groups.leave'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await leaveGroup(group.id).unwrap().catch(showErrorToast);
-  }
-
-  if (group.membership) {
-    return (
-      <Button
-        isCompact
-        variant="outline"
-        label={t('groups.leave')}
-        accessibilityLabel={t('groups.leaveNamed', { name })}
-        isLoading={isLoading}
-        onPress={confirmLeave}
-      />
-    );
-  }
-
+  const isLoading = request.isLoading && request.originalArgs === group.id;
   const joinLabel = t('groups.joinNamed', { name });
   const submitJoin = () => joinGroup(group.id).unwrap().catch(showErrorToast);
   return isIconOnly ? (

@@ -15,6 +15,8 @@ import { showErrorToast } from '@/lib/toast';
 import { EmergencyCallCard } from './emergency-call-card';
 import { MissionCard } from './mission-card';
 
+const URL_SCHEME_OR_TRAILING_SLASH = /^https?:\/\/|\/$/g;
+
 interface DetailRowProps {
   mission: Mission;
   name: 'address' | 'phone' | 'emergencyPhone' | 'hours' | 'email' | 'website';
@@ -28,7 +30,7 @@ function DetailRow({ mission, name, icon, onPress }: DetailRowProps) {
   return (
     <Row
       leading={<IconCircle name={icon} tone={value ? 'accent' : 'muted'} />}
-      title={value ?? t('missions.notOnRecord')}
+      title={value?.replace(URL_SCHEME_OR_TRAILING_SLASH, '') ?? t('missions.notOnRecord')}
       subtitle={t(`missions.fields.${name}`)}
       onPress={value && onPress ? () => onPress(value) : undefined}
     />

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SectionHeading } from '@/components/common/section-heading';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { useRecentSearches } from '@/hooks/people/use-recent-searches';
-import { SearchHeading } from './search-heading';
 
 interface RecentSearchesProps {
   recents: ReturnType<typeof useRecentSearches>;
@@ -17,7 +17,7 @@ export function RecentSearches({ recents, onSelect }: RecentSearchesProps) {
   if (recents.queries.length === 0) return null;
   return (
     <View>
-      <SearchHeading
+      <SectionHeading
         title={t('people.search.recents')}
         action={{ label: t('common.clear'), onPress: recents.clearQueries }}
       />

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { getVisibleData, QueryPlaceholder } from '@/components/common/query-view';
+import { SectionHeading } from '@/components/common/section-heading';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/states';
 import { GUTTER } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/common/use-bottom-inset';
-import { SearchHeading } from './search-heading';
 import type { SearchKind, SearchSource } from './search-sources';
 
 const PREVIEW_SIZE = 3;
@@ -37,7 +37,7 @@ export function SearchOverview({ sources, header, empty, ...props }: SearchOverv
         {header}
         {sections.map(({ kind, items, renderItem }) => (
           <View key={kind}>
-            <SearchHeading
+            <SectionHeading
               title={props.getTitle(kind)}
               action={
                 items.length > PREVIEW_SIZE

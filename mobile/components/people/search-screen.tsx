@@ -28,8 +28,8 @@ export function SearchScreen() {
   const filters: SearchFilter[] = ['all', ...sources.map(({ kind }) => kind)];
 
   // Saving when the screen loses focus keeps half-typed words out of the recent queries.
-  const rememberQuery = useEffectEvent(() => text && recents.addQuery(text));
-  useEffect(() => navigation.addListener('blur', () => rememberQuery()), [navigation]);
+  const saveQuery = useEffectEvent(() => text && recents.addQuery(text));
+  useEffect(() => navigation.addListener('blur', () => saveQuery()), [navigation]);
 
   function selectRecentQuery(query: string) {
     setText(query);

@@ -19,17 +19,14 @@ export function setMinimized(isMinimized: boolean): void {
   getCallSession()?.updateControls({ isMinimized });
 }
 
-async function offerCameraSettings(): Promise<void> {
-  await offerSettings({
-    title: i18n.t('calls.permission.camera.title'),
-    message: i18n.t('calls.permission.camera.message'),
-  });
-}
-
 export async function setCamera(camera: { isOn: boolean; isFrontCamera: boolean }): Promise<void> {
   const session = getCallSession();
   if (camera.isOn && !(await getServices().webRtc.requestPermission('camera'))) {
-    return offerCameraSettings();
+    await offerSettings({
+      title: i18n.t('calls.permission.camera.title'),
+      message: i18n.t('calls.permission.camera.message'),
+    });
+    return;
   }
   try {
     await session?.setCamera(camera);

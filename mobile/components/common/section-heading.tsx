@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 
-export function SearchHeading({ title, action }: { title: string; action?: ButtonProps }) {
+export function SectionHeading({ title, action }: { title: string; action?: ButtonProps }) {
   return (
     <View className="min-h-11 flex-row items-center gap-2">
       <Text role="heading" variant="rowTitle" className="flex-1 font-bold">
