@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Icon, IconCircle } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useAccount } from '@/hooks/common/use-account';
 import { MenuCards, type MenuEntry } from './menu-cards';
 import { ModeratorMenu } from './moderator-menu';
@@ -21,6 +22,7 @@ const MEMBER_ENTRIES: MenuEntry[] = [
 
 export function MoreScreen() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const account = useAccount();
   return (
     <Screen title={t('common.tabs.more')} isRoot isScrollable>
@@ -38,7 +40,7 @@ export function MoreScreen() {
       </Card>
       <Card className="border-danger bg-danger-tint py-1">
         <Row
-          leading={<IconCircle name="medkit" tone="onDanger" />}
+          leading={!isLargeText && <IconCircle name="medkit" tone="onDanger" />}
           isDestructive
           title={t('common.menu.emergency.title')}
           subtitle={t('common.menu.emergency.subtitle')}

@@ -30,13 +30,13 @@ export function Field({ label, hint, isOptional, error, counter, children }: Fie
   const { t } = useTranslation();
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-end gap-2">
-        <Text variant="caption" className="flex-1 font-semibold">
+      <View className="flex-row flex-wrap items-end gap-x-2">
+        <Text variant="caption" className="max-w-full font-semibold">
           {label}
           {isOptional && <Text variant="caption" tone="muted">{` · ${t('common.optional')}`}</Text>}
         </Text>
         {counter ? (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" className="ml-auto">
             {counter}
           </Text>
         ) : null}

@@ -14,9 +14,8 @@ import { Eyebrow } from '@/components/ui/eyebrow';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { LANGUAGE_OPTIONS } from '@/constants/languages';
-import { useFormDraft } from '@/hooks/common/use-form-draft';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { usePreference } from '@/hooks/common/use-preference';
-import { useZodForm } from '@/hooks/common/use-zod-form';
 import { useAccountActions } from '@/hooks/settings/use-account-actions';
 import { useUpdateAccountMutation } from '@/store/api/account-api';
 import { useAppDispatch } from '@/store/hooks';
@@ -39,15 +38,12 @@ export function OnboardingScreen() {
   const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
   const listHeadingClasses = isKeyboardOpen ? 'hidden' : 'px-gutter pb-4 pt-2';
 
-  const { form, control, submit, submitError, isSubmitting } = useZodForm(
-    onboardingSchema,
-    { language, displayName: '' },
-    async (values): Promise<void> => {
-      await updateAccount(values).unwrap();
-      await deleteDraft();
-    },
-  );
-  const { deleteDraft } = useFormDraft(form, { key: 'onboarding' });
+  const { form, control, submit, submitError, isSubmitting } = useDraftForm({
+    schema: onboardingSchema,
+    defaultValues: { language, displayName: '' },
+    draft: { key: 'onboarding' },
+    onSubmit: (values) => updateAccount(values).unwrap(),
+  });
   const values = useWatch({ control });
 
   useEffect(() => {

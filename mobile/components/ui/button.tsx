@@ -45,7 +45,7 @@ export function Button({
       isDisabled={props.isDisabled || isLoading}
       onPress={() => props.onPress()}
       className={twMerge(
-        'h-auto gap-2 rounded-full py-2 active:opacity-70',
+        'h-auto max-w-full gap-2 rounded-full py-2 active:opacity-70',
         props.isCompact ? 'min-h-11 px-4' : 'min-h-13 px-5',
         classes,
         props.isDisabled && 'opacity-50',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { translateError } from '@/lib/api/app-error';
 import { Icon, type IconName, TONE_BACKGROUNDS } from './icon';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 const DEFAULT_ICONS = {
   accent: 'information-circle-outline',
@@ -19,12 +20,13 @@ interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'accent', icon, children }: NoticeProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       className={`flex-row gap-2.5 rounded-row p-3 ${TONE_BACKGROUNDS[tone]}`}
     >
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} tone={tone} />
+      {!isLargeText && <Icon name={icon ?? DEFAULT_ICONS[tone]} tone={tone} />}
       <View className="flex-1 gap-1">
         {title ? (
           <Text variant="label" tone={tone}>

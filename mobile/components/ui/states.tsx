@@ -28,7 +28,7 @@ export function EmptyState({ icon, title, message, tone, action, children }: Emp
           {message}
         </Text>
       ) : null}
-      {action && <Button className="mt-2 max-w-full" {...action} />}
+      {action && <Button className="mt-2" {...action} />}
       {children}
     </View>
   );

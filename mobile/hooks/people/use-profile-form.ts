@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/common/use-account';
-import { useFormDraft } from '@/hooks/common/use-form-draft';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { deleteLocalFile } from '@/lib/upload/local-files';
@@ -17,24 +16,25 @@ export function useProfileForm() {
   const savedValues = toProfileFormValues(useAccount());
   const [updateAccount] = useUpdateAccountMutation();
 
-  const zodForm = useZodForm(
-    profileFormSchema,
-    savedValues,
-    async ({ avatar, cvFile, cvUrl, homeCity, ...fields }): Promise<void> => {
+  const { deleteDraft, ...zodForm } = useDraftForm({
+    schema: profileFormSchema,
+    defaultValues: savedValues,
+    draft: { key: 'profile' },
+    async onSubmit({ avatar, cvFile, cvUrl, homeCity, ...fields }) {
       await saveWithPhoto(avatar, (avatarKey) =>
         saveWithPhoto(cvFile, (cvKey) => {
           const cv = cvFile ? { cvKey } : { cvUrl };
           return updateAccount({ ...fields, ...cv, avatarKey, homeCityId: homeCity?.id }).unwrap();
         }),
       );
-      await deleteDraft();
+    },
+    onSuccess() {
       // The name, photo and city appear in every area.
       dispatch(refetchOpenQueries());
       showToast(t('people.edit.saved'));
       navigateBack();
     },
-  );
-  const { deleteDraft } = useFormDraft(zodForm.form, { key: 'profile' });
+  });
 
   async function discardChanges() {
     const files = zodForm.form.getValues(['avatar', 'cvFile']);
