@@ -42,6 +42,7 @@ test('a draft keeps its order, caption and audience over a restart', async ({
   await getButton(page, 'Photo 3').tap();
   await getButton(page, 'Photo 1').tap();
   await dragPhoto(page, 2, 3);
+  await expect(page.getByText('Hold and drag to reorder')).toBeVisible();
   await page.getByLabel('Caption').fill('Novruz 🇦🇿');
   await page.getByRole('button', { name: 'Audience: Public' }).tap();
   await page.getByRole('radio', { name: 'Berlin' }).tap();

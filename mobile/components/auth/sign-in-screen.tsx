@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Screen } from '@/components/common/screen';
 import { TextField } from '@/components/form/text-field';
@@ -18,12 +18,15 @@ import { useGetSignInMethodsQuery, useRequestCodeMutation } from '@/store/api/au
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { preferencesChanged } from '@/store/slices/preferences';
 
+const MIN_TALL_WINDOW_HEIGHT = 780;
+
 export function SignInScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const language = usePreference('language');
   const endReason = useAppSelector((state) => state.session.endReason);
   const acceptsPhone = useGetSignInMethodsQuery().data?.phone;
+  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const [requestCode] = useRequestCodeMutation();
   // Directly above the keyboard, the footer would be mistaken for the form's button.
   const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -48,7 +51,7 @@ export function SignInScreen() {
   );
   return (
     <Screen isScrollable footer={!isKeyboardOpen && emergencyButton}>
-      <View className="items-center gap-2 pt-1">
+      <View className={`items-center ${isWindowTall ? 'gap-3 pb-2 pt-8' : 'gap-2 pt-1'}`}>
         <View className="flex-row items-center gap-1.5 rounded-full bg-tint py-2 pl-3 pr-5">
           <Logo size={32} />
           <Text variant="title" tone="accent">

@@ -19,7 +19,7 @@ const openCamera = () => router.push('/posts/camera');
 
 function SourceButton(props: { icon: IconName; label: string; onPress(): void }) {
   return (
-    <Touchable className="flex-1 items-center gap-1.5" onPress={() => props.onPress()}>
+    <Touchable className="grow items-center gap-1.5" onPress={() => props.onPress()}>
       <IconCircle name={props.icon} size={54} />
       <Text variant="label" className="text-center">
         {props.label}
@@ -41,7 +41,7 @@ export function DraftMedia({ isImporting, importMedia }: MediaImport) {
   if (!firstFile) {
     return (
       <View className="gap-4 rounded-row border border-dashed border-accent bg-surface px-3 py-7">
-        <View className="min-h-20 flex-row items-center justify-center">
+        <View className="min-h-20 flex-row flex-wrap content-center items-center justify-center gap-3">
           {isImporting ? (
             <Spinner />
           ) : (

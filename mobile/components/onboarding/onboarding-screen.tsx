@@ -13,6 +13,7 @@ import { ChoiceCard } from '@/components/ui/choice-card';
 import { Eyebrow } from '@/components/ui/eyebrow';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { LANGUAGE_OPTIONS } from '@/constants/languages';
 import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { usePreference } from '@/hooks/common/use-preference';
@@ -34,7 +35,8 @@ export function OnboardingScreen() {
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
   const hasList = step === 'homeCityId' || step === 'countryCode';
-  // On a small phone, the heading and the keyboard together leave a list no room.
+  // On a small phone, the keyboard or large text leaves a list no room below the full heading.
+  const hasSubtitle = !(useIsLargeText() && hasList);
   const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
   const listHeadingClasses = isKeyboardOpen ? 'hidden' : 'px-gutter pb-4 pt-2';
 
@@ -86,7 +88,7 @@ export function OnboardingScreen() {
         <Text role="heading" variant="display">
           {t(`auth.onboarding.${step}.title`)}
         </Text>
-        <Text tone="muted">{t(`auth.onboarding.${step}.subtitle`)}</Text>
+        {hasSubtitle && <Text tone="muted">{t(`auth.onboarding.${step}.subtitle`)}</Text>}
       </View>
       {step === 'language' &&
         LANGUAGE_OPTIONS.map(({ value, label }) => (

@@ -43,11 +43,11 @@ export function ProfileHeader({ profile, actions }: { profile: Profile; actions:
         <View className="h-[124px] overflow-hidden rounded-sheet">
           <Carpet seed={id} />
         </View>
-        <View className="-mt-12 flex-row items-end pl-2">
-          <View className="rounded-full bg-background p-1">
+        <View className="flex-row items-start pl-2">
+          <View className="-mt-12 rounded-full bg-background p-1">
             <Avatar name={displayName} url={profile.avatarUrl} size={96} />
           </View>
-          <View className="flex-1 flex-row justify-evenly gap-2">
+          <View className="flex-1 flex-row flex-wrap justify-evenly gap-x-2 pt-3">
             <FollowCount userId={id} list="followers" count={profile.followerCount} />
             <FollowCount userId={id} list="following" count={profile.followingCount} />
           </View>

@@ -49,9 +49,11 @@ export const PostPage = memo(function PostPage({
   if (isPlaying && !hasPlayed) setHasPlayed(true);
   const slideProgress = useSharedValue(0);
   const positionSec = useSharedValue(0);
+  const [isScrubbing, setIsScrubbing] = useState(false);
   const videoRef = useRef<PostVideoHandle>(null);
 
   function previewPosition(targetSec: number) {
+    setIsScrubbing(true);
     props.onHoldChange(true);
     positionSec.set(targetSec);
     videoRef.current?.previewFrame(targetSec);
@@ -62,6 +64,7 @@ export const PostPage = memo(function PostPage({
     videoRef.current?.seekTo(targetSec);
     props.onSeek({ positionSec: targetSec });
     props.onHoldChange(false);
+    setIsScrubbing(false);
   }
 
   const [cover] = post.media;
@@ -107,7 +110,10 @@ export const PostPage = memo(function PostPage({
       </TapSurface>
       <View pointerEvents="box-none" style={{ paddingBottom: bottomInset + PROGRESS_ROW_HEIGHT }}>
         <Scrim edge="bottom" />
-        <View pointerEvents="box-none" className="gap-1 pl-gutter pr-[66px]">
+        <View
+          pointerEvents="box-none"
+          className={`gap-1 pl-gutter pr-[66px] ${isScrubbing ? 'opacity-0' : ''}`}
+        >
           <PostAuthor post={post} />
           {post.caption ? <PostCaption caption={post.caption} /> : null}
           {isAudiblePost(post) && <SoundLine sound={post.sound} />}
@@ -129,6 +135,7 @@ export const PostPage = memo(function PostPage({
             <VideoScrubber
               positionSec={positionSec}
               durationSec={post.durationSec}
+              isDragging={isScrubbing}
               onDrag={previewPosition}
               onSeek={seekVideo}
             />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useSoundActions } from '@/hooks/sounds/use-sound-actions';
 import { formatDuration } from '@/lib/format-time';
 import { getSoundTitle } from '@/lib/sounds/sound-title';
@@ -38,6 +39,11 @@ export function SaveSoundButton({ sound }: { sound: Sound }) {
 export function SoundRow({ sound, onPress, actions }: SoundRowProps) {
   const { t } = useTranslation();
   const title = getSoundTitle(sound);
+  const separator = useIsLargeText() ? '\n' : ' · ';
+  const details = [
+    formatDuration(sound.durationSec),
+    t('posts.postCount', { count: sound.useCount }),
+  ];
   return (
     <View className="flex-row items-center rounded-row border border-border bg-surface py-1.5 pl-3 pr-1">
       <PreviewButton url={sound.audioUrl} title={title} />
@@ -52,7 +58,7 @@ export function SoundRow({ sound, onPress, actions }: SoundRowProps) {
           {sound.artist}
         </Text>
         <Text variant="caption" tone="muted">
-          {`${formatDuration(sound.durationSec)} · ${t('posts.postCount', { count: sound.useCount })}`}
+          {details.join(separator)}
         </Text>
       </Touchable>
       {actions ?? <SaveSoundButton sound={sound} />}

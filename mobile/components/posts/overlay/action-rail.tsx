@@ -24,7 +24,7 @@ function RailButton({ icon, label, tone = 'onMedia', count, onPress }: RailButto
     <Touchable
       aria-label={count === undefined ? label : `${label}: ${count}`}
       onPress={() => onPress()}
-      className={`w-11 items-center justify-center rounded-full bg-black/40 ${count === undefined ? 'h-11' : 'h-14'}`}
+      className={`w-11 items-center justify-center rounded-full bg-black/55 ${count === undefined ? 'h-11' : 'h-14'}`}
     >
       <Icon name={icon} size={25} tone={tone} />
       {count !== undefined && (

@@ -50,8 +50,8 @@ export function PostCaption({ caption }: { caption: string }) {
   if (!isLong) return captionText;
 
   return (
-    <View className={`flex-row items-end rounded-row ${isExpanded ? 'bg-black/70 pl-3' : ''}`}>
-      <View className={`flex-1 ${isExpanded ? 'py-3' : ''}`}>
+    <View className="flex-row items-end">
+      <View className="flex-1">
         {/* Gesture Handler's scroll view takes the drag before the pager does. */}
         {isExpanded ? <ScrollView style={{ maxHeight }}>{captionText}</ScrollView> : captionText}
       </View>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 const FADE_COLORS = ['#0000008c', '#00000076', '#00000046', '#00000016', '#00000000'] as const;
 
 const FADES = {
-  top: { classes: '-bottom-16 h-16', start: { x: 0.5, y: 0 }, end: { x: 0.5, y: 1 } },
+  top: { classes: '-bottom-24 h-24', start: { x: 0.5, y: 0 }, end: { x: 0.5, y: 1 } },
   bottom: { classes: '-top-32 h-32', start: { x: 0.5, y: 1 }, end: { x: 0.5, y: 0 } },
 };
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -12,29 +11,25 @@ const ACCESSIBILITY_STEP_COUNT = 10;
 interface VideoScrubberProps {
   positionSec: SharedValue<number>;
   durationSec: number;
+  isDragging: boolean;
   onDrag(positionSec: number): void;
   onSeek(positionSec: number): void;
 }
 
-export function VideoScrubber({ positionSec, durationSec, onDrag, onSeek }: VideoScrubberProps) {
+export function VideoScrubber({
+  positionSec,
+  durationSec,
+  isDragging,
+  onDrag,
+  onSeek,
+}: VideoScrubberProps) {
   const { t } = useTranslation();
-  const [isDragging, setIsDragging] = useState(false);
   const roundedSec = useRoundedValue(positionSec);
   const times = { position: formatDuration(roundedSec), duration: formatDuration(durationSec) };
   // A transform, because a width would cost a layout pass on every update.
   const progressStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${Math.min(1, positionSec.get() / durationSec) * 100 - 100}%` }],
   }));
-
-  function handleDrag(targetSec: number) {
-    setIsDragging(true);
-    onDrag(targetSec);
-  }
-
-  function handleChange(targetSec: number) {
-    setIsDragging(false);
-    onSeek(targetSec);
-  }
 
   return (
     <View>
@@ -44,8 +39,8 @@ export function VideoScrubber({ positionSec, durationSec, onDrag, onSeek }: Vide
         positionSec={roundedSec}
         durationSec={durationSec}
         stepSec={Math.ceil(durationSec / ACCESSIBILITY_STEP_COUNT)}
-        onDrag={handleDrag}
-        onChange={handleChange}
+        onDrag={onDrag}
+        onChange={onSeek}
       >
         <View className="overflow-hidden rounded-full bg-white/30">
           <Animated.View style={progressStyle}>
@@ -61,10 +56,8 @@ export function VideoScrubber({ positionSec, durationSec, onDrag, onSeek }: Vide
         </View>
       </TimeSlider>
       {isDragging && (
-        <View className="pointer-events-none absolute inset-x-0 bottom-20 items-center">
-          <View className="rounded-full border border-border bg-surface px-5 py-2">
-            <Text variant="title">{`${times.position} / ${times.duration}`}</Text>
-          </View>
+        <View className="pointer-events-none absolute inset-x-0 bottom-14 items-center">
+          <Text variant="display" tone="onMedia">{`${times.position} / ${times.duration}`}</Text>
         </View>
       )}
     </View>
