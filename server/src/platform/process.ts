@@ -1,5 +1,5 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { constants, getPriority, setPriority } from 'node:os';
+import { constants, setPriority } from 'node:os';
 import { ApiError, StartupError } from './errors';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
@@ -40,7 +40,5 @@ export function lowerProcessPriority(): void {
   const ids = existsSync(threadDirectory)
     ? readdirSync(threadDirectory).map(Number)
     : [process.pid];
-  // Raising a priority that the operator has set lower would need privileges.
-  const priority = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
-  for (const id of ids) setPriority(id, priority);
+  for (const id of ids) setPriority(id, constants.priority.PRIORITY_LOW);
 }
