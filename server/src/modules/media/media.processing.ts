@@ -77,10 +77,12 @@ async function transcodeUpload(
   const inputPath = path.join(workDirectory, 'upload');
   const outputDirectory = path.join(workDirectory, 'output');
   await mkdir(outputDirectory);
-  const source = isAudioRemoval
-    ? await context.storage.readFile(key, MEDIA_FILES.video.name)
-    : await context.storage.readUpload(key);
-  await pipeline(source, createWriteStream(inputPath));
+  if (isAudioRemoval) {
+    const video = await context.storage.readFile(key, MEDIA_FILES.video.name);
+    await pipeline(video, createWriteStream(inputPath));
+  } else {
+    await context.storage.copyUpload(key, inputPath);
+  }
 
   const transcode = isAudioRemoval ? removeAudioTrack : transcodeFile;
   let result: TranscodeResult;

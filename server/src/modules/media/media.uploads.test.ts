@@ -1,3 +1,5 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 import { describe, expect, it, vi } from 'vitest';
 import { createPhoto } from '../../../test/media-files';
 import {
@@ -23,6 +25,10 @@ async function uploadPhoto() {
   const photo = await createPhoto();
   const key = await uploadProcessedMedia(server, member, photo);
   return { member, photo, key, filePath: `/files/${key}/image.webp` };
+}
+
+function listRawUploads() {
+  return readdir(path.join(server.context.config.MEDIA_DIR, 'uploads'));
 }
 
 describe('uploads', () => {
@@ -81,7 +87,7 @@ describe('uploads', () => {
 
   it('deletes the raw upload after processing', async () => {
     const { key } = await uploadPhoto();
-    await expect(server.context.storage.readUpload(key)).rejects.toThrow('ENOENT');
+    expect(await listRawUploads()).not.toContain(key);
   });
 
   it('fails media that is still processing after 15 minutes', async () => {
@@ -99,7 +105,7 @@ describe('uploads', () => {
     server.clock.advance(UPLOAD_LIFETIME_MS);
     await server.runScheduledJob('media_delete_abandoned');
     await server.runQueuedJobs();
-    await expect(server.context.storage.readUpload(key)).rejects.toThrow('ENOENT');
+    expect(await listRawUploads()).not.toContain(key);
   });
 });
 

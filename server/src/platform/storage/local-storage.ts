@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream, mkdirSync } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { copyFile, mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { FileStore } from '@tus/file-store';
@@ -16,9 +16,7 @@ export function createLocalStorage(rootDirectory: string): Storage {
   return {
     uploadStore: new FileStore({ directory: uploadDirectory }),
 
-    async readUpload(key) {
-      return (await open(path.join(uploadDirectory, key))).createReadStream();
-    },
+    copyUpload: (key, targetPath) => copyFile(path.join(uploadDirectory, key), targetPath),
 
     async deleteUpload(key) {
       await rm(path.join(uploadDirectory, key), { force: true });

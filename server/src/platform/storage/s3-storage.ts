@@ -1,5 +1,6 @@
-import { createReadStream } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
 import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { S3, type S3ClientConfig } from '@aws-sdk/client-s3';
 import { S3Store } from '@tus/s3-store';
 import type { Config } from '../config';
@@ -54,7 +55,9 @@ export function createS3Storage(config: Config, bucket: string): Storage {
       s3ClientConfig: { ...clientConfig, bucket },
     }),
 
-    readUpload: (key) => readObject(key),
+    async copyUpload(key, targetPath) {
+      await pipeline(await readObject(key), createWriteStream(targetPath));
+    },
 
     // S3Store.remove throws for a completed upload before it deletes the object.
     async deleteUpload(key) {

@@ -10,7 +10,7 @@ export interface ByteRange {
 /** Holds raw uploads, which are never served, and the files that are made from them. */
 export interface Storage {
   uploadStore: DataStore;
-  readUpload(key: string): Promise<Readable>;
+  copyUpload(key: string, targetPath: string): Promise<void>;
   /** Does nothing when the upload is already gone. */
   deleteUpload(key: string): Promise<void>;
   writeFile(key: string, fileName: string, sourcePath: string): Promise<void>;

@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
@@ -12,7 +13,7 @@ export const WEBP_OPTIONS = { quality: 78, effort: 2 };
 const PLACEHOLDER_MAX_EDGE = 32;
 
 function limitEdge(image: Sharp, maxEdge: number): Sharp {
-  return image.clone().resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true });
+  return image.resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true });
 }
 
 function rejectUndecodableImage(): never {
@@ -21,17 +22,16 @@ function rejectUndecodableImage(): never {
 
 /** Writes the thumbnail of `image` and returns its placeholder hash. */
 export async function writeThumbnail(image: Sharp, outputDirectory: string): Promise<string> {
-  await limitEdge(image, THUMBNAIL_MAX_EDGE)
-    .webp(WEBP_OPTIONS)
-    .toFile(path.join(outputDirectory, MEDIA_FILES.thumbnail.name));
-  const { data, info } = await limitEdge(image, PLACEHOLDER_MAX_EDGE)
+  const thumbnail = await limitEdge(image, THUMBNAIL_MAX_EDGE).webp(WEBP_OPTIONS).toBuffer();
+  await writeFile(path.join(outputDirectory, MEDIA_FILES.thumbnail.name), thumbnail);
+  const { data, info } = await limitEdge(sharp(thumbnail), PLACEHOLDER_MAX_EDGE)
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
-/** Writes upright sRGB copies. Going through raw pixels drops all metadata. */
+/** Writes upright sRGB copies. sharp's output has no metadata unless it is asked for. */
 export async function transcodeImage(
   inputPath: string,
   outputDirectory: string,
@@ -53,15 +53,12 @@ export async function transcodeImage(
   const { data, info } = await limitEdge(upright, IMAGE_MAX_EDGE)
     .flatten({ background: 'white' })
     .toColourspace('srgb')
-    .raw()
+    .webp(WEBP_OPTIONS)
     .toBuffer({ resolveWithObject: true })
     .catch(rejectUndecodableImage);
 
-  const { width, height, channels } = info;
-  const image = sharp(data, { raw: { width, height, channels } });
-  const [placeholder] = await Promise.all([
-    writeThumbnail(image, outputDirectory),
-    image.clone().webp(WEBP_OPTIONS).toFile(path.join(outputDirectory, MEDIA_FILES.image.name)),
-  ]);
-  return { kind: 'image', width, height, placeholder };
+  await writeFile(path.join(outputDirectory, MEDIA_FILES.image.name), data);
+  // Decoding the WebP costs less than the garbage collections that a buffer of raw pixels causes.
+  const placeholder = await writeThumbnail(sharp(data), outputDirectory);
+  return { kind: 'image', width: info.width, height: info.height, placeholder };
 }
