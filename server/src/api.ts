@@ -3,6 +3,7 @@ import type { ServerContext } from './platform/context';
 import { throwListenError } from './platform/errors';
 import { registerAccountRateLimits } from './platform/http/account-rate-limits';
 import { createHttpApp } from './platform/http/app';
+import { registerNetworkRateLimits } from './platform/http/network-rate-limits';
 import { registerSystemRoutes } from './platform/http/system.routes';
 import { registerRequestLog, startMetricsServer } from './platform/observability';
 import { attachPostgresAdapter } from './platform/realtime/postgres-adapter';
@@ -27,6 +28,7 @@ export async function startApi(context: ServerContext, app = createHttpApp(conte
   if (config.METRICS_PORT) await startMetricsServer(app, context, gateway);
   registerAccessGuard(app, context);
   registerAccountRateLimits(app, context);
+  registerNetworkRateLimits(app, context);
   registerSystemRoutes(app, context);
   for (const module of context.modules) {
     module.registerRoutes?.(app, context, gateway);

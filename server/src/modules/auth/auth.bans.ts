@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { StartupError } from '../../platform/errors';
+import { computeHmac } from '../../platform/hmac';
 import type { AdminCommand } from '../../platform/module';
 import { users } from '../people/people.tables';
 import { normalizeAddress } from './auth.address';
-import { computeHmac } from './auth.codes';
 import { bannedAddresses } from './auth.tables';
 
 function buildAddressFilter(context: ServerContext, address: string) {

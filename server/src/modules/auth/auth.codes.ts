@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import {
   type CodeDelivery,
   type RequestCodeInput,
@@ -9,6 +9,8 @@ import { and, eq, lt, sql } from 'drizzle-orm';
 import { addMilliseconds } from '../../platform/clock';
 import type { ServerContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
+import { computeHmac } from '../../platform/hmac';
+import { getNetworkKey } from '../../platform/network-key';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { normalizeAddress } from './auth.address';
 import { buildCodeMessage, type CodePurpose } from './auth.messages';
@@ -27,23 +29,19 @@ export const CODES_PER_ADDRESS: RateLimit = {
 // Generous, because a whole dormitory can share one network address.
 const CODES_PER_NETWORK: RateLimit = { ...CODES_PER_ADDRESS, name: 'codes_per_network', max: 600 };
 
-export function computeHmac(context: ServerContext, value: string): string {
-  return createHmac('sha256', context.config.SECRET_KEY).update(value).digest('base64url');
-}
-
 /** Sends a code that works only for `purpose`, and replaces the address's earlier code. */
 export async function sendCode(
   context: ServerContext,
   purpose: CodePurpose,
   input: RequestCodeInput,
-  networkAddress: string,
+  ipAddress: string,
 ): Promise<CodeDelivery> {
   const { channel, value: address } = normalizeAddress(input.address);
   const sender = channel === 'mail' ? context.mail : context.sms;
   if (!sender) throw new ApiError('phone_sign_in_unavailable', 'SMS_GATEWAY_URL is not set.');
 
   const addressHash = computeHmac(context, address);
-  await consumeRateLimit(context, CODES_PER_NETWORK, computeHmac(context, networkAddress));
+  await consumeRateLimit(context, CODES_PER_NETWORK, getNetworkKey(context, ipAddress));
   await consumeRateLimit(context, CODES_PER_ADDRESS, addressHash);
 
   const now = context.clock.now();

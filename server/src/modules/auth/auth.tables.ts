@@ -2,7 +2,7 @@ import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimeColumn } from '../../platform/columns';
 import { createUserIdColumn } from '../people/people.tables';
 
-/** One row per address. The attempt count outlives a code, so a resend buys no extra guesses. */
+/** One row per address. The attempt count outlives a code, so a resend allows no further attempts. */
 export const signInCodes = pgTable('sign_in_codes', {
   addressHash: text().primaryKey(),
   codeHash: text().notNull(),

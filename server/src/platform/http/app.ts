@@ -36,6 +36,8 @@ declare module 'fastify' {
     access?: RouteAccess;
     /** Replaces the default per-account limit. */
     rateLimit?: RateLimit;
+    /** Exempts a `public` route from the default per-network limit. */
+    skipsNetworkLimit?: boolean;
   }
   interface FastifyRequest {
     /** Set on every route whose access is not `public`. */

@@ -3,10 +3,13 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
 import type { HttpApp } from './app';
 
-export function registerSystemRoutes(app: HttpApp, context: ServerContext): void {
-  app.get('/health', { config: { access: 'public' } }, () => ({ status: 'ok' }));
+// A refused probe would make a load balancer drop a healthy process.
+const probeOptions = { config: { access: 'public', skipsNetworkLimit: true } } as const;
 
-  app.get('/ready', { config: { access: 'public' } }, async () => {
+export function registerSystemRoutes(app: HttpApp, context: ServerContext): void {
+  app.get('/health', probeOptions, () => ({ status: 'ok' }));
+
+  app.get('/ready', probeOptions, async () => {
     await context.db.execute(sql`select 1`).catch(() => {
       throw new ApiError('service_unavailable', 'The database is unreachable.');
     });
