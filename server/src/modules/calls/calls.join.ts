@@ -14,8 +14,8 @@ import { lockThreads, listThreadMemberIds, requireThreadAccess } from '../chats/
 import { createIceConfiguration } from './calls.ice';
 import { getLeaseExpiry } from './calls.lease';
 import { removeParticipants, settleCall } from './calls.leave';
-import { getCall, getCallRow, listParticipants } from './calls.queries';
-import { createCall, listCalleeIds } from './calls.ring';
+import { getCall, getCallRow, listParticipantCalls, listParticipants } from './calls.queries';
+import { createCall } from './calls.ring';
 import { callParticipants, type CallRow, calls } from './calls.tables';
 
 const START_LIMIT: RateLimit = { name: 'call_start', max: 20, windowMs: 10 * MINUTE_MS };
@@ -79,20 +79,20 @@ export async function startCall(
   const thread = await requireThreadAccess(context, userId, threadId);
   if (thread.kind === 'city') throw new ApiError('call_not_allowed', 'City threads have no calls.');
   await consumeRateLimit(context, START_LIMIT, userId);
-  // A refused dial must not end the member's current call.
-  await listCalleeIds(context, userId, thread);
 
-  // A member is in one call at a time, and the one that they dial wins.
+  // A member is in one call at a time, so dialling ends the previous one.
   const isOngoing = and(eq(calls.threadId, threadId), isNull(calls.endedAt));
   const ongoingMeeting = context.db.select({ id: calls.meetingId }).from(calls).where(isOngoing);
   const isInAnotherCall = and(
     eq(callParticipants.userId, userId),
     notInArray(callParticipants.meetingId, ongoingMeeting),
   );
-  await removeParticipants(context, isInAnotherCall, 'calledElsewhere');
 
+  // One transaction, so that a refused dial does not end the member's current call.
   return runInTransaction(context, async (transaction) => {
-    await lockThreads(transaction, [threadId]);
+    const otherCalls = await listParticipantCalls(transaction, isInAnotherCall);
+    await lockThreads(transaction, [threadId, ...otherCalls.map((call) => call.threadId)]);
+    await removeParticipants(transaction, isInAnotherCall, 'calledElsewhere');
     const [ongoingCall] = await transaction.db.select().from(calls).where(isOngoing);
     const call = ongoingCall ?? (await createCall(transaction, userId, thread, mode));
     return addParticipant(transaction, userId, call, device);

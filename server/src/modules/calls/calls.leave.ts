@@ -12,7 +12,7 @@ import type { DomainEvents } from '../../platform/module';
 import { publishEvent } from '../../platform/realtime/publisher';
 import { lockThreads } from '../chats/chats.access';
 import { appendMessage } from '../chats/messages.append';
-import { getCallRow, listParticipants } from './calls.queries';
+import { getCallRow, listParticipantCalls, listParticipants } from './calls.queries';
 import { callParticipants, type CallRow, calls } from './calls.tables';
 
 type RemovalCause = 'hungUp' | 'expired' | 'failed' | 'calledElsewhere';
@@ -50,8 +50,8 @@ async function finishCall(transaction: ServerContext, call: CallRow, outcome: Ca
 }
 
 /**
- * Announces a change of `call`'s participants. When nobody is left to talk to or to wait for,
- * ends the call with `outcome` instead.
+ * Announces a change of `call`'s participants. When no joined member has a peer or a ringing
+ * callee left, ends the call with `outcome` instead.
  */
 export async function settleCall(transaction: ServerContext, call: CallRow, outcome: CallOutcome) {
   const { meetingId } = call;
@@ -71,13 +71,7 @@ export async function removeParticipants(
   filter: SQL | undefined,
   cause: RemovalCause,
 ): Promise<void> {
-  const affectedCalls = await context.db
-    .selectDistinct({ meetingId: calls.meetingId, threadId: calls.threadId })
-    .from(callParticipants)
-    .innerJoin(calls, eq(calls.meetingId, callParticipants.meetingId))
-    .where(filter);
-
-  for (const { meetingId, threadId } of affectedCalls) {
+  for (const { meetingId, threadId } of await listParticipantCalls(context, filter)) {
     await runInTransaction(context, async (transaction) => {
       await lockThreads(transaction, [threadId]);
       const removed = await transaction.db

@@ -1,5 +1,5 @@
 import type { Call, SignalInput } from '@eloba/contract/calls';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { ApiError, requireRow } from '../../platform/errors';
 import { threadMembers, threads } from '../chats/chats.tables';
@@ -26,6 +26,15 @@ export async function listParticipants(context: ServerContext, meetingId: string
     joinedIds: joined.map(({ userId }) => userId),
     ringingIds: rows.filter(({ clientId }) => !clientId).map(({ userId }) => userId),
   };
+}
+
+/** Lists the calls that have a `callParticipants` row that matches `filter`. */
+export function listParticipantCalls(context: ServerContext, filter: SQL | undefined) {
+  return context.db
+    .selectDistinct({ meetingId: calls.meetingId, threadId: calls.threadId })
+    .from(callParticipants)
+    .innerJoin(calls, eq(calls.meetingId, callParticipants.meetingId))
+    .where(filter);
 }
 
 export async function getCall(

@@ -6,6 +6,7 @@ import type { ServerContext } from '../../platform/context';
 import { ApiError, requireRow } from '../../platform/errors';
 import { acceptThread } from '../chats/chats.direct';
 import { threadMembers, type ThreadRow } from '../chats/chats.tables';
+import { buildTexts } from '../notifications/notifications.texts';
 import { sendPush } from '../notifications/push.service';
 import { getUserSummary } from '../people/people.summary';
 import { users } from '../people/people.tables';
@@ -18,7 +19,7 @@ const PUSH_BODIES: Record<CallMode, Record<Language, string>> = {
 };
 
 /** Lists the members whom `callerId` may ring, or throws. A muted group chat does not ring. */
-export async function listCalleeIds(context: ServerContext, callerId: string, thread: ThreadRow) {
+async function listCalleeIds(context: ServerContext, callerId: string, thread: ThreadRow) {
   const members = await context.db
     .select({
       id: users.id,
@@ -47,14 +48,13 @@ async function sendRingPush(
   { threadId, mode }: CallRow,
   recipients: string[],
 ) {
-  const { displayName: title } = await getUserSummary(context, callerId);
-  const { az, en, ru } = PUSH_BODIES[mode];
+  const { displayName } = await getUserSummary(context, callerId);
   await sendPush(context, {
     recipients,
     actorId: callerId,
     category: 'chats',
     path: `/chats/${threadId}`,
-    texts: { az: { title, body: az }, en: { title, body: en }, ru: { title, body: ru } },
+    texts: buildTexts(displayName, PUSH_BODIES[mode]),
   });
 }
 

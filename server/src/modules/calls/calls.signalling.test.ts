@@ -113,3 +113,9 @@ test('with TURN, a call is relayed with a credential that lasts six hours', asyn
   const lifetimeMs = parseInt(username) * 1000 - server.clock.now().getTime();
   expect(lifetimeMs / HOUR_MS).toBeCloseTo(6, 1);
 });
+
+test('the TURN username does not identify the member', async () => {
+  const { caller, threadId } = await createCallPair(server);
+  const { iceConfiguration } = await caller.startCall(threadId);
+  expect(iceConfiguration.iceServers[0].username).not.toContain(caller.id);
+});

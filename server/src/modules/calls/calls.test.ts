@@ -1,5 +1,5 @@
 import { RING_TIMEOUT_MS } from '@eloba/contract/calls';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
   connectCallDevice,
   createAnsweredCall,
@@ -32,7 +32,7 @@ async function disconnectDevice(device) {
 }
 
 describe('a direct call', () => {
-  test('rings the callee', async () => {
+  it('rings the callee', async () => {
     const { caller, callee, threadId } = await createCallPair(server);
     const update = callee.waitForCallUpdate();
     const { call } = await caller.startCall(threadId, 'video');
@@ -45,7 +45,7 @@ describe('a direct call', () => {
     });
   });
 
-  test('sends a push to the callee alone', async () => {
+  it('sends a push to the callee alone', async () => {
     const { caller, callee, threadId } = await createCallPair(server);
     for (const member of [caller, callee]) await member.put('/me/push-token', { token: member.id });
     await caller.startCall(threadId);
@@ -53,7 +53,7 @@ describe('a direct call', () => {
     expect(server.sentPushes).toMatchObject([{ tokens: [callee.id], body: 'Incoming voice call' }]);
   });
 
-  test('leaves a line with the time since it was answered', async () => {
+  it('leaves a line with the time since it was answered', async () => {
     const { caller, callee, threadId, meetingId } = await createRingingCall(server);
     await advanceClock(30_000, [caller]);
     await callee.acceptCall(meetingId);
@@ -67,7 +67,7 @@ describe('a direct call', () => {
     expect(line.durationSec).toBeLessThan(120);
   });
 
-  test.each([
+  it.each([
     ['callee', 'declined'],
     ['caller', 'missed'],
   ])('that the %s ends while it rings is %s', async (role, outcome) => {
@@ -81,13 +81,13 @@ describe('a direct call', () => {
     ]);
   });
 
-  test('that nobody answers is missed', async () => {
+  it('that nobody answers is missed', async () => {
     const { caller, threadId } = await createRingingCall(server);
     await advanceClock(RING_TIMEOUT_MS, [caller]);
     expect(await listCallLines(caller, threadId)).toMatchObject([{ outcome: 'missed' }]);
   });
 
-  test('whose caller vanishes while it rings is missed within 60 s', async () => {
+  it('whose caller disconnects while it rings is missed within 60 s', async () => {
     const { caller, callee, threadId } = await createRingingCall(server);
     const end = callee.waitForCallEnd();
     await disconnectDevice(caller);
@@ -98,14 +98,14 @@ describe('a direct call', () => {
     expect(await listCallLines(callee, threadId)).toMatchObject([{ outcome: 'missed' }]);
   });
 
-  test('fails when a participant stays disconnected', async () => {
+  it('fails when a participant stays disconnected', async () => {
     const { caller, callee, threadId } = await createAnsweredCall(server);
     await disconnectDevice(callee);
     await advanceClock(LEASE_DURATION_MS + 10_000, [caller]);
     expect(await listCallLines(caller, threadId)).toMatchObject([{ outcome: 'failed' }]);
   });
 
-  test('that both members dial at once is one call', async () => {
+  it('that both members dial at once is one call', async () => {
     const { caller, callee, threadId } = await createCallPair(server);
     const [first, second] = await Promise.all([
       caller.startCall(threadId),
@@ -116,13 +116,13 @@ describe('a direct call', () => {
     expect((await caller.syncCall()).participants).toHaveLength(2);
   });
 
-  test('that both members end at once leaves one line', async () => {
+  it('that both members end at once leaves one line', async () => {
     const { caller, callee, threadId, meetingId } = await createAnsweredCall(server);
     await Promise.all([caller.endCall(meetingId), callee.endCall(meetingId)]);
     expect(await listCallLines(caller, threadId)).toMatchObject([{ outcome: 'completed' }]);
   });
 
-  test('to a member who is in another call is busy', async () => {
+  it('to a member who is in another call is busy', async () => {
     const { callee, meetingId } = await createAnsweredCall(server);
     const secondCaller = await createCallDevice(server);
     const threadId = await createDirectThread(secondCaller, callee);
@@ -132,19 +132,19 @@ describe('a direct call', () => {
     expect(await callee.syncCall()).toMatchObject({ meetingId, endedAt: null });
   });
 
-  test('is busy when its callee dials someone else', async () => {
+  it('is busy when its callee dials someone else', async () => {
     const { caller, callee, threadId } = await createRingingCall(server);
     await callee.startCall(await createDirectThread(callee, await server.createMember()));
     expect(await listCallLines(caller, threadId)).toMatchObject([{ outcome: 'busy' }]);
   });
 
-  test('reports its outcome to a device that missed the end', async () => {
+  it('reports its outcome to a device that missed the end', async () => {
     const { caller, callee, meetingId } = await createRingingCall(server);
     await callee.endCall(meetingId);
     expect(await caller.syncCall({ meetingId })).toMatchObject({ outcome: 'declined' });
   });
 
-  test("shares a participant's microphone and camera state", async () => {
+  it("shares a participant's microphone and camera state", async () => {
     const { caller, callee } = await createAnsweredCall(server);
     await caller.syncCall({ isMuted: true, isCameraOn: true });
     const { participants } = await callee.syncCall();
@@ -153,7 +153,7 @@ describe('a direct call', () => {
 });
 
 describe("a callee's second device", () => {
-  test('cannot accept a call that the first has accepted', async () => {
+  it('cannot accept a call that the first has accepted', async () => {
     const { callee, meetingId } = await createAnsweredCall(server);
     const secondDevice = await connectCallDevice(callee);
     await expect(secondDevice.acceptCall(meetingId)).rejects.toMatchObject({
@@ -161,7 +161,7 @@ describe("a callee's second device", () => {
     });
   });
 
-  test('does not end the call by declining late', async () => {
+  it('does not end the call by declining late', async () => {
     const { caller, callee, meetingId } = await createAnsweredCall(server);
     await (await connectCallDevice(callee)).endCall(meetingId);
     expect((await caller.syncCall()).participants).toHaveLength(2);
@@ -169,7 +169,7 @@ describe("a callee's second device", () => {
 });
 
 describe('a group call', () => {
-  test('admits four of five members who join at once', async () => {
+  it('admits four of five members who join at once', async () => {
     const { caller, callees, threadId } = await createCallGroup(server, 4);
     const { call } = await caller.startCall(threadId);
     const results = await Promise.allSettled(
@@ -180,14 +180,29 @@ describe('a group call', () => {
     expect((await caller.syncCall()).participants).toHaveLength(4);
   });
 
-  test('keeps ringing the others when one member declines', async () => {
+  it("that is full leaves the dialling member's current call running", async () => {
+    const { caller, callees, threadId } = await createCallGroup(server, 4);
+    const [fifthMember, ...participants] = callees;
+    const partner = await createCallDevice(server);
+    const { call } = await fifthMember.startCall(await createDirectThread(fifthMember, partner));
+    await partner.acceptCall(call.meetingId);
+    for (const device of [caller, ...participants]) await device.startCall(threadId);
+
+    await expect(fifthMember.startCall(threadId)).rejects.toMatchObject({ code: 'call_full' });
+    expect(await fifthMember.syncCall()).toMatchObject({
+      meetingId: call.meetingId,
+      endedAt: null,
+    });
+  });
+
+  it('keeps ringing the others when one member declines', async () => {
     const { caller, callees, threadId } = await createCallGroup(server, 2);
     const { call } = await caller.startCall(threadId);
     await callees[0].endCall(call.meetingId);
     expect(await callees[1].syncCall()).toMatchObject({ isRinging: true });
   });
 
-  test('goes on after its caller leaves', async () => {
+  it('continues after its caller leaves', async () => {
     const { caller, callees, threadId } = await createCallGroup(server, 2);
     const { call } = await caller.startCall(threadId);
     for (const callee of callees) await callee.acceptCall(call.meetingId);
