@@ -7,10 +7,8 @@ import { groupsErrors } from './errors/groups';
 import { helpErrors } from './errors/help';
 import { listingsErrors } from './errors/listings';
 import { mediaErrors } from './errors/media';
-import { missionsErrors } from './errors/missions';
 import { moderationErrors } from './errors/moderation';
 import { moneyErrors } from './errors/money';
-import { notificationsErrors } from './errors/notifications';
 import { peopleErrors } from './errors/people';
 import { postsErrors } from './errors/posts';
 import { soundsErrors } from './errors/sounds';
@@ -31,8 +29,6 @@ export const ERROR_STATUSES = {
   ...moderationErrors,
   ...moneyErrors,
   ...helpErrors,
-  ...missionsErrors,
-  ...notificationsErrors,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

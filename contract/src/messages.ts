@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CALL_MODES, CALL_OUTCOMES } from './calls';
 import { clientIdSchema, idSchema, pageQuerySchema } from './common';
 import { mediaKeySchema, visualMediaSchema } from './media';
 import { userSummarySchema } from './people';
@@ -18,8 +19,8 @@ export const seqSchema = z.int32().min(0);
 
 /** The sender of a call line is the caller. */
 const callLineSchema = z.object({
-  mode: z.enum(['voice', 'video']),
-  outcome: z.enum(['completed', 'missed', 'declined', 'busy', 'failed']),
+  mode: z.enum(CALL_MODES),
+  outcome: z.enum(CALL_OUTCOMES),
   durationSec: z.number(),
 });
 export type CallLine = z.infer<typeof callLineSchema>;

@@ -74,12 +74,18 @@ export const MAX_QUEUE_COUNT = 100;
 export const queueCountsSchema = z.object({ listingCount: z.number(), caseCount: z.number() });
 export type QueueCounts = z.infer<typeof queueCountsSchema>;
 
-export const AUDIT_ACTIONS = ['approve', 'reject', 'remove', 'dismiss', 'ban', 'unban'] as const;
+const DECISION_ACTIONS = ['approve', 'reject', 'remove', 'dismiss', 'ban', 'unban'] as const;
+/** `confirm` dates an entry without changing it. `appoint` and `demote` concern a city's admin. */
+const DIRECTORY_ACTIONS = ['create', 'update', 'confirm', 'delete', 'appoint', 'demote'] as const;
+const DIRECTORY_TARGET_TYPES = ['mission', 'provider', 'rate', 'city'] as const;
+
+export const AUDIT_ACTIONS = [...DECISION_ACTIONS, ...DIRECTORY_ACTIONS] as const;
+export const AUDIT_TARGET_TYPES = [...REPORT_TARGET_TYPES, ...DIRECTORY_TARGET_TYPES] as const;
 
 export const auditEntrySchema = z.object({
   id: z.string(),
   action: z.enum(AUDIT_ACTIONS),
-  targetType: z.enum(REPORT_TARGET_TYPES),
+  targetType: z.enum(AUDIT_TARGET_TYPES),
   targetId: z.string().nullable(),
   /** Null, like `owner`, once that account is deleted. */
   moderator: userSummarySchema.nullable(),

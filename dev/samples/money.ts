@@ -1,6 +1,5 @@
 import { FOREIGN_CURRENCIES, type ForeignCurrency, RATE_HISTORY_DAYS } from '@eloba/contract/rates';
 import { providerQuotes } from '@eloba/server/modules/money/money.tables';
-import { createProviderQuote } from '@eloba/server/modules/money/providers.service';
 import { getBakuDate, getBakuMidnight } from '@eloba/server/modules/money/rates.dates';
 import { listRatesSince, storeRates } from '@eloba/server/modules/money/rates.service';
 import type { ServerContext } from '@eloba/server/platform/context';
@@ -46,7 +45,9 @@ async function loadSampleProviders(context: ServerContext): Promise<void> {
   for (const sourceCurrency of FOREIGN_CURRENCIES) {
     for (const fees of PROVIDERS) {
       const feeFixed = Math.round((fees.feeFixed * AZN_VALUES.USD) / AZN_VALUES[sourceCurrency]);
-      await createProviderQuote(context, { ...fees, sourceCurrency, feeFixed });
+      await context.db
+        .insert(providerQuotes)
+        .values({ ...fees, sourceCurrency, feeFixed, updatedAt: context.clock.now() });
     }
   }
 }

@@ -15,6 +15,12 @@ const ACTION_STYLES = {
   reject: { icon: 'close-outline', isDestructive: true },
   remove: { icon: 'trash-outline', isDestructive: true },
   ban: { icon: 'ban-outline', isDestructive: true },
+  create: { icon: 'add-outline' },
+  update: { icon: 'create-outline' },
+  confirm: { icon: 'checkmark-done-outline' },
+  delete: { icon: 'trash-outline', isDestructive: true },
+  appoint: { icon: 'person-add-outline' },
+  demote: { icon: 'person-remove-outline', isDestructive: true },
 } as const;
 
 function AuditEntryCard({ entry }: { entry: AuditEntry }) {

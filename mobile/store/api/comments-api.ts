@@ -12,7 +12,7 @@ const commentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Comment'] }).injec
         params: { cursor },
       }),
       providesTags: ['Comment'],
-      // The post's commentCount can be outdated, and it includes blocked and banned members.
+      // The post's commentCount can be outdated, and in a list it includes blocked members.
       async onQueryStarted(postId, { dispatch, queryFulfilled }) {
         const pages = (await queryFulfilled.catch(() => null))?.data.pages;
         if (!pages || pages.at(-1)?.nextCursor) return;

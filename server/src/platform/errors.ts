@@ -4,6 +4,7 @@ import pg from 'pg';
 
 export const FOREIGN_KEY_VIOLATION = '23503';
 export const UNIQUE_VIOLATION = '23505';
+export const DEADLOCK_DETECTED = '40P01';
 
 /** A refusal that is sent to the client. The app translates `code`; `message` is for developers. */
 export class ApiError extends Error {

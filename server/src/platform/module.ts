@@ -21,7 +21,9 @@ export type MediaAccessRule = (
 export interface DomainEvents {
   /** Dispatched before the user row is deleted and its foreign keys cascade. */
   accountDeleting: { userId: string };
+  /** Like `userUnbanned`, dispatched once per change, after `users.banned` is written. */
   userBanned: { userId: string };
+  userUnbanned: { userId: string };
   userBlocked: { blockerId: string; blockedId: string };
   userFollowed: { followerId: string; followeeId: string };
   /** Dispatched when an attached media file becomes `ready` or `failed`. */

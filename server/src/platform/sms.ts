@@ -21,6 +21,8 @@ export function createSmsSender(config: Config): SmsSender | null {
         body: JSON.stringify({ to, text }),
         signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
       });
+      // An unread body would hold the connection until garbage collection.
+      await response.body?.cancel();
       if (!response.ok) throw new Error(`SMS gateway answered with status ${response.status}.`);
     },
   };

@@ -7,12 +7,13 @@ import { ApiError, requireRow } from '../../platform/errors';
 import { buildPage, decodeCursor } from '../../platform/pagination';
 import { buildSearchFilter } from '../../platform/search';
 import type { Viewer } from '../../platform/viewer';
+import { nameKeySchema } from '../people/people.search';
 import { toUserSummary, userSummaryColumns } from '../people/people.summary';
-import { follows, users } from '../people/people.tables';
+import { follows, FULL_NAME_KEY, users } from '../people/people.tables';
 import { buildVisibleUserFilter } from '../people/people.visibility';
 import { threadMembers, threads } from './chats.tables';
 
-const contactCursorSchema = z.tuple([idSchema]);
+const contactCursorSchema = z.tuple([nameKeySchema, idSchema]);
 
 // With this many followers, reading members in name order fills a page sooner than a sort does.
 export const MIN_FOLLOWERS_FOR_NAME_SCAN = 2000;
@@ -61,9 +62,8 @@ async function buildContactListFilter(context: ServerContext, viewerId: string):
 }
 
 function buildAfterContactFilter(cursor: string): SQL {
-  const [id] = decodeCursor(cursor, contactCursorSchema);
-  return sql`(${users.searchText}, ${users.id}) > (
-    select search_text, id from ${users} previous where previous.id = ${id})`;
+  const [nameKey, id] = decodeCursor(cursor, contactCursorSchema);
+  return sql`(${FULL_NAME_KEY}, ${users.id}) > (${nameKey}, ${id}::uuid)`;
 }
 
 /** Lists the people whom the viewer may add to a group, by name. */
@@ -73,7 +73,7 @@ export async function listContacts(
   { q, cursor, limit }: SearchQuery,
 ): Promise<Page<UserSummary>> {
   const rows = await context.db
-    .select(userSummaryColumns)
+    .select({ ...userSummaryColumns, nameKey: FULL_NAME_KEY })
     .from(users)
     .where(
       and(
@@ -83,12 +83,12 @@ export async function listContacts(
         cursor ? buildAfterContactFilter(cursor) : undefined,
       ),
     )
-    .orderBy(users.searchText, users.id)
+    .orderBy(FULL_NAME_KEY, users.id)
     .limit(limit + 1);
   return buildPage(
     rows,
     limit,
-    ({ id }) => [id],
+    ({ nameKey, id }) => [nameKey, id],
     (row) => toUserSummary(context, row),
   );
 }

@@ -115,7 +115,7 @@ describe('a group thread', () => {
     expect(await member.get(path)).toMatchObject({ isAdmin: true, memberIds: [member.id] });
   });
 
-  it('does not let the last admin step down', async () => {
+  it('refuses to demote the last admin', async () => {
     const { admin, path } = await createGroup();
     await expect(
       admin.patch(`${path}/members/${admin.id}`, { role: 'member' }),

@@ -5,12 +5,12 @@ import { and, eq } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { ApiError, requireRow } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
-import { attachReadyMedia, deleteAttachedMedia } from '../media/media.service';
+import { replaceAttachedFile } from '../media/media.service';
 import { buildMemberFilter, createNotMemberError } from './chats.access';
 import { openDirectThread } from './chats.direct';
-import { addMembers, changeGroupThread } from './chats.members';
 import { ensureGroupAdmin, insertMembers, publishThreadUpdate } from './chats.membership';
 import { threadMembers, threads } from './chats.tables';
+import { addMembers, changeGroupThread } from './members.service';
 
 export function updateGroupThread(
   context: ServerContext,
@@ -20,9 +20,7 @@ export function updateGroupThread(
 ): Promise<void> {
   return changeGroupThread(context, viewer, id, async (transaction) => {
     if (photoKey !== undefined) {
-      const keys = photoKey ? [photoKey] : [];
-      await attachReadyMedia(transaction, viewer.id, keys, { type: 'thread', id }, 'image');
-      await deleteAttachedMedia(transaction, { type: 'thread', id }, keys);
+      await replaceAttachedFile(transaction, viewer.id, photoKey, { type: 'thread', id });
       await transaction.db.update(threads).set({ photoKey }).where(eq(threads.id, id));
     }
     if (name !== undefined) {

@@ -15,8 +15,8 @@ import { userSummarySchema } from '@eloba/contract/people';
 import type { ServerContext } from '../../platform/context';
 import type { HttpApp } from '../../platform/http/app';
 import { listContacts } from './chats.contacts';
-import { addMembers, listMembers, removeMember, setMemberRole } from './chats.members';
 import { getThread } from './chats.queries';
+import { addMembers, listMembers, removeMember, setMemberRole } from './members.service';
 
 export function registerMemberRoutes(app: HttpApp, context: ServerContext): void {
   app.get(

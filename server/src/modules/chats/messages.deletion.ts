@@ -5,6 +5,7 @@ import { ApiError, requireRow } from '../../platform/errors';
 import { publishEvent } from '../../platform/realtime/publisher';
 import type { Viewer } from '../../platform/viewer';
 import { deleteAttachedMedia } from '../media/media.service';
+import { recordAuditEntry } from '../moderation/audit.service';
 import { listThreadMemberIds, lockThreads, requireThreadAccess } from './chats.access';
 import { messages, threads } from './chats.tables';
 
@@ -42,9 +43,20 @@ export async function removeMessage(transaction: ServerContext, id: string): Pro
 
 export async function deleteMessage(context: ServerContext, viewer: Viewer, id: string) {
   const message = requireRow(await findMessages(context, id), 'Message');
-  if (message.senderId !== viewer.id) {
-    const { isAdmin } = await requireThreadAccess(context, viewer.id, message.threadId);
+  await runInTransaction(context, async (transaction) => {
+    if (message.senderId === viewer.id) return removeMessage(transaction, id);
+
+    const { kind, isAdmin } = await requireThreadAccess(transaction, viewer.id, message.threadId);
     if (!isAdmin) throw new ApiError('forbidden', 'Only its sender or an admin deletes a message.');
-  }
-  await runInTransaction(context, (transaction) => removeMessage(transaction, id));
+    await removeMessage(transaction, id);
+    // Moderators appoint a city's admins. They see no unreported text and nothing of a private chat.
+    if (kind === 'city' && message.deletionSeq === null) {
+      await recordAuditEntry(transaction, viewer, {
+        action: 'remove',
+        targetType: 'message',
+        targetId: id,
+        ownerId: message.senderId,
+      });
+    }
+  });
 }

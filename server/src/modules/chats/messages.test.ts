@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_LENGTH } from '@eloba/contract/messages';
+import { MAX_MESSAGE_LENGTH, messageTextSchema } from '@eloba/contract/messages';
 import { describe, expect, it } from 'vitest';
 import { connectDevice, connectNewMember, createChatPair, listMessages } from '../../../test/chats';
 import { waitForEvent } from '../../../test/test-server';
@@ -44,7 +44,7 @@ describe('message:send', () => {
     expect(messages.map(({ seq }) => seq)).toEqual(createRange(30));
   });
 
-  it('gives concurrent senders a gapless seq and a strictly rising sentAt', async () => {
+  it('gives concurrent senders a gapless seq and a strictly increasing sentAt', async () => {
     const { sender, recipient, threadId } = await createChatPair(server);
     await Promise.all(
       createRange(40).flatMap(() => [sender.send(threadId, 'A'), recipient.send(threadId, 'B')]),
@@ -89,6 +89,15 @@ describe('message:send', () => {
       code: 'invalid_request',
     });
     expect(await sender.send(threadId, 'Salam')).toMatchObject({ seq: 1 });
+  });
+
+  // An oversized packet closes the socket without a reply, so the app's outbox would resend it.
+  it('acknowledges the largest text that the contract accepts', async () => {
+    const { sender, threadId } = await createChatPair(server);
+    // 16 code units of 3 bytes each. A longer or further character fails validation.
+    const body = `€${'\u20d7'.repeat(15)}`.repeat(MAX_MESSAGE_LENGTH);
+    expect(messageTextSchema.safeParse(`${body}\u20d7`).success).toBe(false);
+    expect(await sender.send(threadId, body)).toMatchObject({ seq: 1 });
   });
 
   it('refuses a call line from a client', async () => {

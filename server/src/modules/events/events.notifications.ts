@@ -8,9 +8,9 @@ const DATE_LOCALES: Record<Language, string> = { az: 'az', en: 'en-GB', ru: 'ru'
 
 const TITLES = {
   rsvp_promoted: {
-    az: 'Yer açıldı, siz gedirsiniz',
+    az: 'Yer boşaldı: iştirakçılar siyahısındasınız',
     en: 'A seat opened up: you are going',
-    ru: 'Освободилось место: вы идёте',
+    ru: 'Освободилось место: вы в списке участников',
   },
   event_rescheduled: {
     az: 'Tədbirin vaxtı dəyişdi',
@@ -20,12 +20,12 @@ const TITLES = {
   event_relocated: {
     az: 'Tədbirin məkanı dəyişdi',
     en: 'The event has a new venue',
-    ru: 'Место события изменилось',
+    ru: 'Место проведения изменилось',
   },
   event_updated: {
-    az: 'Tədbirin təfərrüatları dəyişdi',
+    az: 'Tədbirin məlumatları yeniləndi',
     en: 'The event details have changed',
-    ru: 'Подробности события изменились',
+    ru: 'Информация о событии обновлена',
   },
   event_reminder: {
     az: 'Sabah tədbiriniz var',
@@ -43,9 +43,9 @@ const TITLES = {
     ru: 'Событие не состоится',
   },
   event_removed: {
-    az: 'Admin tədbirinizi sildi',
-    en: 'An admin removed your event',
-    ru: 'Администратор удалил ваше событие',
+    az: 'Qrupun admini tədbirinizi sildi',
+    en: 'A group admin removed your event',
+    ru: 'Администратор группы удалил ваше событие',
   },
 } satisfies Record<string, Record<Language, string>>;
 

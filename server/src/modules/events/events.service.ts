@@ -1,7 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { DAY_MS } from '@eloba/contract/durations';
 import type { CommunityEvent, CreateEventInput, UpdateEventInput } from '@eloba/contract/events';
 import { and, eq } from 'drizzle-orm';
-import { isDeepStrictEqual } from 'node:util';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { acquireTransactionLock } from '../../platform/database';
 import { ApiError, requireRow } from '../../platform/errors';
@@ -9,7 +9,7 @@ import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import type { Viewer } from '../../platform/viewer';
 import { requireCity } from '../groups/cities.service';
 import { assertGroupMember } from '../groups/groups.access';
-import { replaceCover } from '../groups/groups.covers';
+import { replaceAttachedFile } from '../media/media.service';
 import {
   buildAttendeeIdsQuery,
   type EventNotificationKind,
@@ -58,7 +58,9 @@ export function createEvent(
       .values({ ...input, ...schedule, organizerId: viewer.id, createdAt: now })
       .returning({ id: events.id });
     const { id } = requireRow(rows, 'Event');
-    if (coverKey) await replaceCover(transaction, viewer.id, { type: 'event', id }, coverKey);
+    if (coverKey) {
+      await replaceAttachedFile(transaction, viewer.id, coverKey, { type: 'event', id });
+    }
     return getEvent(transaction, viewer, id);
   });
 }
@@ -117,7 +119,7 @@ export function updateEvent(
     const schedule = resolveSchedule({ ...event, ...input }, now, event);
     await applyChanges(transaction, event, { ...input, ...schedule });
     if (coverKey !== undefined) {
-      await replaceCover(transaction, viewer.id, { type: 'event', id: eventId }, coverKey);
+      await replaceAttachedFile(transaction, viewer.id, coverKey, { type: 'event', id: eventId });
     }
     return getEvent(transaction, viewer, eventId);
   });

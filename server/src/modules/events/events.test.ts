@@ -2,14 +2,14 @@ import { DAY_MS, HOUR_MS } from '@eloba/contract/durations';
 import { describe, expect, it } from 'vitest';
 import { buildEventInput, createAttendee, createEvent } from '../../../test/events';
 import { createGroupMember } from '../../../test/groups';
+import { listItemIds } from '../../../test/lists';
 import { useTestServer } from '../../../test/use-test-server';
 import { EVENTS_PER_ORGANIZER } from './events.service';
 
 const server = useTestServer();
 
 const getFutureTime = (offsetMs) => new Date(server.clock.now().getTime() + offsetMs).toISOString();
-const listEventIds = async (member, query = '') =>
-  (await member.get(`/events?${query}`)).items.map(({ id }) => id);
+const listEventIds = (member, query = '') => listItemIds(member, `/events?${query}`);
 
 describe('creating an event', () => {
   it.each(['2077-03-28T16:00:00.000Z', '2077-03-28T16:00Z', '2077-03-28T20:00:00+04:00'])(

@@ -45,7 +45,7 @@ describe('taking a seat', () => {
     expect((await firstWaiter.put(`${path}/rsvp`)).event.waitlistPosition).toBe(1);
   });
 
-  it('puts a member who rejoins at the back', async () => {
+  it('puts a member who rejoins at the end of the waitlist', async () => {
     const { path, firstWaiter } = await createFullEvent();
     await firstWaiter.delete(`${path}/rsvp`);
     expect((await firstWaiter.put(`${path}/rsvp`)).event.waitlistPosition).toBe(2);

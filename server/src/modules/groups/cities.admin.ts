@@ -5,8 +5,10 @@ import { runInTransaction, type ServerContext } from '../../platform/context';
 import { acquireTransactionLock } from '../../platform/database';
 import { ApiError, requireRow } from '../../platform/errors';
 import { buildDistanceExpression } from '../../platform/geography';
+import type { Viewer } from '../../platform/viewer';
+import { recordAuditEntry } from '../moderation/audit.service';
 import { buildCitySearchText } from './cities.service';
-import { groups } from './cities.tables';
+import { type GroupRow, groups } from './cities.tables';
 
 const CITIES_LOCK_KEY = 'cities';
 // Different cities can share a name, so a duplicate must also be nearby.
@@ -31,8 +33,26 @@ async function assertNoDuplicate(transaction: ServerContext, input: CityInput, o
   }
 }
 
+function recordCityChange(
+  transaction: ServerContext,
+  moderator: Viewer,
+  action: 'create' | 'update',
+  { id, nameEn, countryCode }: GroupRow,
+): Promise<void> {
+  const target = {
+    targetType: 'city',
+    targetId: id,
+    excerpt: `${nameEn}, ${countryCode}`,
+  } as const;
+  return recordAuditEntry(transaction, moderator, { ...target, action });
+}
+
 /** Returns the id of the new city. */
-export function createCity(context: ServerContext, input: CreateCityInput): Promise<string> {
+export function createCity(
+  context: ServerContext,
+  moderator: Viewer,
+  input: CreateCityInput,
+): Promise<string> {
   const { clientId } = input;
   return runInTransaction(context, async (transaction) => {
     await acquireTransactionLock(transaction.db, CITIES_LOCK_KEY);
@@ -47,15 +67,27 @@ export function createCity(context: ServerContext, input: CreateCityInput): Prom
     const rows = await transaction.db
       .insert(groups)
       .values({ ...toCityColumns(input), clientId })
-      .returning({ id: groups.id });
-    return requireRow(rows, 'City').id;
+      .returning();
+    const row = requireRow(rows, 'City');
+    await recordCityChange(transaction, moderator, 'create', row);
+    return row.id;
   });
 }
 
-export function updateCity(context: ServerContext, cityId: string, input: CityInput) {
+export function updateCity(
+  context: ServerContext,
+  moderator: Viewer,
+  cityId: string,
+  input: CityInput,
+) {
   return runInTransaction(context, async (transaction) => {
     await acquireTransactionLock(transaction.db, CITIES_LOCK_KEY);
     await assertNoDuplicate(transaction, input, cityId);
-    await transaction.db.update(groups).set(toCityColumns(input)).where(eq(groups.id, cityId));
+    const rows = await transaction.db
+      .update(groups)
+      .set(toCityColumns(input))
+      .where(eq(groups.id, cityId))
+      .returning();
+    await recordCityChange(transaction, moderator, 'update', requireRow(rows, 'City'));
   });
 }

@@ -1,6 +1,5 @@
 import { and, type AnyColumn, eq } from 'drizzle-orm';
-import type { ServerContext } from '../../platform/context';
-import { attachReadyMedia, deleteAttachedMedia, type MediaParent } from '../media/media.service';
+import type { MediaParent } from '../media/media.service';
 import { media } from '../media/media.tables';
 
 /** The cover of a group or an event is the one image attached to it. */
@@ -14,16 +13,4 @@ export const coverColumns = {
 
 export function buildCoverJoin(parentType: MediaParent['type'], parentIdColumn: AnyColumn) {
   return and(eq(media.parentId, parentIdColumn), eq(media.parentType, parentType));
-}
-
-/** Attaches `coverKey` and deletes the previous cover. The caller holds a lock on `parent`. */
-export async function replaceCover(
-  transaction: ServerContext,
-  ownerId: string,
-  parent: MediaParent,
-  coverKey: string | null,
-): Promise<void> {
-  const keys = coverKey ? [coverKey] : [];
-  await attachReadyMedia(transaction, ownerId, keys, parent, 'image');
-  await deleteAttachedMedia(transaction, parent, keys);
 }

@@ -31,7 +31,7 @@ export function registerGroupRoutes(app: HttpApp, context: ServerContext): void 
       schema: { body: createCitySchema, response: { 201: groupSchema } },
     },
     async ({ viewer, body }, reply) => {
-      const cityId = await createCity(context, body);
+      const cityId = await createCity(context, viewer, body);
       return reply.status(201).send(await getGroup(context, viewer, cityId));
     },
   );
@@ -40,7 +40,7 @@ export function registerGroupRoutes(app: HttpApp, context: ServerContext): void 
     '/groups/:id',
     { config: { access: 'moderator' }, schema: { ...groupRouteSchema, body: cityInputSchema } },
     async ({ viewer, params, body }) => {
-      await updateCity(context, params.id, body);
+      await updateCity(context, viewer, params.id, body);
       return getGroup(context, viewer, params.id);
     },
   );

@@ -9,12 +9,13 @@ import { buildDistanceExpression } from '../../platform/geography';
 import { buildPage, decodeCursor } from '../../platform/pagination';
 import { buildSearchFilter } from '../../platform/search';
 import type { Viewer } from '../../platform/viewer';
+import { replaceAttachedFile } from '../media/media.service';
 import { media } from '../media/media.tables';
 import { toVisualMedia } from '../media/media.urls';
 import { requireCity, toCity } from './cities.service';
 import { groups } from './cities.tables';
 import { assertGroupAdmin, buildMembershipFilter } from './groups.access';
-import { buildCoverJoin, coverColumns, replaceCover } from './groups.covers';
+import { buildCoverJoin, coverColumns } from './groups.covers';
 import { memberships } from './groups.tables';
 
 const BAKU = { lat: 40.37767, lng: 49.89201 };
@@ -89,7 +90,7 @@ export function setGroupCover(
   return runInTransaction(context, async (transaction) => {
     await assertGroupAdmin(transaction, viewer, groupId);
     await acquireTransactionLock(transaction.db, `group_cover:${groupId}`);
-    await replaceCover(transaction, viewer.id, { type: 'group', id: groupId }, coverKey);
+    await replaceAttachedFile(transaction, viewer.id, coverKey, { type: 'group', id: groupId });
     return getGroup(transaction, viewer, groupId);
   });
 }

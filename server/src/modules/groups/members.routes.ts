@@ -8,7 +8,8 @@ import {
 } from '@eloba/contract/groups';
 import type { ServerContext } from '../../platform/context';
 import type { HttpApp } from '../../platform/http/app';
-import { listGroupMembers, setGroupRole } from './members.service';
+import { setGroupRole } from './admins.service';
+import { listGroupMembers } from './members.service';
 import { joinGroup, leaveGroup, setMembershipHidden } from './memberships.service';
 
 const membershipRouteSchema = { params: idParamsSchema, response: { 200: groupSchema } };
@@ -44,13 +45,13 @@ export function registerMemberRoutes(app: HttpApp, context: ServerContext): void
     ({ viewer, params, query }) => listGroupMembers(context, viewer, params.id, query),
   );
 
-  app.put('/groups/:id/admins/:userId', adminRouteOptions, async ({ params }, reply) => {
-    await setGroupRole(context, params.id, params.userId, 'admin');
+  app.put('/groups/:id/admins/:userId', adminRouteOptions, async ({ viewer, params }, reply) => {
+    await setGroupRole(context, viewer, params.id, params.userId, 'admin');
     return reply.status(204).send();
   });
 
-  app.delete('/groups/:id/admins/:userId', adminRouteOptions, async ({ params }, reply) => {
-    await setGroupRole(context, params.id, params.userId, 'member');
+  app.delete('/groups/:id/admins/:userId', adminRouteOptions, async ({ viewer, params }, reply) => {
+    await setGroupRole(context, viewer, params.id, params.userId, 'member');
     return reply.status(204).send();
   });
 }

@@ -1,98 +1,89 @@
-import type { Page } from '@eloba/contract/common';
+import type { Page, PageQuery } from '@eloba/contract/common';
 import type { GroupMember, GroupMemberQuery, GroupRole } from '@eloba/contract/groups';
-import { and, desc, eq, not, or } from 'drizzle-orm';
-import { runInTransaction, type ServerContext } from '../../platform/context';
-import { requireRow } from '../../platform/errors';
+import { and, desc, eq, not, or, type SQL, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../platform/context';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
-import { buildSearchFilter } from '../../platform/search';
 import type { Viewer } from '../../platform/viewer';
-import { sendNotification } from '../notifications/notifications.service';
-import { toUserSummary, userSummaryColumns } from '../people/people.summary';
+import { getMatchSortKey, selectNameMatches } from '../people/people.search';
+import { toUserSummary, userSummaryColumns, type UserSummaryRow } from '../people/people.summary';
 import { users } from '../people/people.tables';
-import { buildVisibleUserFilter } from '../people/people.visibility';
-import { requireCity } from './cities.service';
-import { assertGroupMember, buildMembershipFilter } from './groups.access';
+import { buildVisibleUserIdFilter } from '../people/people.visibility';
+import { assertGroupMember } from './groups.access';
 import { memberships } from './groups.tables';
 
-/** Lists the newest members first. Moderators can read the list too, to appoint admins from it. */
+const memberColumns = {
+  user: userSummaryColumns,
+  role: memberships.role,
+  joinedAt: memberships.joinedAt,
+};
+
+function toGroupMember(
+  context: ServerContext,
+  { user, role, joinedAt }: { user: UserSummaryRow; role: GroupRole; joinedAt: Date },
+): GroupMember {
+  return { ...toUserSummary(context, user), role, joinedAt: joinedAt.toISOString() };
+}
+
+/** True for the `memberships` rows that the viewer's list shows. */
+function buildListedFilter(viewer: Viewer, role: GroupRole | undefined): SQL | undefined {
+  const hasRole = role && eq(memberships.role, role);
+  // Hiding, or blocking a moderator, must not make an admin's role irrevocable.
+  if (viewer.role === 'moderator' && role === 'admin') return hasRole;
+  return and(
+    hasRole,
+    or(not(memberships.isHidden), eq(memberships.userId, viewer.id)),
+    buildVisibleUserIdFilter(viewer.id, memberships.userId),
+  );
+}
+
+async function listNewestMembers(
+  context: ServerContext,
+  query: PageQuery,
+  condition: SQL | undefined,
+) {
+  const { joinedAt, userId } = memberships;
+  const rows = await context.db
+    .select(memberColumns)
+    .from(memberships)
+    .innerJoin(users, eq(users.id, userId))
+    .where(and(condition, buildCursorFilter(query.cursor, joinedAt, userId)))
+    .orderBy(desc(joinedAt), desc(userId))
+    .limit(query.limit + 1);
+  return buildPage(
+    rows,
+    query.limit,
+    (row) => [row.joinedAt, row.user.id],
+    (row) => toGroupMember(context, row),
+  );
+}
+
+async function searchMembers(
+  context: ServerContext,
+  groupId: string,
+  query: PageQuery & { q: string },
+  condition: SQL | undefined,
+) {
+  const source = { table: memberships, userId: memberships.userId, condition };
+  const matches = selectNameMatches(context, query.q, query, source);
+  const rows = await context.db
+    .select({ ...memberColumns, match: matches.columns })
+    .from(matches.subquery)
+    .innerJoin(users, eq(users.id, matches.columns.id))
+    .innerJoin(memberships, and(eq(memberships.groupId, groupId), eq(memberships.userId, users.id)))
+    .orderBy(...Object.values(matches.columns));
+  return buildPage(rows, query.limit, getMatchSortKey, (row) => toGroupMember(context, row));
+}
+
+/** Moderators can read the list too, to appoint admins from it. */
 export async function listGroupMembers(
   context: ServerContext,
   viewer: Viewer,
   groupId: string,
   query: GroupMemberQuery,
 ): Promise<Page<GroupMember>> {
-  const isModerator = viewer.role === 'moderator';
-  if (!isModerator) await assertGroupMember(context, viewer, groupId);
-
-  const isListed = and(
-    or(not(memberships.isHidden), eq(memberships.userId, viewer.id)),
-    buildVisibleUserFilter(viewer.id),
-  );
-  // Hiding, or blocking a moderator, must not make an admin's role irrevocable.
-  const includesUnlisted = isModerator && query.role === 'admin';
-  const rows = await context.db
-    .select({ user: userSummaryColumns, role: memberships.role, joinedAt: memberships.joinedAt })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(
-      and(
-        eq(memberships.groupId, groupId),
-        query.role && eq(memberships.role, query.role),
-        includesUnlisted ? undefined : isListed,
-        buildSearchFilter(users.searchText, query.q),
-        buildCursorFilter(query.cursor, memberships.joinedAt, memberships.userId),
-      ),
-    )
-    .orderBy(desc(memberships.joinedAt), desc(memberships.userId))
-    .limit(query.limit + 1);
-  return buildPage(
-    rows,
-    query.limit,
-    (row) => [row.joinedAt, row.user.id],
-    ({ user, role, joinedAt }) => ({
-      ...toUserSummary(context, user),
-      role,
-      joinedAt: joinedAt.toISOString(),
-    }),
-  );
-}
-
-async function notifyNewAdmin(transaction: ServerContext, groupId: string, userId: string) {
-  const { names } = await requireCity(transaction, groupId);
-  await sendNotification(transaction, {
-    recipients: [userId],
-    category: 'moderation',
-    kind: 'group_admin_appointed',
-    targetId: groupId,
-    path: `/groups/${groupId}`,
-    texts: {
-      az: {
-        title: `${names.az} qrupunun admini oldunuz`,
-        body: 'Örtük şəklini dəyişə, qaydaları pozan paylaşım, mesaj və tədbirləri silə bilərsiniz.',
-      },
-      en: {
-        title: `You are now an admin of ${names.en}`,
-        body: 'You can change the cover and remove posts, messages and events that break the rules.',
-      },
-      ru: {
-        title: `Вы теперь администратор группы «${names.ru}»`,
-        body: 'Вы можете менять обложку и удалять публикации, сообщения и события, нарушающие правила.',
-      },
-    },
-  });
-}
-
-export function setGroupRole(
-  context: ServerContext,
-  groupId: string,
-  userId: string,
-  role: GroupRole,
-): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    const isMembership = buildMembershipFilter(groupId, userId);
-    const rows = await transaction.db.select().from(memberships).where(isMembership).for('update');
-    if (requireRow(rows, 'Membership').role === role) return;
-    await transaction.db.update(memberships).set({ role }).where(isMembership);
-    if (role === 'admin') await notifyNewAdmin(transaction, groupId, userId);
-  });
+  if (viewer.role !== 'moderator') await assertGroupMember(context, viewer, groupId);
+  const condition = and(eq(memberships.groupId, groupId), buildListedFilter(viewer, query.role));
+  return query.q
+    ? searchMembers(context, groupId, { ...query, q: query.q }, condition)
+    : listNewestMembers(context, query, condition);
 }

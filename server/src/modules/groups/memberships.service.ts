@@ -3,6 +3,8 @@ import { eq, sql } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import type { Viewer } from '../../platform/viewer';
 import { joinCityThread, leaveCityThread } from '../chats/chats.membership';
+import { lockActiveUser } from '../people/people.access';
+import { users } from '../people/people.tables';
 import { groups } from './cities.tables';
 import { assertGroupMember, buildMembershipFilter } from './groups.access';
 import { getGroup } from './groups.service';
@@ -24,9 +26,12 @@ export async function joinGroup(
   if (group.membership) return group;
 
   await runInTransaction(context, async (transaction) => {
+    // The lock makes a concurrent rename wait for this row, or finish before it is copied.
+    await lockActiveUser(transaction, viewer.id);
+    const searchText = sql`(select search_text from ${users} where id = ${viewer.id})`;
     const { rowCount } = await transaction.db
       .insert(memberships)
-      .values({ groupId, userId: viewer.id, joinedAt: context.clock.now() })
+      .values({ groupId, userId: viewer.id, searchText, joinedAt: context.clock.now() })
       .onConflictDoNothing();
     if (!rowCount) return;
     await joinCityThread(transaction, groupId, viewer.id);
@@ -69,6 +74,17 @@ export async function leaveAllGroups(transaction: ServerContext, userId: string)
   for (const { groupId } of await listMemberships(transaction, userId)) {
     await deleteMembership(transaction, userId, groupId);
   }
+}
+
+export async function setMemberSearchText(
+  transaction: ServerContext,
+  userId: string,
+  searchText: string,
+) {
+  await transaction.db
+    .update(memberships)
+    .set({ searchText })
+    .where(eq(memberships.userId, userId));
 }
 
 export async function setMembershipHidden(

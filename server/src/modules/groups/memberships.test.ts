@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createGroupAdmin, createGroupMember } from '../../../test/groups';
+import { listItemIds } from '../../../test/lists';
 import { createPhoto } from '../../../test/media-files';
 import { uploadProcessedMedia } from '../../../test/uploads';
 import { useTestServer } from '../../../test/use-test-server';
@@ -11,8 +12,8 @@ const server = useTestServer();
 
 const getMemberCount = async (groupId) =>
   (await (await server.createMember()).get(`/groups/${groupId}`)).memberCount;
-const listMemberIds = async (client, groupId, query = '') =>
-  (await client.get(`/groups/${groupId}/members?${query}`)).items.map(({ id }) => id);
+const listMemberIds = (client, groupId, query = '') =>
+  listItemIds(client, `/groups/${groupId}/members?${query}`);
 const listThreadMemberships = (member) =>
   server.context.db.select().from(threadMembers).where(eq(threadMembers.userId, member.id));
 const hideMembership = (member) =>
@@ -84,9 +85,11 @@ describe('the member list', () => {
   ])('omits a member who is %s', async (_state, unlistMember) => {
     const viewer = await createGroupAdmin(server);
     const member = await createGroupMember(server);
-    expect(await listMemberIds(viewer, viewer.groupId)).toContain(member.id);
+    const isListed = async (query) =>
+      (await listMemberIds(viewer, viewer.groupId, query)).includes(member.id);
+    expect([await isListed(''), await isListed('q=Test')]).toEqual([true, true]);
     await unlistMember(member, viewer);
-    expect(await listMemberIds(viewer, viewer.groupId)).not.toContain(member.id);
+    expect([await isListed(''), await isListed('q=Test')]).toEqual([false, false]);
   });
 
   it('omits a hidden member for moderators too', async () => {
@@ -100,10 +103,17 @@ describe('the member list', () => {
     const member = await createGroupMember(server, { displayName: 'Tural Məmmədov' });
     expect(await listMemberIds(member, member.groupId, 'q=Мамедов')).toEqual([member.id]);
   });
+
+  it('finds a renamed member by the new name only', async () => {
+    const member = await createGroupMember(server, { displayName: 'Nigar' });
+    await member.patch('/me', { displayName: 'Sevinc' });
+    expect(await listMemberIds(member, member.groupId, 'q=Sevinc')).toEqual([member.id]);
+    expect(await listMemberIds(member, member.groupId, 'q=Nigar')).toEqual([]);
+  });
 });
 
 describe('group admins', () => {
-  it('are told of their appointment', async () => {
+  it('are notified of their appointment', async () => {
     const admin = await createGroupAdmin(server);
     expect((await admin.get('/notifications')).items).toMatchObject([
       { kind: 'group_admin_appointed' },
@@ -125,7 +135,7 @@ describe('group admins', () => {
     expect(await listMemberIds(moderator, admin.groupId, 'role=admin')).toEqual([admin.id]);
   });
 
-  it('can be dismissed by a moderator', async () => {
+  it('can be demoted by a moderator', async () => {
     const admin = await createGroupAdmin(server);
     const moderator = await server.createMember({ role: 'moderator' });
     await moderator.delete(`/groups/${admin.groupId}/admins/${admin.id}`);

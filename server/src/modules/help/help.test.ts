@@ -2,13 +2,14 @@ import { DAY_MS, HOUR_MS } from '@eloba/contract/durations';
 import { MAX_HELP_REQUESTS_PER_DAY } from '@eloba/contract/help';
 import { describe, expect, it } from 'vitest';
 import { createHelpRequest, listHelpNotifications } from '../../../test/help';
+import { listItemIds } from '../../../test/lists';
 import { useTestServer } from '../../../test/use-test-server';
 import { encodeCursor } from '../../platform/pagination';
 
 const server = useTestServer();
 
-async function listRequestIds(member, path = '/help-requests') {
-  return (await member.get(path)).items.map(({ id }) => id);
+function listRequestIds(member, path = '/help-requests') {
+  return listItemIds(member, path);
 }
 
 function createRequests(author, count) {
@@ -62,7 +63,7 @@ describe('the daily limit', () => {
     await expect(createHelpRequest(author)).rejects.toMatchObject({ status: 429 });
   });
 
-  it('lifts after 24 hours', async () => {
+  it('resets after 24 hours', async () => {
     const author = await server.createMember();
     await Promise.all(createRequests(author, MAX_HELP_REQUESTS_PER_DAY));
     server.clock.advance(DAY_MS);

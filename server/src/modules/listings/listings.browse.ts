@@ -96,7 +96,12 @@ export const IS_QUEUED = and(
   not(users.banned),
 );
 
-/** Lists what awaits a moderator, oldest first. */
-export function listQueuedListings(context: ServerContext, viewer: Viewer, query: PageQuery) {
-  return getListingPage(context, viewer, query, 'queuedAt', IS_QUEUED);
+/** Lists the queued listings that match `condition`, oldest first. */
+export function listQueuedListings(
+  context: ServerContext,
+  viewer: Viewer,
+  query: PageQuery,
+  condition: SQL | undefined,
+) {
+  return getListingPage(context, viewer, query, 'queuedAt', condition);
 }

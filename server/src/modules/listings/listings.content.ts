@@ -11,7 +11,7 @@ import { foldSearchText } from '@eloba/contract/search';
 import type { ServerContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
 import { requireCity } from '../groups/cities.service';
-import { attachReadyMedia, deleteAttachedMedia } from '../media/media.service';
+import { replaceAttachedMedia } from '../media/media.service';
 import { pickVisualFields } from '../media/media.urls';
 import type { ListingRow } from './listings.tables';
 import { findScamSigns } from './scam-signs';
@@ -54,8 +54,7 @@ export async function prepareContentColumns(
 ) {
   const city = await requireCity(transaction, content.cityId);
   const parent = { type: 'listing', id } as const;
-  const photos = await attachReadyMedia(transaction, posterId, content.photos, parent, 'image');
-  await deleteAttachedMedia(transaction, parent, content.photos);
+  const photos = await replaceAttachedMedia(transaction, posterId, content.photos, parent, 'image');
   const { title, businessName, description } = content;
   const searchableTexts = [title, businessName, description, ...Object.values(city.names)];
   return {

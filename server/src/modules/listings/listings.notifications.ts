@@ -6,6 +6,7 @@ import {
   type NotificationInput,
   sendNotification,
 } from '../notifications/notifications.service';
+import { buildTexts } from '../notifications/notifications.texts';
 import { type ListingRow, listings } from './listings.tables';
 
 const TITLES = {
@@ -43,7 +44,6 @@ export function notifyPoster(
   kind: keyof typeof TITLES,
   { detail, ...overrides }: Partial<NotificationInput> & { detail?: string } = {},
 ): Promise<void> {
-  const { az, en, ru } = TITLES[kind];
   const body = detail ? `${listing.title}: ${detail}` : listing.title;
   return sendNotification(context, {
     recipients: [listing.posterId],
@@ -51,7 +51,7 @@ export function notifyPoster(
     kind,
     targetId: listing.id,
     path: `/listings/${listing.id}`,
-    texts: { az: { title: az, body }, en: { title: en, body }, ru: { title: ru, body } },
+    texts: buildTexts(TITLES[kind], body),
     ...overrides,
   });
 }

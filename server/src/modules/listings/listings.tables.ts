@@ -21,7 +21,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { createIdColumn, createTimeColumn } from '../../platform/columns';
+import { createIdColumn, createSearchIndex, createTimeColumn } from '../../platform/columns';
 import { groups } from '../groups/cities.tables';
 import type { VisualMediaFields } from '../media/media.urls';
 import { createUserIdColumn } from '../people/people.tables';
@@ -88,9 +88,7 @@ export const listings = pgTable(
       .on(table.posterId, table.publishedAt, table.id)
       .where(IS_BROWSABLE),
     index('listings_price_index').on(table.kind, table.currency, table.price).where(IS_BROWSABLE),
-    index('listings_search_index')
-      .using('gin', table.searchText.op('gin_trgm_ops'))
-      .where(IS_BROWSABLE),
+    createSearchIndex('listings_search_index', table.searchText).where(IS_BROWSABLE),
     index('listings_queue_index')
       .on(table.queuedAt, table.id)
       .where(sql`queued_at is not null and closed_reason is null`),

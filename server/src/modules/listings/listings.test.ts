@@ -34,8 +34,8 @@ describe('creating', () => {
   });
 
   it('returns the first listing for a repeated clientId', async () => {
-    const create = () => createListing(poster, { clientId: 'draft-1' });
-    const [first, second] = await Promise.all([create(), create()]);
+    const sendRequest = () => createListing(poster, { clientId: 'draft-1' });
+    const [first, second] = await Promise.all([sendRequest(), sendRequest()]);
     expect(second.id).toBe(first.id);
   });
 

@@ -7,7 +7,7 @@ import { buildMediaUrl } from '../media/media.urls';
 import { findPublicListing } from './listings.queries';
 
 const UNAVAILABLE_TITLES: LocalizedNames = {
-  az: 'Bu elan artıq aktiv deyil',
+  az: 'Bu elan aktiv deyil',
   en: 'This listing is not available',
   ru: 'Это объявление недоступно',
 };

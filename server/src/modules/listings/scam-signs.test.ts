@@ -94,7 +94,7 @@ it.each([
   'Паспорт не забираем.',
   'Паспорт остаётся у вас.',
   'Нужно оставить копию паспорта.',
-])('finds nothing in an honest listing: %s', (text) => {
+])('finds nothing in a legitimate listing: %s', (text) => {
   expect(findTypes(text)).toEqual([]);
 });
 

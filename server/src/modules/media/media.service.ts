@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { MAX_UPLOAD_BYTES, type MediaKind, RETRYABLE_FAILURE_CODES } from '@eloba/contract/media';
-import { and, eq, inArray, ne, notInArray, sum } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, notInArray, sum } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { acquireTransactionLock } from '../../platform/database';
 import { ApiError, requireRow } from '../../platform/errors';
@@ -72,7 +72,8 @@ export async function getOwnMedia(context: ServerContext, ownerId: string, key: 
 export async function deleteUnattachedMedia(context: ServerContext, ownerId: string, key: string) {
   const { parentId } = await getOwnMedia(context, ownerId, key);
   if (parentId) throw new ApiError('media_in_use', `Media ${key} is attached to a record.`);
-  await deleteMedia(context, eq(media.key, key));
+  // A record that attaches the file after the check above keeps it.
+  await deleteMedia(context, and(eq(media.key, key), isNull(media.parentId)));
 }
 
 /**
@@ -143,13 +144,32 @@ export function retryAttachedMedia(context: ServerContext, parent: MediaParent):
   return startProcessing(context, and(buildParentFilter(parent), isRetryable));
 }
 
-/** Deletes the media of `parent`, except `keptKeys`. */
-export function deleteAttachedMedia(
-  context: ServerContext,
+export function deleteAttachedMedia(context: ServerContext, parent: MediaParent): Promise<void> {
+  return deleteMedia(context, buildParentFilter(parent));
+}
+
+/** Makes the ready uploads `keys` the only media of `parent`, which the caller has locked. */
+export async function replaceAttachedMedia(
+  transaction: ServerContext,
+  ownerId: string,
+  keys: string[],
   parent: MediaParent,
-  keptKeys: string[] = [],
-) {
-  return deleteMedia(context, and(buildParentFilter(parent), notInArray(media.key, keptKeys)));
+  kind: MediaKind,
+): Promise<MediaRow[]> {
+  const rows = await attachReadyMedia(transaction, ownerId, keys, parent, kind);
+  await deleteMedia(transaction, and(buildParentFilter(parent), notInArray(media.key, keys)));
+  return rows;
+}
+
+/** `replaceAttachedMedia` for a parent with at most one file, such as an avatar or a cover. */
+export async function replaceAttachedFile(
+  transaction: ServerContext,
+  ownerId: string,
+  key: string | null,
+  parent: MediaParent,
+  kind: MediaKind = 'image',
+): Promise<void> {
+  await replaceAttachedMedia(transaction, ownerId, key ? [key] : [], parent, kind);
 }
 
 /** Releases the media of `parent` from their uploader's account and quota. */

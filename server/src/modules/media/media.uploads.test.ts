@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it, vi } from 'vitest';
+import { waitForBlockedQuery } from '../../../test/locks';
 import { createPhoto } from '../../../test/media-files';
 import {
   createUpload,
@@ -10,8 +11,10 @@ import {
   uploadProcessedMedia,
 } from '../../../test/uploads';
 import { useTestServer } from '../../../test/use-test-server';
+import { runInTransaction } from '../../platform/context';
 import { createLogger } from '../../platform/logger';
 import { PROCESSING_TIMEOUT_MS, UPLOAD_LIFETIME_MS } from './media.cleanup';
+import { attachMedia } from './media.service';
 
 const server = useTestServer({ services: { logger: createLogger('silent') } });
 
@@ -98,6 +101,18 @@ describe('uploads', () => {
     expect(await member.get(`/media/${key}/status`)).toMatchObject({
       failureCode: 'processing_timeout',
     });
+  });
+
+  it('keeps a file that is attached while its deletion is under way', async () => {
+    const { member, key } = await uploadPhoto();
+    const { deletion } = await runInTransaction(server.context, async (transaction) => {
+      await attachMedia(transaction, member.id, [key], { type: 'avatar', id: member.id });
+      const deletion = member.request('DELETE', `/media/${key}`);
+      await waitForBlockedQuery(server.context);
+      return { deletion };
+    });
+    await deletion;
+    expect(await member.get(`/media/${key}/status`)).toMatchObject({ status: 'ready' });
   });
 
   it('deletes an abandoned upload', async () => {

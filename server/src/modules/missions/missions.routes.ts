@@ -24,7 +24,8 @@ export function registerMissionRoutes(app: HttpApp, context: ServerContext): voi
       config: { access: 'moderator' },
       schema: { body: createMissionSchema, response: { 201: missionSchema } },
     },
-    async (request, reply) => reply.status(201).send(await createMission(context, request.body)),
+    async (request, reply) =>
+      reply.status(201).send(await createMission(context, request.viewer, request.body)),
   );
 
   app.patch(
@@ -37,14 +38,14 @@ export function registerMissionRoutes(app: HttpApp, context: ServerContext): voi
         response: { 200: missionSchema },
       },
     },
-    (request) => updateMission(context, request.params.id, request.body),
+    (request) => updateMission(context, request.viewer, request.params.id, request.body),
   );
 
   app.delete(
     '/missions/:id',
     { config: { access: 'moderator' }, schema: { params: idParamsSchema } },
     async (request, reply) => {
-      await deleteMission(context, request.params.id);
+      await deleteMission(context, request.viewer, request.params.id);
       return reply.status(204).send();
     },
   );

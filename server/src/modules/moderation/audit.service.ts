@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@eloba/contract/common';
 import type { AuditEntry } from '@eloba/contract/moderation';
 import { truncateText } from '@eloba/contract/text';
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../platform/context';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
@@ -12,9 +12,10 @@ import { auditEntries } from './audit.tables';
 
 const MAX_EXCERPT_CODE_POINTS = 140;
 
+/** `moderator` can also be a group's admin. */
 export async function recordAuditEntry(
   transaction: ServerContext,
-  moderator: Viewer,
+  moderator: Pick<Viewer, 'id'>,
   { excerpt = '', ...entry }: Omit<typeof auditEntries.$inferInsert, 'createdAt'>,
 ): Promise<void> {
   await transaction.db.insert(auditEntries).values({
@@ -33,8 +34,16 @@ export async function anonymizeAuditEntries(transaction: ServerContext, ownerId:
     .where(eq(auditEntries.ownerId, ownerId));
 }
 
+/** A dismissed report can show the accused who filed it, as when it quotes a direct message. */
+function buildOwnDismissalFilter(viewer: Viewer): SQL {
+  const { action, ownerId, moderatorId } = auditEntries;
+  return sql`(${action} = 'dismiss' and ${ownerId} is not distinct from ${viewer.id}
+    and ${moderatorId} is distinct from ${viewer.id})`;
+}
+
 export async function listAuditEntries(
   context: ServerContext,
+  viewer: Viewer,
   query: PageQuery,
 ): Promise<Page<AuditEntry>> {
   const moderators = alias(users, 'moderators');
@@ -43,7 +52,12 @@ export async function listAuditEntries(
     .from(auditEntries)
     .leftJoin(users, eq(users.id, auditEntries.ownerId))
     .leftJoin(moderators, eq(moderators.id, auditEntries.moderatorId))
-    .where(buildCursorFilter(query.cursor, auditEntries.createdAt, auditEntries.id))
+    .where(
+      and(
+        not(buildOwnDismissalFilter(viewer)),
+        buildCursorFilter(query.cursor, auditEntries.createdAt, auditEntries.id),
+      ),
+    )
     .orderBy(desc(auditEntries.createdAt), desc(auditEntries.id))
     .limit(query.limit + 1);
   return buildPage(

@@ -1,5 +1,4 @@
-import { AUDIT_ACTIONS } from '@eloba/contract/moderation';
-import { REPORT_TARGET_TYPES } from '@eloba/contract/reports';
+import { AUDIT_ACTIONS, AUDIT_TARGET_TYPES } from '@eloba/contract/moderation';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimeColumn } from '../../platform/columns';
 import { users } from '../people/people.tables';
@@ -10,8 +9,8 @@ export const auditEntries = pgTable(
     id: createIdColumn(),
     moderatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     action: text({ enum: AUDIT_ACTIONS }).notNull(),
-    targetType: text({ enum: REPORT_TARGET_TYPES }).notNull(),
-    /** Null when the target was an account that is now deleted. */
+    targetType: text({ enum: AUDIT_TARGET_TYPES }).notNull(),
+    /** Null for a rate, and for an account that is now deleted. */
     targetId: uuid(),
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     excerpt: text().notNull().default(''),

@@ -5,6 +5,7 @@ import { runInTransaction, type ServerContext } from '../../platform/context';
 import { ApiError, requireRow } from '../../platform/errors';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
 import type { Viewer } from '../../platform/viewer';
+import { lockFollowNetwork } from '../people/follows.service';
 import { setUserBanned } from '../people/people.account';
 import { toUserSummary, userSummaryColumns } from '../people/people.summary';
 import { users } from '../people/people.tables';
@@ -20,11 +21,11 @@ export function setBan(
 ): Promise<void> {
   const banned = reason !== null;
   return runInTransaction(context, async (transaction) => {
+    await lockFollowNetwork(transaction, userId);
     const rows = await transaction.db
       .select({ role: users.role, banned: users.banned })
       .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+      .where(eq(users.id, userId));
     const user = requireRow(rows, 'User');
     if (user.banned === banned) return;
     if (banned && user.role === 'moderator') {

@@ -13,6 +13,7 @@ import {
 } from '../listings/listings.review';
 import { recordAuditEntry } from './audit.service';
 import { setBan } from './bans.service';
+import { assertReviewable } from './moderation.access';
 import { notifyContentRemoved } from './moderation.notifications';
 import { buildTargetFilter, getReportTarget, lockTarget } from './reports.service';
 import { reportCases, reports } from './reports.tables';
@@ -43,6 +44,7 @@ export function decideListing(
   return runInTransaction(context, async (transaction) => {
     await lockTarget(transaction, target);
     const row = await lockQueuedListing(transaction, listingId, revision);
+    await assertReviewable(transaction, moderator, row.posterId);
     if (isRejected) await markListingRejected(transaction, row, reason);
     else await publishListing(transaction, row);
     await closeCase(transaction, buildTargetFilter(target), isRejected);
@@ -75,12 +77,11 @@ export function decideCase(
     const { targetType, targetId, ownerId } = reportCase;
     const entry = { targetType, targetId, ownerId, excerpt };
 
+    await assertReviewable(transaction, moderator, ownerId);
     await lockTarget(transaction, reportCase);
-    if (
-      !(await closeCase(transaction, eq(reportCases.id, caseId), decision.action !== 'dismiss'))
-    ) {
-      throw new ApiError('already_decided', 'The report case is closed.');
-    }
+    const isActioned = decision.action !== 'dismiss';
+    const wasOpen = await closeCase(transaction, eq(reportCases.id, caseId), isActioned);
+    if (!wasOpen) throw new ApiError('already_decided', 'The report case is closed.');
     if (decision.action === 'dismiss') {
       if (targetType === 'listing') await releaseHeldListing(transaction, targetId);
       return recordAuditEntry(transaction, moderator, { ...entry, action: 'dismiss' });

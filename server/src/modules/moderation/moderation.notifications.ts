@@ -47,7 +47,7 @@ export function notifyUnbannedUser(context: ServerContext, userId: string): Prom
     path: INBOX_PATH,
     texts: {
       az: { title: 'Hesabınız bərpa olundu', body: 'Eloba-dan yenidən istifadə edə bilərsiniz.' },
-      en: { title: 'Your account is restored', body: 'You can use Eloba again.' },
+      en: { title: 'Your account has been restored', body: 'You can use Eloba again.' },
       ru: { title: 'Ваш аккаунт восстановлен', body: 'Вы снова можете пользоваться Eloba.' },
     },
   });

@@ -25,8 +25,10 @@ function createListSchema<Item extends z.ZodType>(itemSchema: Item) {
 }
 
 export function registerQueueRoutes(app: HttpApp, context: ServerContext): void {
-  app.get('/moderation/counts', { config, schema: { response: { 200: queueCountsSchema } } }, () =>
-    getQueueCounts(context),
+  app.get(
+    '/moderation/counts',
+    { config, schema: { response: { 200: queueCountsSchema } } },
+    (request) => getQueueCounts(context, request.viewer),
   );
 
   app.get(
@@ -36,13 +38,13 @@ export function registerQueueRoutes(app: HttpApp, context: ServerContext): void 
   );
 
   app.get('/moderation/cases', { config, schema: createListSchema(reportCaseSchema) }, (request) =>
-    listOpenCases(context, request.query),
+    listOpenCases(context, request.viewer, request.query),
   );
 
   app.get(
     '/moderation/cases/:id/reports',
     { config, schema: { ...createListSchema(caseReportSchema), params: idParamsSchema } },
-    (request) => listCaseReports(context, request.params.id, request.query),
+    (request) => listCaseReports(context, request.viewer, request.params.id, request.query),
   );
 
   app.get(
@@ -50,7 +52,7 @@ export function registerQueueRoutes(app: HttpApp, context: ServerContext): void 
     { config, schema: { params: fileParamsSchema } },
     async (request, reply) => {
       const { id, key, fileName } = request.params;
-      const row = await getReportedMedia(context, id, key);
+      const row = await getReportedMedia(context, request.viewer, id, key);
       return sendMediaFile(context, reply, { row, fileName, access: 'private' });
     },
   );
@@ -62,6 +64,6 @@ export function registerQueueRoutes(app: HttpApp, context: ServerContext): void 
   app.get(
     '/moderation/audit-log',
     { config, schema: createListSchema(auditEntrySchema) },
-    (request) => listAuditEntries(context, request.query),
+    (request) => listAuditEntries(context, request.viewer, request.query),
   );
 }

@@ -14,12 +14,16 @@ import { IS_QUEUED, listQueuedListings } from '../listings/listings.browse';
 import { listings } from '../listings/listings.tables';
 import { toUserSummary, userSummaryColumns } from '../people/people.summary';
 import { users } from '../people/people.tables';
+import { buildOpenCaseFilter, buildReviewableFilter } from './moderation.access';
 import { loadCaseReportConverter } from './reports.media';
 import { getReportTarget } from './reports.service';
 import { reportCases, reports } from './reports.tables';
 
 const EMBEDDED_REPORT_COUNT = 3;
-const IS_OPEN = eq(reportCases.state, 'open');
+
+function buildListingQueueFilter(moderator: Viewer): SQL | undefined {
+  return and(IS_QUEUED, buildReviewableFilter(moderator, listings.posterId));
+}
 
 async function listEarliestReports(context: ServerContext, caseIds: string[]) {
   const earliestReports = context.db
@@ -41,6 +45,7 @@ async function listEarliestReports(context: ServerContext, caseIds: string[]) {
 /** Lists the open cases, oldest first. */
 export async function listOpenCases(
   context: ServerContext,
+  moderator: Viewer,
   query: PageQuery,
   condition?: SQL,
 ): Promise<Page<ReportCase>> {
@@ -50,7 +55,7 @@ export async function listOpenCases(
     .leftJoin(users, eq(users.id, reportCases.ownerId))
     .where(
       and(
-        IS_OPEN,
+        buildOpenCaseFilter(moderator),
         condition,
         buildCursorFilter(query.cursor, reportCases.createdAt, reportCases.id, 'asc'),
       ),
@@ -80,10 +85,16 @@ export async function getListingQueue(
   moderator: Viewer,
   query: PageQuery,
 ): Promise<Page<QueuedListing>> {
-  const { items, nextCursor } = await listQueuedListings(context, moderator, query);
+  const { items, nextCursor } = await listQueuedListings(
+    context,
+    moderator,
+    query,
+    buildListingQueueFilter(moderator),
+  );
   const listingIds = items.map(({ id }) => id);
   const cases = await listOpenCases(
     context,
+    moderator,
     { limit: query.limit },
     and(eq(reportCases.targetType, 'listing'), inArray(reportCases.targetId, listingIds)),
   );
@@ -93,6 +104,7 @@ export async function getListingQueue(
 
 export async function listCaseReports(
   context: ServerContext,
+  moderator: Viewer,
   caseId: string,
   query: PageQuery,
 ): Promise<Page<CaseReport>> {
@@ -101,7 +113,7 @@ export async function listCaseReports(
     .select({ report: reports })
     .from(reports)
     .innerJoin(reportCases, eq(reportCases.id, reports.caseId))
-    .where(and(eq(reports.caseId, caseId), IS_OPEN, isAfterCursor))
+    .where(and(eq(reports.caseId, caseId), buildOpenCaseFilter(moderator), isAfterCursor))
     .orderBy(reports.createdAt, reports.id)
     .limit(query.limit + 1);
   const reportRows = rows.map(({ report }) => report);
@@ -109,17 +121,20 @@ export async function listCaseReports(
   return buildPage(reportRows, query.limit, (row) => [row.createdAt, row.id], toCaseReport);
 }
 
-export async function getQueueCounts({ db }: ServerContext): Promise<QueueCounts> {
+export async function getQueueCounts(
+  { db }: ServerContext,
+  moderator: Viewer,
+): Promise<QueueCounts> {
   const listingRows = await db
     .select({ id: listings.id })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.posterId))
-    .where(IS_QUEUED)
+    .where(buildListingQueueFilter(moderator))
     .limit(MAX_QUEUE_COUNT);
   const caseRows = await db
     .select({ id: reportCases.id })
     .from(reportCases)
-    .where(IS_OPEN)
+    .where(buildOpenCaseFilter(moderator))
     .limit(MAX_QUEUE_COUNT);
   return { listingCount: listingRows.length, caseCount: caseRows.length };
 }

@@ -3,8 +3,10 @@ import { and, arrayContains, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { requireRow } from '../../platform/errors';
 import { MEDIA_FILES } from '../../platform/transcoder/output';
+import type { Viewer } from '../../platform/viewer';
 import { getReadyMedia } from '../media/media.files';
 import { media, type MediaRow } from '../media/media.tables';
+import { buildOpenCaseFilter } from './moderation.access';
 import { reportCases, type ReportRow, reports } from './reports.tables';
 
 /** Loads the media of all `rows` in one query, and returns a function that converts one of them. */
@@ -42,6 +44,7 @@ export async function loadCaseReportConverter(context: ServerContext, rows: Repo
 /** A moderator's only route to a private file: it must belong to a report that is still open. */
 export async function getReportedMedia(
   context: ServerContext,
+  moderator: Viewer,
   reportId: string,
   key: string,
 ): Promise<MediaRow> {
@@ -52,7 +55,7 @@ export async function getReportedMedia(
     .where(
       and(
         eq(reports.id, reportId),
-        eq(reportCases.state, 'open'),
+        buildOpenCaseFilter(moderator),
         arrayContains(reports.snapshotMediaKeys, [key]),
       ),
     );

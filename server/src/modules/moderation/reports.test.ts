@@ -80,10 +80,10 @@ describe('a case', () => {
     expect((await findOpenCase(moderator, id)).reports[0].text).toContain('Wire the money today.');
   });
 
-  it('does not reveal the reporter, even to an accused moderator', async () => {
-    await createReport(reporter, 'user', moderator.id);
-    const reportCase = await findOpenCase(moderator, moderator.id);
-    const responses = JSON.stringify([reportCase.reports, await moderator.get('/me/export')]);
+  it('reveals the reporter to neither a moderator nor the accused', async () => {
+    await createReport(reporter, 'user', poster.id);
+    const reportCase = await findOpenCase(moderator, poster.id);
+    const responses = JSON.stringify([reportCase.reports, await poster.get('/me/export')]);
     expect(responses).not.toMatch(new RegExp(`${reporter.id}|Secret Reporter`));
   });
 

@@ -51,7 +51,7 @@ export function registerMoneyRoutes(app: HttpApp, context: ServerContext): void 
     '/rates',
     { config: { access: 'moderator' }, schema: { body: enterRateSchema } },
     async (request, reply) => {
-      await enterRate(context, request.body);
+      await enterRate(context, request.viewer, request.body);
       return reply.status(204).send();
     },
   );
@@ -74,7 +74,7 @@ export function registerMoneyRoutes(app: HttpApp, context: ServerContext): void 
       schema: { body: createProviderQuoteSchema, response: { 201: providerQuoteSchema } },
     },
     async (request, reply) =>
-      reply.status(201).send(await createProviderQuote(context, request.body)),
+      reply.status(201).send(await createProviderQuote(context, request.viewer, request.body)),
   );
 
   app.patch(
@@ -87,14 +87,14 @@ export function registerMoneyRoutes(app: HttpApp, context: ServerContext): void 
         response: { 200: providerQuoteSchema },
       },
     },
-    (request) => updateProviderQuote(context, request.params.id, request.body),
+    (request) => updateProviderQuote(context, request.viewer, request.params.id, request.body),
   );
 
   app.delete(
     '/providers/:id',
     { config: { access: 'moderator' }, schema: { params: idParamsSchema } },
     async (request, reply) => {
-      await deleteProviderQuote(context, request.params.id);
+      await deleteProviderQuote(context, request.viewer, request.params.id);
       return reply.status(204).send();
     },
   );

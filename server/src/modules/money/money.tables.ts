@@ -36,3 +36,5 @@ export const providerQuotes = pgTable(
     uniqueIndex('provider_quotes_name_index').on(sql`lower(provider)`, table.sourceCurrency),
   ],
 );
+
+export type ProviderQuoteRow = typeof providerQuotes.$inferSelect;

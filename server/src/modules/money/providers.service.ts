@@ -4,6 +4,7 @@ import {
   type PageQuery,
   searchTextSchema,
 } from '@eloba/contract/common';
+import type { AuditEntry } from '@eloba/contract/moderation';
 import type {
   CreateProviderQuoteInput,
   ProviderFees,
@@ -11,7 +12,7 @@ import type {
 } from '@eloba/contract/providers';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { ServerContext } from '../../platform/context';
+import { runInTransaction, type ServerContext } from '../../platform/context';
 import {
   ApiError,
   getDatabaseErrorCode,
@@ -19,11 +20,13 @@ import {
   UNIQUE_VIOLATION,
 } from '../../platform/errors';
 import { buildPage, decodeCursor } from '../../platform/pagination';
-import { providerQuotes } from './money.tables';
+import type { Viewer } from '../../platform/viewer';
+import { recordAuditEntry } from '../moderation/audit.service';
+import { type ProviderQuoteRow, providerQuotes } from './money.tables';
 
 const providerCursorSchema = z.tuple([searchTextSchema, currencySchema]);
 
-function toProviderQuote(row: typeof providerQuotes.$inferSelect): ProviderQuote {
+function toProviderQuote(row: ProviderQuoteRow): ProviderQuote {
   return { ...row, updatedAt: row.updatedAt.toISOString() };
 }
 
@@ -46,43 +49,74 @@ export async function listProviderQuotes(
   return buildPage(rows, query.limit, (row) => [row.provider, row.sourceCurrency], toProviderQuote);
 }
 
-export async function createProviderQuote(
+function recordQuoteChange(
+  transaction: ServerContext,
+  moderator: Viewer,
+  action: AuditEntry['action'],
+  { id, provider, feeFixed, sourceCurrency, feePercent, fxMarginPercent }: ProviderQuoteRow,
+): Promise<void> {
+  return recordAuditEntry(transaction, moderator, {
+    action,
+    targetType: 'provider',
+    targetId: id,
+    excerpt: `${provider} · ${feeFixed} ${sourceCurrency} + ${feePercent}% · ${fxMarginPercent}%`,
+  });
+}
+
+export function createProviderQuote(
   context: ServerContext,
+  moderator: Viewer,
   input: CreateProviderQuoteInput,
 ): Promise<ProviderQuote> {
-  const [row] = await context.db
-    .insert(providerQuotes)
-    .values({ ...input, updatedAt: context.clock.now() })
-    .onConflictDoNothing()
-    .returning();
-  if (row) return toProviderQuote(row);
+  return runInTransaction(context, async (transaction) => {
+    const [row] = await transaction.db
+      .insert(providerQuotes)
+      .values({ ...input, updatedAt: context.clock.now() })
+      .onConflictDoNothing()
+      .returning();
+    if (row) {
+      await recordQuoteChange(transaction, moderator, 'create', row);
+      return toProviderQuote(row);
+    }
 
-  const [earlierRow] = await context.db
-    .select()
-    .from(providerQuotes)
-    .where(eq(providerQuotes.clientId, input.clientId ?? ''));
-  if (!earlierRow) throw createDuplicateError();
-  return toProviderQuote(earlierRow);
+    const [earlierRow] = await transaction.db
+      .select()
+      .from(providerQuotes)
+      .where(eq(providerQuotes.clientId, input.clientId ?? ''));
+    if (!earlierRow) throw createDuplicateError();
+    return toProviderQuote(earlierRow);
+  });
 }
 
 /** Applies `changes` and dates the fees now. Empty `changes` reconfirm them. */
-export async function updateProviderQuote(
+export function updateProviderQuote(
   context: ServerContext,
+  moderator: Viewer,
   id: string,
   changes: Partial<ProviderFees>,
 ): Promise<ProviderQuote> {
-  try {
-    const rows = await context.db
+  const action = Object.keys(changes).length === 0 ? 'confirm' : 'update';
+  return runInTransaction(context, async (transaction) => {
+    const rows = await transaction.db
       .update(providerQuotes)
       .set({ ...changes, updatedAt: context.clock.now() })
       .where(eq(providerQuotes.id, id))
-      .returning();
-    return toProviderQuote(requireRow(rows, 'Provider quote'));
-  } catch (error) {
-    throw getDatabaseErrorCode(error) === UNIQUE_VIOLATION ? createDuplicateError() : error;
-  }
+      .returning()
+      .catch((error) => {
+        throw getDatabaseErrorCode(error) === UNIQUE_VIOLATION ? createDuplicateError() : error;
+      });
+    const row = requireRow(rows, 'Provider quote');
+    await recordQuoteChange(transaction, moderator, action, row);
+    return toProviderQuote(row);
+  });
 }
 
-export async function deleteProviderQuote(context: ServerContext, id: string): Promise<void> {
-  await context.db.delete(providerQuotes).where(eq(providerQuotes.id, id));
+export function deleteProviderQuote(context: ServerContext, moderator: Viewer, id: string) {
+  return runInTransaction(context, async (transaction) => {
+    const [row] = await transaction.db
+      .delete(providerQuotes)
+      .where(eq(providerQuotes.id, id))
+      .returning();
+    if (row) await recordQuoteChange(transaction, moderator, 'delete', row);
+  });
 }

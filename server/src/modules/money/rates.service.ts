@@ -9,6 +9,8 @@ import {
 import Big from 'big.js';
 import { desc, gte, sql } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
+import type { Viewer } from '../../platform/viewer';
+import { recordAuditEntry } from '../moderation/audit.service';
 import { type RateRow, rates } from './money.tables';
 import { getBakuDate, getBakuMidnight } from './rates.dates';
 
@@ -39,18 +41,29 @@ export function storeRates(context: ServerContext, rows: (typeof rates.$inferIns
   });
 }
 
-export async function enterRate(context: ServerContext, input: EnterRateInput): Promise<void> {
+export function enterRate(
+  context: ServerContext,
+  moderator: Viewer,
+  { base, rate, sourceName }: EnterRateInput,
+): Promise<void> {
   const now = context.clock.now();
-  await storeRates(context, [
-    {
-      currency: input.base,
-      date: getBakuDate(now),
-      aznValue: input.rate,
-      origin: 'moderator',
-      sourceName: input.sourceName || null,
-      fetchedAt: now,
-    },
-  ]);
+  return runInTransaction(context, async (transaction) => {
+    await storeRates(transaction, [
+      {
+        currency: base,
+        date: getBakuDate(now),
+        aznValue: rate,
+        origin: 'moderator',
+        sourceName: sourceName || null,
+        fetchedAt: now,
+      },
+    ]);
+    await recordAuditEntry(transaction, moderator, {
+      action: 'update',
+      targetType: 'rate',
+      excerpt: [`1 ${base} = ${rate} AZN`, sourceName].filter(Boolean).join(' · '),
+    });
+  });
 }
 
 export function listRatesSince(context: ServerContext, date: string): Promise<RateRow[]> {

@@ -131,13 +131,13 @@ describe('source URL', () => {
 });
 
 describe("a moderator's entry", () => {
-  it('stands against a bulletin of the same date', async () => {
+  it('is not replaced by a bulletin of the same date', async () => {
     await member.put('/rates', { base: 'USD', rate: 1.71 });
     await refreshFromBulletin(getDate(), { USD: 1.7 });
     expect(await getRate('USD')).toMatchObject({ rate: 1.71, origin: 'moderator' });
   });
 
-  it('gives way to a later bulletin', async () => {
+  it('is replaced by a later bulletin', async () => {
     await member.put('/rates', { base: 'USD', rate: 1.71 });
     server.clock.advance(DAY_MS);
     await refreshFromBulletin(getDate(), { USD: 1.7 });

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { connectNewMember } from '../../../test/chats';
 import { listAllIds } from '../../../test/lists';
+import { waitForBlockedQuery } from '../../../test/locks';
 import { createMembers } from '../../../test/people';
 import { waitForEvent } from '../../../test/test-server';
 import { useTestServer } from '../../../test/use-test-server';
@@ -86,18 +87,11 @@ describe('inbox', () => {
 
   it('reaches the other recipients while one account is being deleted', async () => {
     const [leaving, remaining] = await createMembers(server, 2);
-    const { pool } = server.context;
-    const countLockWaits = async () =>
-      (
-        await pool.query(
-          `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-        )
-      ).rowCount;
     let sending;
     await runInTransaction(server.context, async (transaction) => {
       await deleteAccount(transaction, leaving.id);
       sending = notifyMember(remaining, { recipients: [leaving.id, remaining.id] });
-      await expect.poll(countLockWaits, { timeout: 20_000 }).toBe(1);
+      await waitForBlockedQuery(server.context);
     });
     await sending;
     expect(await countUnread(remaining)).toBe(1);

@@ -22,7 +22,7 @@ export const DELETION_PAGE_TEXTS: Record<Language, DeletionPageTexts> = {
     languageName: 'Azərbaycanca',
     title: 'Hesabınızı silin',
     consequences:
-      'Profiliniz, paylaşımlarınız, şərhləriniz, mesajlarınız, elanlarınız və kömək sorğularınız dərhal, fayllarınız isə 30 gün ərzində silinir. Moderasiya qeydləri saxlanıla bilər. Bunu geri qaytarmaq olmur.',
+      'Profiliniz, paylaşımlarınız, şərhləriniz, mesajlarınız, elanlarınız və kömək sorğularınız dərhal, fayllarınız isə 30 gün ərzində silinir. Moderasiya qeydləri saxlanıla bilər. Silinmiş hesabı bərpa etmək mümkün deyil.',
     addressLabel: 'Giriş üçün istifadə etdiyiniz e-poçt və ya telefon nömrəsi',
     sendCode: 'Kod göndər',
     codeSent: 'Altırəqəmli kodu bu ünvana göndərdik:',
@@ -51,8 +51,8 @@ export const DELETION_PAGE_TEXTS: Record<Language, DeletionPageTexts> = {
     sendCode: 'Send code',
     codeSent: 'We sent a six-digit code to:',
     codeLabel: 'Six-digit code',
-    confirm: 'Delete my account for good',
-    restart: 'Ask for a new code',
+    confirm: 'Delete account for good',
+    restart: 'Request new code',
     deleted: 'Your account has been deleted.',
     noAccount: 'No Eloba account uses this address.',
     invalidInput: 'Check what you entered and try again.',
@@ -70,7 +70,7 @@ export const DELETION_PAGE_TEXTS: Record<Language, DeletionPageTexts> = {
     languageName: 'Русский',
     title: 'Удаление аккаунта',
     consequences:
-      'Ваш профиль, публикации, комментарии, сообщения, объявления и просьбы о помощи удаляются сразу, а файлы — в течение 30 дней. Записи модерации могут сохраниться. Отменить это нельзя.',
+      'Ваш профиль, публикации, комментарии, сообщения, объявления и просьбы о помощи удаляются сразу, а файлы — в течение 30 дней. Записи модерации могут сохраниться. Восстановить аккаунт будет нельзя.',
     addressLabel: 'Эл. почта или номер телефона для входа',
     sendCode: 'Получить код',
     codeSent: 'Мы отправили шестизначный код на:',

@@ -1,4 +1,4 @@
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
 import { dispatchDomainEvent } from '../../platform/module';
@@ -37,14 +37,19 @@ export async function lockFollowNetwork(transaction: ServerContext, userId: stri
   );
 }
 
-/** Runs `write`, an insert into or delete from `follows`, and adds `delta` per row to the counts. */
-async function writeFollows(transaction: ServerContext, write: SQL, delta: 1 | -1) {
+/**
+ * Runs `statement`, which returns `follows` rows, and adds `delta` per row to both members' counts.
+ * A count omits banned members, as its list does.
+ */
+async function adjustFollowCounts(transaction: ServerContext, statement: SQL, delta: 1 | -1) {
   const { rowCount } = await transaction.db.execute(sql`
-    with changed as (${write} returning follower_id, followee_id),
+    with changed as (${statement}),
     totals as (
       select id, sum(followers) as followers, sum(following) as following
-      from changed,
-        lateral (values (followee_id, 1, 0), (follower_id, 0, 1)) as side (id, followers, following)
+      from changed, lateral (
+        values (followee_id, follower_id, 1, 0), (follower_id, followee_id, 0, 1)
+      ) as side (id, counted_id, followers, following)
+      where not (select banned from ${users} where ${users.id} = counted_id)
       group by id)
     update ${users}
     set follower_count = follower_count + ${delta} * totals.followers,
@@ -53,18 +58,29 @@ async function writeFollows(transaction: ServerContext, write: SQL, delta: 1 | -
   return { hasChanged: Boolean(rowCount) };
 }
 
-export async function deleteFollow(
-  transaction: ServerContext,
-  followerId: string,
-  followeeId: string,
-) {
-  const isFollow = and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId));
-  await writeFollows(transaction, sql`delete from ${follows} where ${isFollow}`, -1);
+/** Adds `delta` to the counts of everyone who follows `userId` or is followed by them. */
+export async function adjustNetworkCounts({ db }: ServerContext, userId: string, delta: 1 | -1) {
+  await db.execute(sql`
+    update ${users} set follower_count = follower_count + ${delta}
+    where id in (select followee_id from ${follows} where follower_id = ${userId})`);
+  await db.execute(sql`
+    update ${users} set following_count = following_count + ${delta}
+    where id in (select follower_id from ${follows} where followee_id = ${userId})`);
 }
 
-export async function deleteAllFollows(transaction: ServerContext, userId: string) {
-  const involvesUser = sql`follower_id = ${userId} or followee_id = ${userId}`;
-  await writeFollows(transaction, sql`delete from ${follows} where ${involvesUser}`, -1);
+async function deleteFollows(transaction: ServerContext, condition: SQL | undefined) {
+  const statement = transaction.db.delete(follows).where(condition).returning();
+  await adjustFollowCounts(transaction, statement.getSQL(), -1);
+}
+
+export function deleteFollow(transaction: ServerContext, followerId: string, followeeId: string) {
+  const isFollow = and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId));
+  return deleteFollows(transaction, isFollow);
+}
+
+export function deleteAllFollows(transaction: ServerContext, userId: string) {
+  const involvesUser = or(eq(follows.followerId, userId), eq(follows.followeeId, userId));
+  return deleteFollows(transaction, involvesUser);
 }
 
 async function notifyFollowee(transaction: ServerContext, followerId: string, followeeId: string) {
@@ -94,8 +110,9 @@ export async function followUser(context: ServerContext, viewer: Viewer, followe
     const insert = transaction.db
       .insert(follows)
       .values({ ...follow, createdAt: context.clock.now() })
-      .onConflictDoNothing();
-    const { hasChanged } = await writeFollows(transaction, insert.getSQL(), 1);
+      .onConflictDoNothing()
+      .returning();
+    const { hasChanged } = await adjustFollowCounts(transaction, insert.getSQL(), 1);
     if (!hasChanged) return;
     await dispatchDomainEvent(transaction, 'userFollowed', follow);
     await notifyFollowee(transaction, viewer.id, followeeId);

@@ -1,6 +1,6 @@
 import { and, eq, not } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
-import { requireRow } from '../../platform/errors';
+import { ApiError, requireRow } from '../../platform/errors';
 import type { MediaAccessRule } from '../../platform/module';
 import type { Viewer } from '../../platform/viewer';
 import { type UserRow, users } from './people.tables';
@@ -42,12 +42,18 @@ export async function canViewCv(context: ServerContext, viewer: Viewer, userId: 
   return false;
 }
 
-/** Orders this transaction against a concurrent ban, block or deletion of the member. */
-export async function lockActiveUser(transaction: ServerContext, userId: string): Promise<void> {
-  const rows = await transaction.db
-    .select({ id: users.id })
+/** Orders this transaction against a concurrent ban, unban, block or deletion of the member. */
+export async function lockUser(transaction: ServerContext, userId: string) {
+  const [user] = await transaction.db
+    .select({ banned: users.banned })
     .from(users)
-    .where(and(eq(users.id, userId), not(users.banned)))
+    .where(eq(users.id, userId))
     .for('share');
-  requireRow(rows, 'Account');
+  return { isActive: user !== undefined && !user.banned };
+}
+
+/** Like `lockUser`, and throws `not_found` when the member is banned or deleted. */
+export async function lockActiveUser(transaction: ServerContext, userId: string): Promise<void> {
+  const { isActive } = await lockUser(transaction, userId);
+  if (!isActive) throw new ApiError('not_found', 'Account not found.');
 }

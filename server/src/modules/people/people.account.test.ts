@@ -4,7 +4,6 @@ import { createMembers, uploadCv } from '../../../test/people';
 import { publishPost } from '../../../test/posts';
 import { createAddress, waitForEvent } from '../../../test/test-server';
 import { useTestServer } from '../../../test/use-test-server';
-import { StartupError } from '../../platform/errors';
 import { findOrCreateAccount, setUserBanned } from './people.account';
 import { grantModeratorCommand, revokeModeratorCommand } from './people.commands';
 
@@ -144,7 +143,12 @@ describe('moderator commands', () => {
     expect((await member.get('/me')).role).toBe('member');
   });
 
-  it.each(['not-an-address', 'nobody@example.com'])('refuses to revoke for %s', async (address) => {
-    await expect(revokeModeratorCommand.run(server.context, address)).rejects.toThrow(StartupError);
+  it.each([
+    ['not-an-address', 'address must be'],
+    ['nobody@example.com', 'No account has the address'],
+  ])('refuses to revoke for %s', async (address, expectedMessage) => {
+    await expect(revokeModeratorCommand.run(server.context, address)).rejects.toThrow(
+      expectedMessage,
+    );
   });
 });

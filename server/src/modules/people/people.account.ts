@@ -1,6 +1,6 @@
 import type { Account, BanStatus, Role, UpdateAccountInput } from '@eloba/contract/people';
 import { foldSearchText } from '@eloba/contract/search';
-import { eq, type SQL } from 'drizzle-orm';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { requireRow } from '../../platform/errors';
 import { dispatchDomainEvent } from '../../platform/module';
@@ -8,7 +8,8 @@ import { disconnectSockets } from '../../platform/realtime/publisher';
 import { publishPresenceChoice } from '../chats/presence.queries';
 import { requireCity, toCity } from '../groups/cities.service';
 import { groups } from '../groups/cities.tables';
-import { attachReadyMedia, deleteAttachedMedia } from '../media/media.service';
+import { setMemberSearchText } from '../groups/memberships.service';
+import { replaceAttachedFile } from '../media/media.service';
 import { setPushTokenCity } from '../notifications/push-tokens.service';
 import { toApplicantProfile } from './people.summary';
 import { users } from './people.tables';
@@ -51,18 +52,6 @@ export async function findOrCreateAccount(
   return selectAccount(context, eq(users.authSubject, authSubject));
 }
 
-async function replaceProfileMedia(
-  transaction: ServerContext,
-  userId: string,
-  type: 'avatar' | 'cv',
-  key: string | null,
-) {
-  const parent = { type, id: userId };
-  const keys = key ? [key] : [];
-  await attachReadyMedia(transaction, userId, keys, parent, type === 'cv' ? 'document' : 'image');
-  await deleteAttachedMedia(transaction, parent, keys);
-}
-
 export async function updateAccount(
   context: ServerContext,
   userId: string,
@@ -71,18 +60,28 @@ export async function updateAccount(
   if (Object.keys(input).length === 0) return getAccount(context, userId);
   const { displayName, homeCityId, avatarKey, cvUrl, cvKey } = input;
   if (homeCityId) await requireCity(context, homeCityId, 'homeCityId');
+  const searchText = displayName && foldSearchText(displayName);
   const changesCv = cvUrl !== undefined || cvKey !== undefined;
   const cv = changesCv ? { cvUrl: cvUrl || null, cvKey: cvKey ?? null } : undefined;
 
   return runInTransaction(context, async (transaction) => {
     await transaction.db
       .update(users)
-      .set({ ...input, ...cv, searchText: displayName && foldSearchText(displayName) })
+      .set({ ...input, ...cv, searchText })
       .where(eq(users.id, userId));
     if (avatarKey !== undefined) {
-      await replaceProfileMedia(transaction, userId, 'avatar', avatarKey);
+      await replaceAttachedFile(transaction, userId, avatarKey, { type: 'avatar', id: userId });
     }
-    if (cv) await replaceProfileMedia(transaction, userId, 'cv', cv.cvKey);
+    if (cv) {
+      await replaceAttachedFile(
+        transaction,
+        userId,
+        cv.cvKey,
+        { type: 'cv', id: userId },
+        'document',
+      );
+    }
+    if (searchText !== undefined) await setMemberSearchText(transaction, userId, searchText);
     if (homeCityId) await setPushTokenCity(transaction, userId, homeCityId);
     if (input.showsPresence !== undefined) await publishPresenceChoice(transaction, userId);
     return getAccount(transaction, userId);
@@ -101,10 +100,13 @@ export async function setUserBanned(
 ) {
   await runInTransaction(context, async (transaction) => {
     const banReason = (banned && reason) || null;
-    await transaction.db.update(users).set({ banned, banReason }).where(eq(users.id, userId));
-    if (!banned) return;
-    await dispatchDomainEvent(transaction, 'userBanned', { userId });
-    await disconnectSockets(transaction, userId);
+    const { rowCount } = await transaction.db
+      .update(users)
+      .set({ banned, banReason })
+      .where(and(eq(users.id, userId), ne(users.banned, banned)));
+    if (!rowCount) return;
+    await dispatchDomainEvent(transaction, banned ? 'userBanned' : 'userUnbanned', { userId });
+    if (banned) await disconnectSockets(transaction, userId);
   });
 }
 

@@ -1,15 +1,7 @@
-import { ApiError, StartupError } from '../../platform/errors';
+import { StartupError } from '../../platform/errors';
 import type { AdminCommand } from '../../platform/module';
 import { normalizeAddress } from '../auth/auth.address';
 import { findOrCreateAccount, findUserId, setUserRole } from './people.account';
-
-function parseAddress(input: string): string {
-  try {
-    return normalizeAddress(input).value;
-  } catch (error) {
-    throw error instanceof ApiError ? new StartupError(error.message) : error;
-  }
-}
 
 export const grantModeratorCommand: AdminCommand = {
   name: 'grant-moderator',
@@ -18,7 +10,7 @@ export const grantModeratorCommand: AdminCommand = {
     // Creating the account lets an operator appoint the first moderator before anyone signs in.
     const { id, authSubject, isOnboarded } = await findOrCreateAccount(
       context,
-      parseAddress(input),
+      normalizeAddress(input).value,
     );
     await setUserRole(context, id, 'moderator');
     const warning = isOnboarded ? '' : ' The account has no profile yet: check the spelling.';
@@ -30,7 +22,7 @@ export const revokeModeratorCommand: AdminCommand = {
   name: 'revoke-moderator',
   argumentNames: ['ADDRESS'],
   async run(context, input) {
-    const address = parseAddress(input);
+    const address = normalizeAddress(input).value;
     const userId = await findUserId(context, address);
     if (!userId) throw new StartupError(`No account has the address ${address}.`);
     await setUserRole(context, userId, 'member');

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { acquireTransactionLock } from '../../platform/database';
-import { getDatabaseErrorCode } from '../../platform/errors';
+import { DEADLOCK_DETECTED, getDatabaseErrorCode } from '../../platform/errors';
 import { dispatchDomainEvent } from '../../platform/module';
 import { disconnectSockets } from '../../platform/realtime/publisher';
 import { normalizeAddress } from '../auth/auth.address';
@@ -10,7 +10,6 @@ import { deleteAllFollows, lockFollowNetwork } from './follows.service';
 import { findUserId } from './people.account';
 import { users } from './people.tables';
 
-const DEADLOCK_ERROR_CODE = '40P01';
 const MAX_DELETION_ATTEMPTS = 3;
 
 async function deleteAccountRows(transaction: ServerContext, userId: string): Promise<void> {
@@ -40,7 +39,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
       );
     } catch (error) {
       // Another member's write, such as a like on this account's post, can still deadlock with it.
-      const isDeadlock = getDatabaseErrorCode(error) === DEADLOCK_ERROR_CODE;
+      const isDeadlock = getDatabaseErrorCode(error) === DEADLOCK_DETECTED;
       if (!isDeadlock || attempt === MAX_DELETION_ATTEMPTS) throw error;
     }
   }

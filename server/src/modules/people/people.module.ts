@@ -1,6 +1,7 @@
 import type { ServerModule } from '../../platform/module';
 import { registerAccountRoutes } from './account.routes';
 import { registerDeletionPageRoutes } from './deletion-page.routes';
+import { adjustNetworkCounts } from './follows.service';
 import { getAvatarAccess, getCvAccess, requireVisibleUser } from './people.access';
 import { grantModeratorCommand, revokeModeratorCommand } from './people.commands';
 import { exportPeopleData } from './people.export';
@@ -13,6 +14,10 @@ export const peopleModule: ServerModule = {
     registerDeletionPageRoutes(app, context);
   },
   adminCommands: [grantModeratorCommand, revokeModeratorCommand],
+  listeners: {
+    userBanned: (transaction, { userId }) => adjustNetworkCounts(transaction, userId, -1),
+    userUnbanned: (transaction, { userId }) => adjustNetworkCounts(transaction, userId, 1),
+  },
   mediaAccess: { avatar: getAvatarAccess, cv: getCvAccess },
   reportTargets: {
     user: {

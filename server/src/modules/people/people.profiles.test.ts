@@ -1,7 +1,6 @@
 import { PDFDict, PDFDocument, PDFRawStream, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { listAllIds } from '../../../test/lists';
 import { createPhoto } from '../../../test/media-files';
 import { createMembers, uploadCv } from '../../../test/people';
 import { uploadProcessedMedia } from '../../../test/uploads';
@@ -179,41 +178,5 @@ describe('served PDF', () => {
     const photo = streams.find((stream) => String(stream.dict).includes('/DCTDecode'));
     const { info } = await sharp(photo.contents).raw().toBuffer({ resolveWithObject: true });
     expect(info).toMatchObject({ width: 400, height: 300 });
-  });
-});
-
-describe('search', () => {
-  it.each(['Mammadov', 'Memmedov', 'Мамедов', 'MƏMMƏDOV tural'])(
-    'finds Məmmədov by %s',
-    async (query) => {
-      const member = await server.createMember({ displayName: 'Tural Məmmədov', city: 'London' });
-      expect(await listAllIds(await server.createMember(), `/users?q=${query}`)).toContain(
-        member.id,
-      );
-    },
-  );
-
-  it('finds nobody by their sign-in address', async () => {
-    const [member, viewer] = await createMembers(server, 2);
-    expect(await listAllIds(viewer, `/users?q=${member.address}`)).toEqual([]);
-  });
-
-  it('treats a wildcard as text', async () => {
-    expect(await listAllIds(await server.createMember(), '/users?q=%25')).toEqual([]);
-  });
-
-  it('suggests each other member of the city once across pages', async () => {
-    const [viewer, ...others] = await Promise.all(
-      [1, 2, 3, 4].map(() => server.createMember({ city: 'Paris' })),
-    );
-    expect((await listAllIds(viewer, '/users?limit=2')).sort()).toEqual(
-      others.map(({ id }) => id).sort(),
-    );
-  });
-
-  it('does not suggest a member who hides their city', async () => {
-    const member = await server.createMember({ city: 'Rome' });
-    await member.patch('/me', { showsCity: false });
-    expect(await listAllIds(await server.createMember({ city: 'Rome' }), '/users')).toEqual([]);
   });
 });

@@ -4,11 +4,11 @@ import { and, type AnyColumn, desc, eq, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { requireRow } from '../../platform/errors';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
-import { buildSearchFilter } from '../../platform/search';
 import type { Viewer } from '../../platform/viewer';
 import { toCity } from '../groups/cities.service';
 import { type GroupRow, groups } from '../groups/cities.tables';
 import { canViewCv, requireVisibleUser } from './people.access';
+import { getMatchSortKey, selectNameMatches } from './people.search';
 import { toApplicantProfile, toUserSummary } from './people.summary';
 import { follows, type UserRow, users } from './people.tables';
 import { buildVisibleUserFilter } from './people.visibility';
@@ -58,23 +58,24 @@ export async function getProfile(
   };
 }
 
-/** Searches other members by name. Without `q`, lists those of the viewer's city. */
-export async function searchPeople(
+function buildOtherMemberFilter(viewer: Viewer) {
+  return and(users.isOnboarded, ne(users.id, viewer.id), buildVisibleUserFilter(viewer.id));
+}
+
+/** Lists the other members who live in the viewer's city and show it, newest first. */
+async function listCityResidents(
   context: ServerContext,
   viewer: Viewer,
-  query: SearchQuery,
+  query: PageQuery,
 ): Promise<Page<Person>> {
-  const isFromViewerCity = sql`${users.homeCityId} = ${viewer.homeCityId} and ${users.showsCity}`;
   const rows = await context.db
     .select(buildPersonColumns(viewer))
     .from(users)
     .leftJoin(groups, isShownCity)
     .where(
       and(
-        buildSearchFilter(users.searchText, query.q) ?? isFromViewerCity,
-        users.isOnboarded,
-        ne(users.id, viewer.id),
-        buildVisibleUserFilter(viewer.id),
+        sql`${users.homeCityId} = ${viewer.homeCityId} and ${users.showsCity}`,
+        buildOtherMemberFilter(viewer),
         buildCursorFilter(query.cursor, users.createdAt, users.id),
       ),
     )
@@ -86,6 +87,27 @@ export async function searchPeople(
     ({ user }) => [user.createdAt, user.id],
     (row) => toPerson(context, row),
   );
+}
+
+/** Searches other members by name, best match first. Without `q`, lists the viewer's city. */
+export async function searchPeople(
+  context: ServerContext,
+  viewer: Viewer,
+  query: SearchQuery,
+): Promise<Page<Person>> {
+  if (!query.q) return listCityResidents(context, viewer, query);
+  const matches = selectNameMatches(context, query.q, query, {
+    table: users,
+    userId: users.id,
+    condition: buildOtherMemberFilter(viewer),
+  });
+  const rows = await context.db
+    .select({ ...buildPersonColumns(viewer), match: matches.columns })
+    .from(matches.subquery)
+    .innerJoin(users, eq(users.id, matches.columns.id))
+    .leftJoin(groups, isShownCity)
+    .orderBy(...Object.values(matches.columns));
+  return buildPage(rows, query.limit, getMatchSortKey, (row) => toPerson(context, row));
 }
 
 const FOLLOW_LIST_COLUMNS = {

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { listAllIds } from '../../../test/lists';
 import { createMembers } from '../../../test/people';
 import { useTestServer } from '../../../test/use-test-server';
+import { setUserBanned } from './people.account';
 
 const server = useTestServer();
 
@@ -41,6 +42,23 @@ describe('follows', () => {
     expect((await followee.get('/notifications')).items).toMatchObject([
       { path: `/people/${follower.id}` },
     ]);
+  });
+
+  it.each([
+    ['a ban', async () => {}, 0],
+    ['an unban', (other) => setUserBanned(server.context, other.id, false), 1],
+    ["a banned account's deletion", (other) => other.delete('/me'), 0],
+    ['a block of a banned member', (other, member) => blockUser(member, other), 0],
+  ])('counts only the listed members after %s', async (_name, applyChange, expectedCount) => {
+    const [member, other] = await createMembers(server, 2);
+    await followUser(member, other);
+    await followUser(other, member);
+    await setUserBanned(server.context, other.id, true);
+    await applyChange(other, member);
+    expect(await getOwnProfile(member)).toMatchObject({
+      followerCount: expectedCount,
+      followingCount: expectedCount,
+    });
   });
 
   it("refuses the member's own id", async () => {

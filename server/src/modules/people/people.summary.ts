@@ -11,10 +11,9 @@ export const userSummaryColumns = {
   avatarKey: users.avatarKey,
 };
 
-export function toUserSummary(
-  context: ServerContext,
-  row: Pick<UserRow, 'id' | 'displayName' | 'avatarKey'>,
-): UserSummary {
+export type UserSummaryRow = Pick<UserRow, keyof typeof userSummaryColumns>;
+
+export function toUserSummary(context: ServerContext, row: UserSummaryRow): UserSummary {
   return {
     id: row.id,
     displayName: row.displayName,

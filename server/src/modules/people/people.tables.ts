@@ -3,8 +3,19 @@ import { NOTIFICATION_CATEGORIES } from '@eloba/contract/notifications';
 import { ROLES } from '@eloba/contract/people';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { createIdColumn, createTimeColumn } from '../../platform/columns';
+import { createIdColumn, createSearchIndex, createTimeColumn } from '../../platform/columns';
 import { groups } from '../groups/cities.tables';
+
+export const NAME_KEY_LENGTH = 64;
+
+// The C collation keeps the keys with a common prefix together, whatever the database's locale.
+function buildNameKey(expression: string) {
+  return sql<string>`${sql.raw(`(left(${expression}, ${NAME_KEY_LENGTH}) collate "C")`)}`;
+}
+
+/** Indexed sort keys of a `users` or `memberships` row, short enough for a cursor. */
+export const FULL_NAME_KEY = buildNameKey('search_text');
+export const LAST_NAME_KEY = buildNameKey("split_part(search_text, ' ', -1)");
 
 export const users = pgTable(
   'users',
@@ -40,14 +51,18 @@ export const users = pgTable(
   (table) => [
     index().on(table.homeCityId, table.createdAt, table.id),
     index().on(table.createdAt, table.id),
-    index().on(table.searchText, table.id),
+    index('users_full_name_index').on(FULL_NAME_KEY, table.id),
+    index('users_last_name_index').on(LAST_NAME_KEY, table.id),
+    index('users_moderators_index')
+      .on(table.id)
+      .where(sql`role = 'moderator'`),
     index('users_banned_index')
       .on(table.createdAt, table.id)
       .where(sql`banned`),
     index('users_banned_id_index')
       .on(table.id)
       .where(sql`banned`),
-    index('users_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
+    createSearchIndex('users_search_index', table.searchText),
   ],
 );
 

@@ -5,12 +5,17 @@ import { blocks, users } from './people.tables';
 
 type UserIdOperand = string | AnyColumn | Placeholder | SQL;
 
-/** True when neither member has blocked the other. */
-export function buildNotBlockedFilter(viewerId: UserIdOperand, userId: UserIdOperand): SQL {
-  return sql`${userId} not in (
+/** A subquery for the members whom the viewer has blocked, or who have blocked the viewer. */
+export function selectBlockedUserIds(viewerId: UserIdOperand): SQL {
+  return sql`(
     select blocked_id from ${blocks} where blocker_id = ${viewerId}
     union all
     select blocker_id from ${blocks} where blocked_id = ${viewerId})`;
+}
+
+/** True when neither member has blocked the other. */
+export function buildNotBlockedFilter(viewerId: UserIdOperand, userId: UserIdOperand): SQL {
+  return sql`${userId} not in ${selectBlockedUserIds(viewerId)}`;
 }
 
 /** True when the viewer may see the joined `users` row and what that member created. */

@@ -1,16 +1,17 @@
 import type { Page, PageQuery } from '@eloba/contract/common';
 import type { UserSummary } from '@eloba/contract/people';
 import type { Comment, CreateCommentInput } from '@eloba/contract/posts';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { ApiError, requireRow } from '../../platform/errors';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
 import { deleteNotifications } from '../notifications/notifications.service';
+import { lockActiveUser, lockUser } from '../people/people.access';
 import { getUserSummary, toUserSummary, userSummaryColumns } from '../people/people.summary';
 import { users } from '../people/people.tables';
-import { buildVisibleUserFilter } from '../people/people.visibility';
+import { buildVisibleUserFilter, selectBlockedUserIds } from '../people/people.visibility';
+import { adjustPostCount } from './posts.counts';
 import { notifyPostCommented } from './posts.notifications';
-import { adjustPostCount } from './posts.reactions';
 import { lockPost } from './posts.status';
 import { type CommentRow, comments, posts } from './posts.tables';
 import { lockVisiblePost, requireVisiblePost } from './posts.visibility';
@@ -49,6 +50,22 @@ export async function listComments(
   );
 }
 
+/** Counts the comments that the post's `commentCount` includes but a block hides from the viewer. */
+export async function countBlockedComments(
+  context: ServerContext,
+  viewerId: string,
+  postId: string,
+): Promise<number> {
+  const authorIds = context.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, selectBlockedUserIds(viewerId)), eq(users.banned, false)));
+  return context.db.$count(
+    comments,
+    and(eq(comments.postId, postId), inArray(comments.authorId, authorIds)),
+  );
+}
+
 export async function requireVisibleComment(
   context: ServerContext,
   viewerId: string,
@@ -67,6 +84,7 @@ export function createComment(
   { text, clientId }: CreateCommentInput,
 ): Promise<Comment> {
   return runInTransaction(context, async (transaction) => {
+    await lockActiveUser(transaction, authorId);
     const post = await lockVisiblePost(transaction, authorId, postId);
     const author = await getUserSummary(transaction, authorId);
     if (clientId) {
@@ -96,11 +114,13 @@ export function createComment(
 
 export async function removeComment(transaction: ServerContext, id: string): Promise<void> {
   const [comment] = await transaction.db.select().from(comments).where(eq(comments.id, id));
-  const post = comment && (await lockPost(transaction, comment.postId));
+  if (!comment) return;
+  const { isActive: isCounted } = await lockUser(transaction, comment.authorId);
+  const post = await lockPost(transaction, comment.postId);
   if (!post) return;
   const { rowCount } = await transaction.db.delete(comments).where(eq(comments.id, id));
   if (rowCount === 0) return;
-  await adjustPostCount(transaction, post, comment.authorId, 'commentCount', -1);
+  if (isCounted) await adjustPostCount(transaction, post, comment.authorId, 'commentCount', -1);
   await deleteNotifications(transaction, [id]);
 }
 

@@ -50,9 +50,9 @@ describe('ranking', () => {
 
   it('counts a member once, however much they comment', async () => {
     const ids = [await publishWithLikes(2), await publishWithLikes(0)];
-    const fan = await server.createMember();
-    await fan.put(`/posts/${ids[1]}/like`);
-    for (const text of ['a', 'b', 'c']) await fan.post(`/posts/${ids[1]}/comments`, { text });
+    const reader = await server.createMember();
+    await reader.put(`/posts/${ids[1]}/like`);
+    for (const text of ['a', 'b', 'c']) await reader.post(`/posts/${ids[1]}/comments`, { text });
     expect(await listTrendingIds()).toEqual(ids);
   });
 
@@ -62,11 +62,11 @@ describe('ranking', () => {
     expect(await listTrendingIds()).toEqual([newerId, olderId]);
   });
 
-  it('ignores a like that was taken back', async () => {
+  it('ignores a removed like', async () => {
     const [olderId, newerId] = [await publishWithLikes(0), await publishWithLikes(0)];
-    const fan = await server.createMember();
-    await fan.put(`/posts/${olderId}/like`);
-    await fan.delete(`/posts/${olderId}/like`);
+    const reader = await server.createMember();
+    await reader.put(`/posts/${olderId}/like`);
+    await reader.delete(`/posts/${olderId}/like`);
     expect(await listTrendingIds()).toEqual([newerId, olderId]);
   });
 });

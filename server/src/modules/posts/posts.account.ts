@@ -1,9 +1,12 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, like, ne } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
-import { removePost } from './posts.removal';
+import { lockUser } from '../people/people.access';
+import { adjustEngagedPostCounts } from './posts.counts';
 import { toPost } from './posts.format';
 import { selectPosts } from './posts.queries';
+import { removePost } from './posts.removal';
 import { comments, postLikes, posts, savedPosts } from './posts.tables';
+import { addPostTags, removePostTags } from './tags.service';
 
 function buildOwnPostFilter(userId: string) {
   return and(eq(posts.authorId, userId), ne(posts.status, 'removed'));
@@ -18,20 +21,29 @@ export async function removeAccountPosts(
   const ownPosts = await db.select({ id: posts.id }).from(posts).where(buildOwnPostFilter(userId));
   for (const { id } of ownPosts) await removePost(transaction, id);
 
-  await db.execute(sql`
-    with deleted_like as (delete from ${postLikes} where user_id = ${userId} returning post_id),
-    deleted_comment as (delete from ${comments} where author_id = ${userId} returning post_id),
-    deleted as (
-      select post_id, sum(likes) as likes, sum(comments) as comments from (
-        select post_id, 1 as likes, 0 as comments from deleted_like
-        union all
-        select post_id, 0, 1 from deleted_comment) as engagement
-      group by post_id)
-    update ${posts} set
-      like_count = like_count - deleted.likes,
-      comment_count = comment_count - deleted.comments,
-      engager_count = greatest(engager_count - 1, 0)
-    from deleted where id = deleted.post_id`);
+  const { isActive: isCounted } = await lockUser(transaction, userId);
+  if (isCounted) await adjustEngagedPostCounts(transaction, userId, -1);
+}
+
+/** Includes unpublished posts, so that none goes live while its author's ban changes. */
+function lockTaggedPosts(transaction: ServerContext, userId: string) {
+  return transaction.db
+    .select({ id: posts.id, caption: posts.caption })
+    .from(posts)
+    .where(and(buildOwnPostFilter(userId), like(posts.caption, '%#%')))
+    .orderBy(posts.id)
+    .for('no key update');
+}
+
+/** Takes a banned member's likes, comments and tags out of the counts. */
+export async function excludeFromCounts(transaction: ServerContext, userId: string) {
+  await adjustEngagedPostCounts(transaction, userId, -1);
+  await removePostTags(transaction, await lockTaggedPosts(transaction, userId));
+}
+
+export async function restoreToCounts(transaction: ServerContext, userId: string) {
+  await adjustEngagedPostCounts(transaction, userId, 1);
+  await addPostTags(transaction, await lockTaggedPosts(transaction, userId));
 }
 
 export async function exportPostData(context: ServerContext, userId: string) {

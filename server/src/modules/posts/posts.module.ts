@@ -2,7 +2,12 @@ import type { ServerModule } from '../../platform/module';
 import { registerCommentRoutes } from './comments.routes';
 import { removeComment, requireVisibleComment } from './comments.service';
 import { deleteExpiredSnapshots } from './feed.trending';
-import { exportPostData, removeAccountPosts } from './posts.account';
+import {
+  excludeFromCounts,
+  exportPostData,
+  removeAccountPosts,
+  restoreToCounts,
+} from './posts.account';
 import { removeAbandonedPosts, removePost } from './posts.removal';
 import { registerPostRoutes } from './posts.routes';
 import { refreshPostStatus } from './posts.status';
@@ -24,6 +29,8 @@ export const postsModule: ServerModule = {
       if (parentType === 'post') await refreshPostStatus(transaction, parentId);
     },
     accountDeleting: (transaction, { userId }) => removeAccountPosts(transaction, userId),
+    userBanned: (transaction, { userId }) => excludeFromCounts(transaction, userId),
+    userUnbanned: (transaction, { userId }) => restoreToCounts(transaction, userId),
   },
   mediaAccess: { post: getPostMediaAccess },
   reportTargets: {

@@ -1,8 +1,10 @@
 import { HOUR_MS } from '@eloba/contract/durations';
+import { INBOX_PATH } from '@eloba/contract/notifications';
 import type { Comment } from '@eloba/contract/posts';
 import { truncateText } from '@eloba/contract/text';
 import type { ServerContext } from '../../platform/context';
 import { sendNotification } from '../notifications/notifications.service';
+import { buildTexts } from '../notifications/notifications.texts';
 import { getUserSummary } from '../people/people.summary';
 import type { PostRow } from './posts.tables';
 
@@ -37,7 +39,6 @@ export async function notifyPostLiked(transaction: ServerContext, post: PostRow,
         en: `Your post has ${likeCount} likes`,
         ru: `Ваша публикация набрала ${likeCount} лайков`,
       };
-  const body = getExcerpt(post.caption);
   await sendNotification(transaction, {
     recipients: [authorId],
     category: 'social',
@@ -45,11 +46,7 @@ export async function notifyPostLiked(transaction: ServerContext, post: PostRow,
     actorId: isIndividual ? likerId : undefined,
     targetId: id,
     path: `/posts/${id}`,
-    texts: {
-      az: { title: titles.az, body },
-      en: { title: titles.en, body },
-      ru: { title: titles.ru, body },
-    },
+    texts: buildTexts(titles, getExcerpt(post.caption)),
     deduplicationKey: `post_liked:${id}:${isIndividual ? likerId : likeCount}`,
   });
 }
@@ -64,7 +61,11 @@ export async function notifyPostCommented(
   const hour = Math.floor(transaction.clock.now().getTime() / HOUR_MS);
   const source = post.commentCount <= MAX_INDIVIDUAL_NOTIFICATIONS ? comment.authorId : 'all';
   const { displayName } = comment.author;
-  const body = getExcerpt(comment.text);
+  const titles = {
+    az: `${displayName} paylaşımınıza şərh yazdı`,
+    en: `${displayName} commented on your post`,
+    ru: `${displayName} прокомментировал(а) вашу публикацию`,
+  };
   await sendNotification(transaction, {
     recipients: [post.authorId],
     category: 'social',
@@ -72,11 +73,21 @@ export async function notifyPostCommented(
     actorId: comment.authorId,
     targetId: comment.id,
     path: `/posts/${post.id}?sheet=comments`,
-    texts: {
-      az: { title: `${displayName} paylaşımınıza şərh yazdı`, body },
-      en: { title: `${displayName} commented on your post`, body },
-      ru: { title: `${displayName} прокомментировал(а) вашу публикацию`, body },
-    },
+    texts: buildTexts(titles, getExcerpt(comment.text)),
     deduplicationKey: `post_commented:${post.id}:${source}:${hour}`,
+  });
+}
+
+export function notifyPostRemovedByAdmin(transaction: ServerContext, authorId: string) {
+  return sendNotification(transaction, {
+    recipients: [authorId],
+    category: 'moderation',
+    kind: 'post_removed',
+    path: INBOX_PATH,
+    texts: buildTexts({
+      az: 'Qrupun admini paylaşımınızı sildi',
+      en: 'A group admin removed your post',
+      ru: 'Администратор группы удалил вашу публикацию',
+    }),
   });
 }

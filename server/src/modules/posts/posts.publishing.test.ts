@@ -137,8 +137,11 @@ describe('creating', () => {
 
   it('counts a flag as one of the 2,200 caption characters', async () => {
     const author = await server.createMember();
-    const publish = (length) => publishPost(server, author, { caption: '🇦🇿'.repeat(length) });
-    expect((await publish(2200)).status).toBe('live');
-    await expect(publish(2201)).rejects.toMatchObject({ fields: { caption: 'too_long:2200' } });
+    const publishCaption = (length) =>
+      publishPost(server, author, { caption: '🇦🇿'.repeat(length) });
+    expect((await publishCaption(2200)).status).toBe('live');
+    await expect(publishCaption(2201)).rejects.toMatchObject({
+      fields: { caption: 'too_long:2200' },
+    });
   });
 });

@@ -2,22 +2,20 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { listAllIds } from '../../../test/lists';
+import { createMembers } from '../../../test/people';
 import { publishPost } from '../../../test/posts';
 import { useTestServer } from '../../../test/use-test-server';
 import { posts } from './posts.tables';
 
 const server = useTestServer();
-let author, fan, post, path;
+let author, reader, post, path;
 
 beforeEach(async () => {
   author = await server.createMember();
-  fan = await server.createMember({ displayName: 'Leyla' });
+  reader = await server.createMember({ displayName: 'Leyla' });
   post = await publishPost(server, author);
   path = `/posts/${post.id}`;
 });
-
-const createMembers = (count: number) =>
-  Promise.all(Array.from({ length: count }, () => server.createMember()));
 
 async function listNotificationTitles() {
   return (await author.get('/notifications')).items.map(({ title }) => title);
@@ -25,17 +23,17 @@ async function listNotificationTitles() {
 
 describe('likes', () => {
   it('counts concurrent and repeated likes once per member', async () => {
-    const fans = await createMembers(8);
-    await Promise.all([...fans, ...fans].map((member) => member.put(`${path}/like`)));
-    expect(await fans[0].get(path)).toMatchObject({ likeCount: 8, isLiked: true });
+    const readers = await createMembers(server, 8);
+    await Promise.all([...readers, ...readers].map((member) => member.put(`${path}/like`)));
+    expect(await readers[0].get(path)).toMatchObject({ likeCount: 8, isLiked: true });
   });
 
   it('ignores an unlike without a like', async () => {
-    expect(await fan.delete(`${path}/like`)).toEqual({ isLiked: false, likeCount: 0 });
+    expect(await reader.delete(`${path}/like`)).toEqual({ isLiked: false, likeCount: 0 });
   });
 
   it('keeps every count equal to its rows under any concurrent reactions', async () => {
-    const members = [author, fan, ...(await createMembers(2))];
+    const members = [author, reader, ...(await createMembers(server, 2))];
     const addComment = (member) => member.post(`${path}/comments`, { text: 'Əla' });
     const actions = [
       (member) => member.put(`${path}/like`),
@@ -48,7 +46,7 @@ describe('likes', () => {
     const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 4 }), async (steps) => {
       const { id } = await publishPost(server, author);
       path = `/posts/${id}`;
-      await Promise.all(steps.map(([act, member]) => act(member)));
+      await Promise.all(steps.map(([runAction, member]) => runAction(member)));
 
       const views = await Promise.all(members.map((member) => member.get(path)));
       const likerIds = members
@@ -72,7 +70,7 @@ describe('likes', () => {
 
 describe('like notifications', () => {
   it('notifies once when a member likes, unlikes and likes again', async () => {
-    for (const method of ['put', 'delete', 'put']) await fan[method](`${path}/like`);
+    for (const method of ['put', 'delete', 'put']) await reader[method](`${path}/like`);
     expect(await listNotificationTitles()).toEqual(['Leyla liked your post']);
   });
 
@@ -82,7 +80,7 @@ describe('like notifications', () => {
   });
 
   it('names the first five likers and then reports only milestones', async () => {
-    for (const member of await createMembers(12)) await member.put(`${path}/like`);
+    for (const member of await createMembers(server, 12)) await member.put(`${path}/like`);
     expect(await listNotificationTitles()).toEqual([
       'Your post has 10 likes',
       ...Array(5).fill('Test Member liked your post'),
@@ -93,14 +91,14 @@ describe('like notifications', () => {
 describe('saved posts', () => {
   it('lists the most recently saved first', async () => {
     const newerPost = await publishPost(server, author);
-    await fan.put(`/posts/${newerPost.id}/save`);
-    await fan.put(`${path}/save`);
-    expect(await listAllIds(fan, '/posts?saved=true&limit=1')).toEqual([post.id, newerPost.id]);
+    await reader.put(`/posts/${newerPost.id}/save`);
+    await reader.put(`${path}/save`);
+    expect(await listAllIds(reader, '/posts?saved=true&limit=1')).toEqual([post.id, newerPost.id]);
   });
 
   it('drops an unsaved post', async () => {
-    await fan.put(`${path}/save`);
-    await fan.delete(`${path}/save`);
-    expect((await fan.get('/posts?saved=true')).items).toEqual([]);
+    await reader.put(`${path}/save`);
+    await reader.delete(`${path}/save`);
+    expect((await reader.get('/posts?saved=true')).items).toEqual([]);
   });
 });

@@ -1,39 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import { runInTransaction, type ServerContext } from '../../platform/context';
+import { lockActiveUser } from '../people/people.access';
+import { adjustPostCount } from './posts.counts';
 import { notifyPostLiked } from './posts.notifications';
-import { comments, postLikes, type PostRow, posts, savedPosts } from './posts.tables';
+import { postLikes, savedPosts } from './posts.tables';
 import { lockVisiblePost } from './posts.visibility';
-
-async function countEngagements(transaction: ServerContext, postId: string, userId: string) {
-  const { db } = transaction;
-  const likeCount = await db.$count(
-    postLikes,
-    and(eq(postLikes.postId, postId), eq(postLikes.userId, userId)),
-  );
-  const commentCount = await db.$count(
-    comments,
-    and(eq(comments.postId, postId), eq(comments.authorId, userId)),
-  );
-  return likeCount + commentCount;
-}
-
-/** Updates the locked `post` after one like or comment by `userId` was added or removed. */
-export async function adjustPostCount(
-  transaction: ServerContext,
-  post: PostRow,
-  userId: string,
-  countName: 'likeCount' | 'commentCount',
-  change: 1 | -1,
-): Promise<PostRow> {
-  const engagementCount = await countEngagements(transaction, post.id, userId);
-  const isFirstOrLast = engagementCount === (change === 1 ? 1 : 0);
-  const counts = {
-    [countName]: post[countName] + change,
-    engagerCount: post.engagerCount + (isFirstOrLast && userId !== post.authorId ? change : 0),
-  };
-  await transaction.db.update(posts).set(counts).where(eq(posts.id, post.id));
-  return { ...post, ...counts };
-}
 
 /** Inserts or deletes a reaction row. Returns false when it was already in that state. */
 async function writeReaction(
@@ -59,6 +30,7 @@ export function setPostLiked(
   isLiked: boolean,
 ) {
   return runInTransaction(context, async (transaction) => {
+    await lockActiveUser(transaction, userId);
     let post = await lockVisiblePost(transaction, userId, postId);
     if (await writeReaction(transaction, postLikes, { postId, userId }, isLiked)) {
       post = await adjustPostCount(transaction, post, userId, 'likeCount', isLiked ? 1 : -1);

@@ -21,10 +21,10 @@ describe('deleting a post', () => {
   });
 
   it('withdraws its notifications', async () => {
-    const [author, fan] = [await server.createMember(), await server.createMember()];
+    const [author, reader] = [await server.createMember(), await server.createMember()];
     const path = `/posts/${(await publishPost(server, author)).id}`;
-    await fan.put(`${path}/like`);
-    await fan.post(`${path}/comments`, { text: 'Əla' });
+    await reader.put(`${path}/like`);
+    await reader.post(`${path}/comments`, { text: 'Əla' });
     await author.delete(path);
     expect((await author.get('/notifications')).items).toEqual([]);
   });
@@ -44,6 +44,13 @@ describe('deleting a post', () => {
     expect((await admin.get(path)).canDelete).toBe(true);
     await admin.delete(path);
     await expect(author.get(path)).rejects.toMatchObject({ status: 404 });
+  });
+
+  it('notifies the author when an admin does it', async () => {
+    const [author, admin] = [await createGroupMember(server), await createGroupAdmin(server)];
+    const { id } = await publishPost(server, author, { groupId: author.groupId });
+    await admin.delete(`/posts/${id}`);
+    expect((await author.get('/notifications')).items).toMatchObject([{ kind: 'post_removed' }]);
   });
 
   it("is refused for an admin of another group who is a member of the post's", async () => {
@@ -74,7 +81,7 @@ describe("a member's data", () => {
     return { author, member, post };
   }
 
-  it("leaves other posts' counts when the account is deleted", async () => {
+  it("is subtracted from other posts' counts when the account is deleted", async () => {
     const { author, member, post } = await createActiveMember();
     await member.delete('/me');
     expect(await author.get(`/posts/${post.id}`)).toMatchObject({ likeCount: 1, commentCount: 1 });

@@ -4,8 +4,11 @@ import { addMilliseconds } from '../../platform/clock';
 import { runInTransaction, type ServerContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
 import { dispatchDomainEvent } from '../../platform/module';
+import type { Viewer } from '../../platform/viewer';
 import { deleteAttachedMedia } from '../media/media.service';
+import { recordAuditEntry } from '../moderation/audit.service';
 import { deleteNotifications } from '../notifications/notifications.service';
+import { notifyPostRemovedByAdmin } from './posts.notifications';
 import { applyStatusChange, lockPost } from './posts.status';
 import { comments, postLikes, posts, savedPosts } from './posts.tables';
 import { buildCanDeleteFilter, requireVisiblePost } from './posts.visibility';
@@ -20,7 +23,7 @@ export async function removePost(transaction: ServerContext, id: string): Promis
   if (!post || post.status === 'removed') return;
 
   if (post.status === 'live') {
-    await removePostTags(transaction, post);
+    await removePostTags(transaction, [post]);
     await dispatchDomainEvent(transaction, 'postRemoving', { postId: id });
   }
   await deleteNotifications(
@@ -43,21 +46,28 @@ export async function removePost(transaction: ServerContext, id: string): Promis
   });
 }
 
-export async function deletePost(
-  context: ServerContext,
-  viewerId: string,
-  id: string,
-): Promise<void> {
-  const isDeletable = and(
-    eq(posts.id, id),
-    ne(posts.status, 'removed'),
-    buildCanDeleteFilter(viewerId),
-  );
-  if ((await context.db.$count(posts, isDeletable)) === 0) {
-    await requireVisiblePost(context, viewerId, id);
+/** Deletes a post as its author or as an admin of its group. */
+export async function deletePost(context: ServerContext, viewer: Viewer, id: string) {
+  const [post] = await context.db
+    .select({ authorId: posts.authorId })
+    .from(posts)
+    .where(and(eq(posts.id, id), ne(posts.status, 'removed'), buildCanDeleteFilter(viewer.id)));
+  if (!post) {
+    await requireVisiblePost(context, viewer.id, id);
     throw new ApiError('forbidden', "Only the author or the group's admin can delete a post.");
   }
-  await runInTransaction(context, (transaction) => removePost(transaction, id));
+  await runInTransaction(context, async (transaction) => {
+    await removePost(transaction, id);
+    if (post.authorId === viewer.id) return;
+    await notifyPostRemovedByAdmin(transaction, post.authorId);
+    // No excerpt: the post was for the group's members, and nobody reported it.
+    await recordAuditEntry(transaction, viewer, {
+      action: 'remove',
+      targetType: 'post',
+      targetId: id,
+      ownerId: post.authorId,
+    });
+  });
 }
 
 /** A failed post holds raw uploads, which still have their metadata and count against the quota. */

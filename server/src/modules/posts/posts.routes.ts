@@ -18,7 +18,7 @@ import { listPosts } from './posts.lists';
 import { setPostLiked, setPostSaved } from './posts.reactions';
 import { deletePost } from './posts.removal';
 import { createPost, getPost, retryPost } from './posts.service';
-import { listTags } from './tags.service';
+import { listTags } from './tags.lists';
 
 const postPageResponse = { 200: createPageSchema(postSchema) };
 const postRouteSchema = { params: idParamsSchema, response: { 200: postSchema } };
@@ -68,7 +68,7 @@ export function registerPostRoutes(app: HttpApp, context: ServerContext): void {
   );
 
   app.delete('/posts/:id', { schema: { params: idParamsSchema } }, async (request, reply) => {
-    await deletePost(context, request.viewer.id, request.params.id);
+    await deletePost(context, request.viewer, request.params.id);
     return reply.status(204).send();
   });
 

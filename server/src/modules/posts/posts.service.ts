@@ -6,6 +6,7 @@ import { ApiError, requireRow } from '../../platform/errors';
 import { findGroupRole } from '../groups/groups.access';
 import { attachMedia, retryAttachedMedia } from '../media/media.service';
 import { assertSoundUsable } from '../sounds/sounds.summary';
+import { countBlockedComments } from './comments.service';
 import { toPost } from './posts.format';
 import { selectPosts } from './posts.queries';
 import { refreshPostStatus } from './posts.status';
@@ -17,7 +18,10 @@ export async function getPost(context: ServerContext, viewerId: string, id: stri
   const isOwnPost = and(eq(posts.authorId, viewerId), ne(posts.status, 'removed'));
   const isVisible = or(isOwnPost, buildVisiblePostFilter(viewerId));
   const rows = await selectPosts(context.db, viewerId, isVisible).where(eq(posts.id, id));
-  return toPost(context, requireRow(rows, 'Post').tuple);
+  const post = toPost(context, requireRow(rows, 'Post').tuple);
+  if (post.commentCount === 0) return post;
+  const blockedCount = await countBlockedComments(context, viewerId, id);
+  return { ...post, commentCount: post.commentCount - blockedCount };
 }
 
 async function findPostIdByClientId(

@@ -50,8 +50,9 @@ function deriveStatus(post: PostRow, files: MediaRow[], now: Date): StatusChange
   const permanentCode = failureCodes.find((code) => !RETRYABLE_FAILURE_CODES.includes(code));
   const failureCode = permanentCode ?? failureCodes[0];
   if (failureCode) return { status: 'failed', failureCode };
-  if (files.some((file) => file.status !== 'ready' || hasReplacedAudio(post, file)))
+  if (files.some((file) => file.status !== 'ready' || hasReplacedAudio(post, file))) {
     return { status: 'processing', failureCode: null };
+  }
 
   const video = files.length === 1 ? files.find((file) => file.kind === 'video') : undefined;
   if (!video && files.some((file) => file.kind !== 'image')) {
@@ -83,6 +84,6 @@ export async function refreshPostStatus(transaction: ServerContext, id: string):
 
   await applyStatusChange(transaction, post, change);
   if (change.status !== 'live') return;
-  await addPostTags(transaction, { ...post, ...change });
+  await addPostTags(transaction, [post]);
   await dispatchDomainEvent(transaction, 'postPublished', { postId: id });
 }

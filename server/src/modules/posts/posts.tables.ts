@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { createIdColumn, createTimeColumn } from '../../platform/columns';
+import { createIdColumn, createSearchIndex, createTimeColumn } from '../../platform/columns';
 import { groups } from '../groups/cities.tables';
 import type { VisualMediaFields } from '../media/media.urls';
 import { createUserIdColumn } from '../people/people.tables';
@@ -120,7 +120,7 @@ export const comments = pgTable(
 
 export type CommentRow = typeof comments.$inferSelect;
 
-/** The tags of live posts. `createdAt` is the post's. */
+/** The tags of the live posts of members who are not banned. `createdAt` is the post's. */
 export const postTags = pgTable(
   'post_tags',
   {
@@ -145,7 +145,7 @@ export const tags = pgTable(
   },
   (table) => [
     index().on(table.postCount, table.key),
-    index('tags_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
+    createSearchIndex('tags_search_index', table.searchText),
   ],
 );
 

@@ -26,29 +26,29 @@ async function createScenario({ isGroupPost }: { isGroupPost: boolean }) {
 
 /** Returns the names of the routes through which `viewer` reaches the post. */
 async function listOpenRoutes({ viewer, post, tag }): Promise<string[]> {
-  const includes = async (path, text = post.id) =>
+  const containsText = async (path, text = post.id) =>
     JSON.stringify(await viewer.get(path)).includes(text);
-  const succeeds = async (method, path, body?) =>
+  const isAllowed = async (method, path, body?) =>
     (await viewer.request(method, path, body)).status < 400;
   const results = {
-    following: await includes('/feed/following'),
-    trending: await includes('/feed/trending'),
-    newest: await includes('/posts'),
-    profile: await includes(`/posts?authorId=${post.authorId}`),
-    group: await includes(`/posts?groupId=${viewer.groupId}`),
-    sound: await includes(`/posts?soundId=${post.soundId}`),
-    tag: await includes(`/posts?tag=${tag}`),
-    saved: await includes('/posts?saved=true'),
-    tagSearch: await includes(`/tags?q=${tag}`, tag),
-    trendingTags: await includes('/tags', tag),
-    link: await succeeds('GET', `/posts/${post.id}`),
-    comments: await succeeds('GET', `/posts/${post.id}/comments`),
-    media: await succeeds('GET', post.media[0].url),
-    thumbnail: await succeeds('GET', post.media[0].thumbnailUrl),
-    like: await succeeds('PUT', `/posts/${post.id}/like`),
-    save: await succeeds('PUT', `/posts/${post.id}/save`),
-    comment: await succeeds('POST', `/posts/${post.id}/comments`, { text: 'Salam' }),
-    report: await succeeds('POST', '/reports', {
+    following: await containsText('/feed/following'),
+    trending: await containsText('/feed/trending'),
+    newest: await containsText('/posts'),
+    profile: await containsText(`/posts?authorId=${post.authorId}`),
+    group: await containsText(`/posts?groupId=${viewer.groupId}`),
+    sound: await containsText(`/posts?soundId=${post.soundId}`),
+    tag: await containsText(`/posts?tag=${tag}`),
+    saved: await containsText('/posts?saved=true'),
+    tagSearch: await containsText(`/tags?q=${tag}`, tag),
+    trendingTags: await containsText('/tags', tag),
+    link: await isAllowed('GET', `/posts/${post.id}`),
+    comments: await isAllowed('GET', `/posts/${post.id}/comments`),
+    media: await isAllowed('GET', post.media[0].url),
+    thumbnail: await isAllowed('GET', post.media[0].thumbnailUrl),
+    like: await isAllowed('PUT', `/posts/${post.id}/like`),
+    save: await isAllowed('PUT', `/posts/${post.id}/save`),
+    comment: await isAllowed('POST', `/posts/${post.id}/comments`, { text: 'Salam' }),
+    report: await isAllowed('POST', '/reports', {
       targetType: 'post',
       targetId: post.id,
       reason: 'Spam',

@@ -8,7 +8,7 @@ import { selectVisiblePost } from './posts.visibility';
 
 const NO_PREVIEW_TEXTS: Record<Language, { title: string; description: string }> = {
   az: {
-    title: 'Bu paylaşıma yalnız tətbiqdə baxmaq olar',
+    title: 'Bu paylaşım hamıya açıq deyil',
     description: 'Paylaşım qrup üzvləri üçündür və ya silinib.',
   },
   en: {

@@ -1,115 +1,60 @@
-import type { Page, SearchQuery } from '@eloba/contract/common';
 import { extractTags } from '@eloba/contract/hashtags';
-import type { Tag } from '@eloba/contract/posts';
 import { foldSearchText } from '@eloba/contract/search';
-import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
-import { buildPage, decodeCursor } from '../../platform/pagination';
-import { buildSearchFilter } from '../../platform/search';
 import { users } from '../people/people.tables';
-import { selectTrendingPosts } from './feed.trending';
 import { type PostRow, posts, postTags, tags } from './posts.tables';
-import { buildVisiblePostFilter } from './posts.visibility';
 
-const tagColumns = { id: tags.key, name: tags.name, postCount: tags.postCount };
-const tagCursorSchema = z.tuple([z.int32(), z.string().regex(/^\w+$/)]);
+type CaptionedPost = Pick<PostRow, 'id' | 'caption'>;
 
-async function adjustTagCounts(transaction: ServerContext, post: PostRow, change: 1 | -1) {
-  // Sorted, so that concurrent transactions lock the rows in the same order.
-  const entries = [...extractTags(post.caption)].sort();
-  if (entries.length === 0 || post.groupId) return;
-  await transaction.db
-    .insert(tags)
-    .values(
-      entries.map(([key, name]) => ({
-        key,
-        name,
-        searchText: foldSearchText(name),
-        postCount: change,
-      })),
-    )
-    .onConflictDoUpdate({
-      target: tags.key,
-      set: { postCount: sql`${tags.postCount} + ${change}` },
-    });
-  const keys = entries.map(([key]) => key);
+/** Returns a table expression `use` with a row per post and tag, or undefined without any tag. */
+function buildTagUses(captionedPosts: CaptionedPost[]) {
+  const uses = captionedPosts.flatMap(({ id, caption }) =>
+    [...extractTags(caption)].map(([key, name]) => ({
+      post_id: id,
+      tag_key: key,
+      name,
+      search_text: foldSearchText(name),
+    })),
+  );
+  if (uses.length === 0) return undefined;
+  return sql`json_to_recordset(${JSON.stringify(uses)}::json)
+    as use (post_id uuid, tag_key text, name text, search_text text)`;
+}
+
+/** Runs `write` on `post_tags`, and adds `change` to a tag's count per row of a public post. */
+async function writePostTags({ db }: ServerContext, uses: SQL, write: SQL, change: 1 | -1) {
+  // Sorted, so that concurrent transactions lock the tags in the same order.
+  await db.execute(sql`
+    with changed as (${write} returning post_id, tag_key)
+    insert into ${tags} (key, name, search_text, post_count)
+    select tag_key, min(name), min(search_text), ${change} * count(*)
+    from changed join ${uses} using (post_id, tag_key) join ${posts} on ${posts.id} = post_id
+    where ${posts.groupId} is null
+    group by tag_key order by tag_key
+    on conflict (key) do update set post_count = ${tags.postCount} + excluded.post_count`);
+}
+
+/** Indexes the tags of those `lockedPosts` that are live and whose author is not banned. */
+export async function addPostTags(transaction: ServerContext, lockedPosts: CaptionedPost[]) {
+  const uses = buildTagUses(lockedPosts);
+  if (!uses) return;
+  const insertion = sql`
+    insert into ${postTags} (post_id, tag_key, created_at)
+    select post_id, tag_key, ${posts.createdAt} from ${uses}
+    join ${posts} on ${posts.id} = post_id and ${posts.status} = 'live'
+    join ${users} on ${users.id} = ${posts.authorId} and not ${users.banned}
+    on conflict do nothing`;
+  await writePostTags(transaction, uses, insertion, 1);
+}
+
+/** Undoes `addPostTags`, and deletes the tags that no public post has any more. */
+export async function removePostTags(transaction: ServerContext, lockedPosts: CaptionedPost[]) {
+  const uses = buildTagUses(lockedPosts);
+  if (!uses) return;
+  const deletion = sql`delete from ${postTags} where post_id in (select post_id from ${uses})`;
+  await writePostTags(transaction, uses, deletion, -1);
   await transaction.db
     .delete(tags)
-    .where(and(inArray(tags.key, keys), sql`${tags.postCount} <= 0`));
-}
-
-export async function addPostTags(transaction: ServerContext, post: PostRow): Promise<void> {
-  const tagKeys = [...extractTags(post.caption).keys()];
-  if (tagKeys.length === 0) return;
-  await transaction.db
-    .insert(postTags)
-    .values(tagKeys.map((tagKey) => ({ tagKey, postId: post.id, createdAt: post.createdAt })));
-  await adjustTagCounts(transaction, post, 1);
-}
-
-export async function removePostTags(transaction: ServerContext, post: PostRow): Promise<void> {
-  await transaction.db.delete(postTags).where(eq(postTags.postId, post.id));
-  await adjustTagCounts(transaction, post, -1);
-}
-
-/** Ranks tags by the summed, time-decayed engagement of their trending posts. It has one page. */
-async function listTrendingTags(
-  context: ServerContext,
-  viewerId: string,
-  limit: number,
-): Promise<Page<Tag>> {
-  const ranking = context.db.$with('ranking').as(selectTrendingPosts(context));
-  // The lower bound prevents a floating-point underflow for very old posts.
-  const weight = sql`power(2, greatest(${posts.trendScore} - (select max(trend_score) from ranking), -500))`;
-  const items = await context.db
-    .with(ranking)
-    .select(tagColumns)
-    .from(ranking)
-    .innerJoin(posts, eq(posts.id, ranking.id))
-    .innerJoin(users, eq(users.id, posts.authorId))
-    .innerJoin(postTags, eq(postTags.postId, posts.id))
-    .innerJoin(tags, eq(tags.key, postTags.tagKey))
-    .where(buildVisiblePostFilter(viewerId))
-    .groupBy(tags.key)
-    .orderBy(desc(sql`sum(${weight})`), tags.key)
-    .limit(limit);
-  return { items, nextCursor: null };
-}
-
-export async function listTags(
-  context: ServerContext,
-  viewerId: string,
-  query: SearchQuery,
-): Promise<Page<Tag>> {
-  if (!query.q) return listTrendingTags(context, viewerId, query.limit);
-
-  const cursor = query.cursor ? decodeCursor(query.cursor, tagCursorSchema) : undefined;
-  const firstVisiblePostId = context.db
-    .select({ id: posts.id })
-    .from(postTags)
-    .innerJoin(posts, eq(posts.id, postTags.postId))
-    .innerJoin(users, eq(users.id, posts.authorId))
-    .where(
-      and(eq(postTags.tagKey, tags.key), isNull(posts.groupId), buildVisiblePostFilter(viewerId)),
-    )
-    .limit(1);
-  const rows = await context.db
-    .select(tagColumns)
-    .from(tags)
-    .where(
-      and(
-        buildSearchFilter(tags.searchText, query.q),
-        cursor && sql`(${tags.postCount}, ${tags.key}) < (${cursor[0]}, ${cursor[1]})`,
-        sql`${firstVisiblePostId} is not null`,
-      ),
-    )
-    .orderBy(desc(tags.postCount), desc(tags.key))
-    .limit(query.limit + 1);
-  return buildPage(
-    rows,
-    query.limit,
-    (tag) => [tag.postCount, tag.id],
-    (tag) => tag,
-  );
+    .where(sql`${tags.key} in (select tag_key from ${uses}) and ${tags.postCount} <= 0`);
 }

@@ -19,7 +19,7 @@ async function createFixture() {
 }
 
 describe('useCount', () => {
-  it('rises when the post goes live, not when it is created', async () => {
+  it('increases when the post goes live, not when it is created', async () => {
     const { author, soundId, getUseCount } = await createFixture();
     await author.post('/posts', {
       mediaKeys: [await uploadMedia(author, await createPhoto())],
@@ -49,7 +49,7 @@ describe('useCount', () => {
     expect(await getUseCount()).toBe(5);
   });
 
-  it('falls when the author deletes the account', async () => {
+  it('decreases when the author deletes the account', async () => {
     const { author, soundId, getUseCount } = await createFixture();
     await publishPost(server, author, { soundId });
     await author.delete('/me');
@@ -88,12 +88,14 @@ describe.skipIf(skipsFfmpegTests)('original sounds (need ffmpeg)', () => {
   });
 
   it('withdraws the sound of a deleted video, and keeps the posts that used it', async () => {
-    const [author, borrower] = [await server.createMember(), await server.createMember()];
+    const [author, otherAuthor] = [await server.createMember(), await server.createMember()];
     const source = await publishPost(server, author, { files: [await createVideo()] });
-    const { id } = await publishPost(server, borrower, { soundId: source.soundId });
+    const { id } = await publishPost(server, otherAuthor, { soundId: source.soundId });
     await author.delete(`/posts/${source.id}`);
-    expect(await borrower.get(`/posts/${id}`)).toMatchObject({ status: 'live', sound: null });
-    await expect(publishPost(server, borrower, { soundId: source.soundId })).rejects.toMatchObject({
+    expect(await otherAuthor.get(`/posts/${id}`)).toMatchObject({ status: 'live', sound: null });
+    await expect(
+      publishPost(server, otherAuthor, { soundId: source.soundId }),
+    ).rejects.toMatchObject({
       code: 'sound_unavailable',
     });
   });

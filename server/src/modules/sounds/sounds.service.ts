@@ -9,8 +9,8 @@ import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import type { Viewer } from '../../platform/viewer';
 import {
   attachMedia,
-  deleteAttachedMedia,
   clearAttachedMediaOwner,
+  deleteAttachedMedia,
   listAttachedMedia,
 } from '../media/media.service';
 import type { MediaRow } from '../media/media.tables';
@@ -36,6 +36,16 @@ export async function settleSound(transaction: ServerContext, id: string): Promi
     .set({ ...pickAudioFields(audio), status: failureCode ? 'failed' : 'live', failureCode })
     .where(and(eq(sounds.id, id), eq(sounds.status, 'processing')));
   if (failureCode) await deleteAttachedMedia(transaction, { type: 'sound', id });
+}
+
+function recordLicensedSoundChange(
+  transaction: ServerContext,
+  moderator: SoundViewer,
+  action: 'create' | 'remove',
+  { id, title }: Pick<Sound, 'id' | 'title'>,
+): Promise<void> {
+  const target = { targetType: 'sound', targetId: id, excerpt: title } as const;
+  return recordAuditEntry(transaction, moderator, { ...target, action });
 }
 
 /** Creates the viewer's original sound or, given an `artist`, licensed music. */
@@ -64,8 +74,12 @@ export function createSound(
     if (created) {
       const parent = { type: 'sound', id: created.id } as const;
       await attachMedia(transaction, viewer.id, [audioKey], parent);
-      if (artist) await clearAttachedMediaOwner(transaction, parent);
-      else await consumeRateLimit(transaction, SOUNDS_PER_MEMBER, viewer.id);
+      if (artist) {
+        await clearAttachedMediaOwner(transaction, parent);
+        await recordLicensedSoundChange(transaction, viewer, 'create', { id: created.id, title });
+      } else {
+        await consumeRateLimit(transaction, SOUNDS_PER_MEMBER, viewer.id);
+      }
       await settleSound(transaction, created.id);
     }
     const rows = await transaction.db
@@ -97,13 +111,7 @@ export async function withdrawSound(context: ServerContext, viewer: Viewer, id: 
   }
   await runInTransaction(context, async (transaction) => {
     await withdrawSounds(transaction, eq(sounds.id, id));
-    if (ownerId) return;
-    await recordAuditEntry(transaction, viewer, {
-      action: 'remove',
-      targetType: 'sound',
-      targetId: id,
-      excerpt: title,
-    });
+    if (!ownerId) await recordLicensedSoundChange(transaction, viewer, 'remove', { id, title });
   });
 }
 

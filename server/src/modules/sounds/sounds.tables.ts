@@ -11,7 +11,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { createIdColumn, createTimeColumn } from '../../platform/columns';
+import { createIdColumn, createSearchIndex, createTimeColumn } from '../../platform/columns';
 import { createUserIdColumn, users } from '../people/people.tables';
 
 export const sounds = pgTable(
@@ -43,7 +43,7 @@ export const sounds = pgTable(
     index('sounds_licensed_index')
       .on(table.createdAt, table.id)
       .where(sql`owner_id is null`),
-    index('sounds_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
+    createSearchIndex('sounds_search_index', table.searchText),
   ],
 );
 

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { listItemIds } from '../../../test/lists';
 import { createAudio, createPhoto, skipsFfmpegTests } from '../../../test/media-files';
 import { decideCase } from '../../../test/moderation';
 import { publishSound } from '../../../test/sounds';
@@ -8,7 +9,6 @@ import { setUserBanned } from '../people/people.account';
 
 const server = useTestServer();
 
-const listIds = async (member, path) => (await member.get(path)).items.map(({ id }) => id);
 const getStatus = async (client, path) => (await client.request('GET', path)).status;
 
 async function createFixture(options = {}) {
@@ -50,10 +50,10 @@ describe.skipIf(skipsFfmpegTests)('adding a sound (needs ffmpeg)', () => {
   });
 });
 
-describe('finding a sound', () => {
+describe('listing sounds', () => {
   it.each(['xezer', 'KHAZAR', 'хазар', 'semeni'])('matches the query %s', async (query) => {
     const { listener, sound } = await createFixture({ title: 'Xəzər küləyi', artist: 'Səməni' });
-    expect(await listIds(listener, `/sounds?q=${query}`)).toContain(sound.id);
+    expect(await listItemIds(listener, `/sounds?q=${query}`)).toContain(sound.id);
   });
 
   it("follows the owner's current name", async () => {
@@ -70,15 +70,15 @@ describe('finding a sound', () => {
       await moderator.put(`/sounds/${id}/save`);
     }
     const { items, nextCursor } = await moderator.get(`${path}?limit=1`);
-    const nextIds = await listIds(moderator, `${path}?limit=1&cursor=${nextCursor}`);
-    expect([items[0].id, ...nextIds]).toEqual(await listIds(moderator, `${path}?limit=2`));
+    const nextIds = await listItemIds(moderator, `${path}?limit=1&cursor=${nextCursor}`);
+    expect([items[0].id, ...nextIds]).toEqual(await listItemIds(moderator, `${path}?limit=2`));
   });
 
   it('shows a save only to the member who made it', async () => {
     const { owner, listener, sound } = await createFixture();
     await Promise.all([1, 2].map(() => listener.put(`/sounds/${sound.id}/save`)));
-    expect(await listIds(listener, '/me/sounds')).toEqual([sound.id]);
-    expect(await listIds(owner, '/me/sounds')).toEqual([]);
+    expect(await listItemIds(listener, '/me/sounds')).toEqual([sound.id]);
+    expect(await listItemIds(owner, '/me/sounds')).toEqual([]);
   });
 
   it("includes own and saved sounds in the member's export", async () => {
@@ -91,7 +91,7 @@ describe('finding a sound', () => {
   });
 });
 
-describe('losing a sound', () => {
+describe('an unavailable sound', () => {
   const removals = {
     'its owner withdraws it': ({ owner, sound }) => owner.delete(`/sounds/${sound.id}`),
     'a moderator removes it after a report': async ({ listener, sound }) => {
@@ -113,19 +113,22 @@ describe('losing a sound', () => {
       listener.put(`/users/${owner.id}/block`),
   };
 
-  it.each(Object.entries({ ...removals, ...blocks }))('hides it when %s', async (_name, act) => {
-    const fixture = await createFixture();
-    const { listener, sound } = fixture;
-    await listener.put(`/sounds/${sound.id}/save`);
-    await act(fixture);
-    expect(await getStatus(listener, `/sounds/${sound.id}`)).toBe(404);
-    expect(await listIds(listener, '/me/sounds')).toEqual([]);
-    expect(await listIds(listener, '/sounds?limit=200')).not.toContain(sound.id);
-  });
+  it.each(Object.entries({ ...removals, ...blocks }))(
+    'is hidden when %s',
+    async (_name, applyChange) => {
+      const fixture = await createFixture();
+      const { listener, sound } = fixture;
+      await listener.put(`/sounds/${sound.id}/save`);
+      await applyChange(fixture);
+      expect(await getStatus(listener, `/sounds/${sound.id}`)).toBe(404);
+      expect(await listItemIds(listener, '/me/sounds')).toEqual([]);
+      expect(await listItemIds(listener, '/sounds?limit=200')).not.toContain(sound.id);
+    },
+  );
 
-  it.each(Object.entries(removals))('stops serving its audio when %s', async (_name, act) => {
+  it.each(Object.entries(removals))('has no audio file when %s', async (_name, applyChange) => {
     const fixture = await createFixture();
-    await act(fixture);
+    await applyChange(fixture);
     expect(await getStatus(server.anonymous, fixture.sound.audioUrl)).toBe(404);
   });
 
