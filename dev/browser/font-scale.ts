@@ -39,6 +39,8 @@ function shrinkToFit(element: HTMLElement): void {
 function scaleAllText(): void {
   const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
   for (const element of elements) element.removeAttribute('data-scaled');
+  if (getFontScale() === 1) return;
+
   const unscaledStyles = elements.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize, lineHeight };

@@ -5,11 +5,12 @@ const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 // Chromium reads only the last --disable-features, so this list replaces Playwright's.
 const DISABLED_FEATURES = [
-  // Each of these starts a renderer per browser context, which costs about a second of CPU.
+  // Each of these starts an unused renderer per browser context.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxFullPopup',
   'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
   // These make background network requests.
   'AimEnabled',
   'LensOverlay',
@@ -41,6 +42,9 @@ export const LAUNCH_OPTIONS = {
     `--disable-features=${DISABLED_FEATURES.join(',')}`,
     '--disable-gpu',
     '--disable-quic',
+    // These stop the animations of Chromium's own toolbar. Playwright sets each page's preference.
+    '--force-prefers-reduced-motion',
+    '--animation-duration-scale=0',
     '--autoplay-policy=no-user-gesture-required',
     '--use-fake-device-for-media-stream',
   ],

@@ -6,12 +6,13 @@ import { listSeriousViolations } from './accessibility';
 import { test as baseTest, expect } from './fixtures';
 import { listLayoutDefects } from './layout-defects';
 import { REPOSITORY_ROOT, SCREENSHOT_DIRECTORY } from './paths';
+import { waitUntilSettled } from './settled-page';
 import { TOUR_VARIANTS } from './tour-variants';
 
 export { expect };
 
-// Sheets and dialogs are animated from JavaScript, which gives no event to wait for.
-const ANIMATION_MS = 600;
+// A screen, sheet or dialog gives no event when it has opened and loaded.
+const OPENING_DELAY_MS = 450;
 
 const LOCALES_DIRECTORY = path.join(REPOSITORY_ROOT, 'mobile/locales');
 const LOCALE_AREAS = readdirSync(path.join(LOCALES_DIRECTORY, 'en'))
@@ -46,12 +47,13 @@ export const test = baseTest.extend<TourFixtures>({
   async captureScreen({ language }, provide) {
     const variants = TOUR_VARIANTS.filter((variant) => variant.language === language);
     await provide(async (page, name) => {
+      await page.waitForTimeout(OPENING_DELAY_MS);
       for (const { name: variantName, colorScheme, viewport, fontScale } of variants) {
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize(viewport);
         // The server's own web pages have no font scale.
         await page.evaluate((scale) => window.setFontScale?.(scale), fontScale);
-        await page.waitForTimeout(ANIMATION_MS);
+        await waitUntilSettled(page);
         await page.screenshot({
           path: path.join(SCREENSHOT_DIRECTORY, variantName, `${name}.png`),
         });
