@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@eloba/contract/common';
 import type { GroupMember, GroupMemberQuery, GroupRole } from '@eloba/contract/groups';
-import { and, desc, eq, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, not, or, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { buildCursorFilter, buildPage } from '../../platform/pagination';
 import type { Viewer } from '../../platform/viewer';
