@@ -19,7 +19,8 @@ const MEMBER_ROUTES = [
   'admin',
 ];
 
-const SCREEN_OPTIONS = { headerShown: false };
+// By default iOS 26 swipes back from anywhere, which competes with sliders and slideshows.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 /** A route that is not listed here, such as the emergency card, is open to everyone. */
 export function RootNavigator() {

@@ -1,6 +1,8 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TimeSlider } from '@/components/playback/time-slider';
+import { formatDuration } from '@/lib/format-time';
 
 // The server computes the levels, so a note that is still in the outbox has none.
 const FLAT_LEVELS = new Array<number>(40).fill(0);
@@ -25,37 +27,35 @@ export function WaveformSlider({
   onSeek,
 }: WaveformSliderProps) {
   const { t } = useTranslation();
-  const widthRef = useRef(1);
-  const playedBarCount = (positionSec / durationSec) * levels.length;
-  const seekTo = (targetSec: number) => onSeek(Math.min(Math.max(targetSec, 0), durationSec));
+  const [draggedSec, setDraggedSec] = useState<number>();
+  const playedBarCount = ((draggedSec ?? positionSec) / durationSec) * levels.length;
+
+  function seekTo(targetSec: number) {
+    setDraggedSec(undefined);
+    onSeek(targetSec);
+  }
 
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label={t('chats.voice.position')}
-      aria-valuemin={0}
-      aria-valuemax={Math.round(durationSec)}
-      aria-valuenow={Math.round(positionSec)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        seekTo(positionSec + (nativeEvent.actionName === 'increment' ? 1 : -1) * SEEK_STEP_SEC)
-      }
-      onLayout={({ nativeEvent }) => (widthRef.current = nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={({ nativeEvent }) =>
-        seekTo((nativeEvent.locationX / widthRef.current) * durationSec)
-      }
-      pointerEvents="box-only"
-      className="h-11 flex-1 flex-row items-center justify-between"
-    >
-      {levels.map((level, index) => (
-        <View
-          key={index}
-          className={`w-0.5 rounded-full ${isOwn ? 'bg-accent-foreground' : 'bg-accent'} ${index < playedBarCount ? '' : 'opacity-50'}`}
-          style={{ height: Math.max(MIN_BAR_HEIGHT, (level / 100) * MAX_BAR_HEIGHT) }}
-        />
-      ))}
+    <View className="flex-1">
+      <TimeSlider
+        label={t('chats.voice.position')}
+        valueText={formatDuration(positionSec)}
+        positionSec={positionSec}
+        durationSec={durationSec}
+        stepSec={SEEK_STEP_SEC}
+        onDrag={setDraggedSec}
+        onChange={seekTo}
+      >
+        <View className="flex-row items-center justify-between">
+          {levels.map((level, index) => (
+            <View
+              key={index}
+              className={`w-0.5 rounded-full ${isOwn ? 'bg-accent-foreground' : 'bg-accent'} ${index < playedBarCount ? '' : 'opacity-50'}`}
+              style={{ height: Math.max(MIN_BAR_HEIGHT, (level / 100) * MAX_BAR_HEIGHT) }}
+            />
+          ))}
+        </View>
+      </TimeSlider>
     </View>
   );
 }

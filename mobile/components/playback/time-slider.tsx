@@ -54,8 +54,9 @@ export function TimeSlider({
         accessibilityRole="adjustable"
         aria-label={props.label}
         aria-valuemin={0}
-        aria-valuemax={durationSec}
-        aria-valuenow={positionSec}
+        // React Native parses these as integers.
+        aria-valuemax={Math.round(durationSec)}
+        aria-valuenow={Math.round(positionSec)}
         aria-valuetext={props.valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
