@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
+import { useWakeLock } from '@/hooks/common/use-wake-lock';
 import { useDraftValue } from '@/hooks/composer/use-draft-value';
 import { translateError } from '@/lib/api/app-error';
 import type { PostUpload } from '@/store/slices/uploads';
@@ -18,6 +19,7 @@ export function UploadCard({ upload: { phase, progress } }: { upload: PostUpload
   const isVideo = useDraftValue('kind') === 'video';
   const failedIndex = phase.name === 'failed' && files.length > 1 ? phase.fileIndex : undefined;
   const shownFile = files[failedIndex ?? 0];
+  useWakeLock(phase.name === 'uploading');
 
   return (
     <Card className="gap-4 rounded-sheet py-6">

@@ -15,6 +15,7 @@ import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { PillSwitch } from '@/components/ui/pill-switch';
 import { Touchable } from '@/components/ui/touchable';
+import { useWakeLock } from '@/hooks/common/use-wake-lock';
 import { useCameraCapture } from '@/hooks/composer/use-camera-capture';
 import { useDraftValue } from '@/hooks/composer/use-draft-value';
 import { formatDuration } from '@/lib/format-time';
@@ -41,6 +42,7 @@ export function Viewfinder() {
   const [microphonePermission, requestMicrophone] = useMicrophonePermissions();
   const { cameraRef, isRecording, isSaving, elapsedSec, takePhoto, toggleRecording } =
     useCameraCapture();
+  useWakeLock(isRecording);
   const isMuted = !microphonePermission?.granted;
   const usesFlash = isFlashOn && facing === 'back';
   const shutter = SHUTTERS[isRecording ? 'recording' : mode];

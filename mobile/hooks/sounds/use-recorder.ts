@@ -5,6 +5,7 @@ import { CodedError } from '@/lib/api/app-error';
 import type { LocalFile } from '@/lib/upload/file-store';
 import { importLocalFile } from '@/lib/upload/local-files';
 import { useAccount } from '../common/use-account';
+import { useWakeLock } from '../common/use-wake-lock';
 import { useAudioFocus } from '../playback/use-audio-focus';
 import { useElapsedSeconds } from './use-elapsed-seconds';
 
@@ -26,7 +27,9 @@ export function useRecorder() {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const [isRecording, setIsRecording] = useState(false);
   const [finalDurationSec, setFinalDurationSec] = useState<number>();
-  const elapsedSec = useElapsedSeconds(isRecording && finalDurationSec === undefined);
+  const isCapturing = isRecording && finalDurationSec === undefined;
+  const elapsedSec = useElapsedSeconds(isCapturing);
+  useWakeLock(isCapturing);
   const isStartingRef = useRef(false);
   const captureRef = useRef<Promise<Capture> | null>(null);
   const { claimFocus, releaseFocus } = useAudioFocus('recording', () => void endCapture());
