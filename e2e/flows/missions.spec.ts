@@ -1,3 +1,4 @@
+import { submitDialog } from '../support/controls';
 import { captureExternalUrl } from '../support/external-url';
 import { expect, test } from '../support/fixtures';
 
@@ -22,6 +23,9 @@ test('the emergency card works on a first launch, signed out and with the server
 
   await getButton('Add trusted contact').tap();
   await page.getByLabel('Name').fill('Ana');
+  await submitDialog(page, 'Close');
+  await getButton('Add trusted contact').tap();
+  await expect(page.getByLabel('Name')).toHaveValue('Ana');
   await page.getByLabel('Phone').fill('0049 30 23125-017');
   await getButton('Save').tap();
   await page.getByText('+493023125017').waitFor();

@@ -3,22 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/form/photo-field';
 import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { saveWithPhoto } from '@/lib/upload/save-with-photo';
 import { groupChatSchema, type GroupChatValues } from '@/schema/group-chat.schema';
 
 interface GroupFormProps {
+  draftKey: string;
   defaultValues: GroupChatValues;
   submitLabel: string;
   onSave(details: UpdateThreadInput): Promise<Thread>;
   onSaved(thread: Thread): void;
 }
 
-export function GroupForm({ defaultValues, submitLabel, onSave, onSaved }: GroupFormProps) {
+export function GroupForm({
+  draftKey,
+  defaultValues,
+  submitLabel,
+  onSave,
+  onSaved,
+}: GroupFormProps) {
   const { t } = useTranslation();
-  const { control, ...formState } = useZodForm(groupChatSchema, defaultValues, ({ name, photo }) =>
-    saveWithPhoto(photo, (photoKey) => onSave({ name, photoKey })).then(onSaved),
-  );
+  const { control, ...formState } = useDraftForm({
+    schema: groupChatSchema,
+    defaultValues,
+    draft: { key: draftKey },
+    onSubmit: ({ name, photo }) => saveWithPhoto(photo, (photoKey) => onSave({ name, photoKey })),
+    onSuccess: onSaved,
+  });
   return (
     <>
       <PhotoField

@@ -45,6 +45,7 @@ export function GroupSummary({ thread }: { thread: Thread }) {
       <Eyebrow text={formatThreadStatus(thread)} tone="muted" />
       <Sheet title={t('chats.group.details')} isOpen={isEditing} onClose={closeEditor}>
         <GroupForm
+          draftKey={`group-chat/${thread.id}`}
           defaultValues={{ name: thread.name, photo: thread.photoUrl }}
           submitLabel={t('common.save')}
           onSave={(details) => updateThread({ threadId: thread.id, ...details }).unwrap()}

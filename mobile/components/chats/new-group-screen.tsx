@@ -33,6 +33,7 @@ export function NewGroupScreen() {
       <ContactPicker selection={selection} />
       <Sheet title={t('chats.group.details')} isOpen={isNaming} onClose={() => setIsNaming(false)}>
         <GroupForm
+          draftKey="group-chat/new"
           defaultValues={{ name: '', photo: null }}
           submitLabel={t('chats.group.create')}
           onSave={(details) =>

@@ -6,13 +6,12 @@ import { Card } from '@/components/ui/card';
 import { Eyebrow } from '@/components/ui/eyebrow';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useStoredRecord } from '@/hooks/common/use-stored-record';
 import { trustedContactRecord } from '@/lib/missions/trusted-contact';
 import { openSmsComposer } from '@/lib/system-apps';
 import type { TrustedContact } from '@/schema/trusted-contact.schema';
-import { TrustedContactForm } from './trusted-contact-form';
+import { TrustedContactSheet } from './trusted-contact-sheet';
 
 export function TrustedContactCard({ message }: { message: string }) {
   const { t } = useTranslation();
@@ -59,13 +58,12 @@ export function TrustedContactCard({ message }: { message: string }) {
           onPress={() => openSmsComposer(contact?.phone ?? '', message)}
         />
       </Card>
-      <Sheet
-        title={t('missions.contact.title')}
+      <TrustedContactSheet
+        contact={contact}
         isOpen={isEditing}
+        onSave={saveContact}
         onClose={() => setIsEditing(false)}
-      >
-        <TrustedContactForm contact={contact} onSave={saveContact} />
-      </Sheet>
+      />
     </View>
   );
 }

@@ -2,8 +2,7 @@ import type { CommunityEvent } from '@eloba/contract/events';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormDraft } from '@/hooks/common/use-form-draft';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { CodedError, toAppError } from '@/lib/api/app-error';
 import { requestConfirmation } from '@/lib/confirmation';
 import { navigateBack } from '@/lib/navigation';
@@ -28,18 +27,20 @@ export function useEventForm(groupId: string, event?: CommunityEvent) {
   const [createEvent] = useCreateEventMutation();
   const [updateEvent] = useUpdateEventMutation();
   const [defaultValues] = useState(() => toEventFormValues(event));
-  const { form, ...formState } = useZodForm(eventFormSchema, defaultValues, saveEvent);
-  const { deleteDraft } = useFormDraft(form, { key: `event/${event?.id ?? groupId}` });
+  const { form, deleteDraft, ...formState } = useDraftForm({
+    schema: eventFormSchema,
+    defaultValues,
+    draft: { key: `event/${event?.id ?? groupId}` },
+    onSubmit: saveEvent,
+    onSuccess: ({ id }) => (event ? navigateBack() : router.replace(`/events/${id}`)),
+  });
 
-  async function saveEvent({ cover, clientId, ...fields }: EventFormOutput): Promise<void> {
-    const savedEvent = await saveWithPhoto(cover, (coverKey) =>
+  function saveEvent({ cover, clientId, ...fields }: EventFormOutput): Promise<CommunityEvent> {
+    return saveWithPhoto(cover, (coverKey) =>
       event
         ? updateEvent({ ...fields, coverKey, id: event.id }).unwrap()
         : createEvent({ ...fields, coverKey, groupId, clientId }).unwrap(),
     ).catch(throwFormError);
-    await deleteDraft();
-    if (event) navigateBack();
-    else router.replace(`/events/${savedEvent.id}`);
   }
 
   async function discardDraft() {

@@ -1,8 +1,7 @@
-import type { CreateMissionInput, Mission } from '@eloba/contract/missions';
+import type { Mission } from '@eloba/contract/missions';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { useFormDraft } from '@/hooks/common/use-form-draft';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { missionFormSchema } from '@/schema/mission.schema';
@@ -26,17 +25,15 @@ export function useMissionForm(mission: Mission | undefined) {
   const { t } = useTranslation();
   const [createMission] = useCreateMissionMutation();
   const [updateMission] = useUpdateMissionMutation();
-  const missionForm = useZodForm(missionFormSchema, buildDefaultValues(mission), saveMission);
-  const { deleteDraft } = useFormDraft(missionForm.form, {
-    key: `mission/${mission?.id ?? 'new'}`,
+  return useDraftForm({
+    schema: missionFormSchema,
+    defaultValues: buildDefaultValues(mission),
+    draft: { key: `mission/${mission?.id ?? 'new'}` },
+    onSubmit: (input) =>
+      (mission ? updateMission({ ...input, id: mission.id }) : createMission(input)).unwrap(),
+    onSuccess() {
+      showToast(t('common.saved'));
+      navigateBack();
+    },
   });
-
-  async function saveMission(input: CreateMissionInput): Promise<void> {
-    await (mission ? updateMission({ ...input, id: mission.id }) : createMission(input)).unwrap();
-    await deleteDraft();
-    showToast(t('common.saved'));
-    navigateBack();
-  }
-
-  return missionForm;
 }

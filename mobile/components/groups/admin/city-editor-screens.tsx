@@ -1,6 +1,5 @@
 import type { City } from '@eloba/contract/cities';
 import { LANGUAGES } from '@eloba/contract/common';
-import type { CityInput } from '@eloba/contract/groups';
 import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -10,8 +9,7 @@ import { Screen } from '@/components/common/screen';
 import { CountryField } from '@/components/form/country-field';
 import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
-import { useFormDraft } from '@/hooks/common/use-form-draft';
-import { useZodForm } from '@/hooks/common/use-zod-form';
+import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { navigateBack } from '@/lib/navigation';
 import { cityFormSchema, toCityFormValues } from '@/schema/city.schema';
 import {
@@ -25,22 +23,14 @@ function CityForm({ title, city }: { title: string; city?: City }) {
   const [createCity] = useCreateCityMutation();
   const [updateCity] = useUpdateCityMutation();
   const [clientId] = useState(() => randomUUID());
-  const { form, control, ...formState } = useZodForm(
-    cityFormSchema,
-    toCityFormValues(city),
-    saveCity,
-  );
-  const { deleteDraft } = useFormDraft(form, { key: `city/${city?.id ?? 'new'}` });
-
-  async function saveCity(input: CityInput): Promise<void> {
-    const request = city
-      ? updateCity({ ...input, id: city.id })
-      : createCity({ ...input, clientId });
-    const savedCity = await request.unwrap();
-    await deleteDraft();
-    if (city) navigateBack();
-    else router.replace(`/admin/cities/${savedCity.id}`);
-  }
+  const { control, ...formState } = useDraftForm({
+    schema: cityFormSchema,
+    defaultValues: toCityFormValues(city),
+    draft: { key: `city/${city?.id ?? 'new'}` },
+    onSubmit: (input) =>
+      (city ? updateCity({ ...input, id: city.id }) : createCity({ ...input, clientId })).unwrap(),
+    onSuccess: ({ id }) => (city ? navigateBack() : router.replace(`/admin/cities/${id}`)),
+  });
 
   return (
     <Screen
