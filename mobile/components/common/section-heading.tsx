@@ -4,8 +4,8 @@ import { Text } from '@/components/ui/text';
 
 export function SectionHeading({ title, action }: { title: string; action?: ButtonProps }) {
   return (
-    <View className="min-h-11 flex-row items-center gap-2">
-      <Text role="heading" variant="rowTitle" className="flex-1 font-bold">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2">
+      <Text role="heading" variant="rowTitle" className="max-w-full font-bold">
         {title}
       </Text>
       {action && (

@@ -7,6 +7,7 @@ import { IconCircle } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { type Banner, banners } from '@/lib/notifications/alerts';
 import { CATEGORY_ICONS } from './category-icons';
 
@@ -21,6 +22,7 @@ export function BannerHost() {
   const { t } = useTranslation();
   const topInset = useSafeAreaInsets().top;
   const pathname = usePathname();
+  const isLargeText = useIsLargeText();
   const [banner, setBanner] = useState<Banner>();
 
   const showBanner = useEffectEvent((next: Banner) => {
@@ -54,7 +56,7 @@ export function BannerHost() {
           banner.onOpen();
         }}
       >
-        <IconCircle name={CATEGORY_ICONS[banner.category]} tone="onAccent" />
+        {!isLargeText && <IconCircle name={CATEGORY_ICONS[banner.category]} tone="onAccent" />}
         <View className="flex-1">
           <Text variant="label" numberOfLines={2}>
             {banner.title}

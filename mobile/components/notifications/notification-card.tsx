@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { IconCircle } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { formatTimeAgo } from '@/lib/format-time';
 import { openNotificationPath } from '@/lib/notifications/open-notification-path';
 import { useMarkNotificationsReadMutation } from '@/store/api/notifications-api';
@@ -17,6 +18,7 @@ export const NotificationCard = memo(function NotificationCard({
   notification: Notification;
 }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [markRead] = useMarkNotificationsReadMutation();
   const { id, category, title, body, path, avatarUrl, isRead } = notification;
   const age = formatTimeAgo(notification.createdAt);
@@ -27,21 +29,18 @@ export const NotificationCard = memo(function NotificationCard({
     if (path !== INBOX_PATH) openNotificationPath(path);
   }
 
+  const leading = avatarUrl ? (
+    <Avatar name="" url={avatarUrl} size={42} />
+  ) : (
+    <IconCircle name={CATEGORY_ICONS[category]} size={42} tone={isRead ? 'accent' : 'onAccent'} />
+  );
   return (
     <Card
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       className={`flex-row rounded-[18px] px-3 py-3 ${isRead ? '' : 'border-accent'}`}
       onPress={openNotification}
     >
-      {avatarUrl ? (
-        <Avatar name="" url={avatarUrl} size={42} />
-      ) : (
-        <IconCircle
-          name={CATEGORY_ICONS[category]}
-          size={42}
-          tone={isRead ? 'accent' : 'onAccent'}
-        />
-      )}
+      {!isLargeText && leading}
       <View className="flex-1 gap-0.5">
         <Text variant="label">{title}</Text>
         {body ? (
