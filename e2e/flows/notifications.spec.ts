@@ -34,7 +34,7 @@ test('an inbox entry without a target opens no second inbox', async ({ openApp, 
   await moderator.delete(`/moderation/users/${member.id}/ban`);
   const page = await openApp(member);
   await tapButton(page, 'Notifications, unread: 1');
-  await tapButton(page, 'Your account is restored');
+  await tapButton(page, 'Your account has been restored');
   await tapButton(page, 'Back');
   await expect(page.getByRole('button', { name: /^Notifications$/ })).toBeVisible();
 });
