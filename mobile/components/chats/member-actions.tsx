@@ -2,7 +2,7 @@ import type { ThreadMember } from '@eloba/contract/chats';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { useLastPresentValue } from '@/hooks/common/use-last-present-value';
-import { requestConfirmation } from '@/lib/confirmation';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { showErrorToast } from '@/lib/toast';
 import {
   useRemoveThreadMemberMutation,
@@ -25,14 +25,14 @@ export function MemberActions({ threadId, selectedMember, onClose }: MemberActio
   const { id: userId, displayName: name } = member;
   const nextRole = member.role === 'admin' ? 'member' : 'admin';
 
-  async function confirmRemoval() {
-    const isConfirmed = await requestConfirmation({
+  function confirmRemoval() {
+    const confirmation = {
       title: t('chats.group.removeTitle'),
       message: t('chats.group.removeMessage', { name }),
       confirmLabel: t('common.remove'),
       isDestructive: true,
-    });
-    if (isConfirmed) await removeMember({ threadId, userId }).unwrap().catch(showErrorToast);
+    };
+    return runConfirmedAction(confirmation, () => removeMember({ threadId, userId }).unwrap());
   }
 
   return (

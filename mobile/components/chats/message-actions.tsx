@@ -8,7 +8,7 @@ import { useAccount } from '@/hooks/common/use-account';
 import { useLastPresentValue } from '@/hooks/common/use-last-present-value';
 import { type ChatMessage, isStoredMessage } from '@/lib/chats/message-items';
 import type { OutboxEntry } from '@/lib/chats/outbox';
-import { requestConfirmation } from '@/lib/confirmation';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { copyText } from '@/lib/copy-text';
 import { showErrorToast } from '@/lib/toast';
 import { useDeleteMessageMutation } from '@/store/api/chats-api';
@@ -32,14 +32,14 @@ export function MessageActions({ thread, selectedMessage, onReply, onClose }: Me
   const [deleteMessage] = useDeleteMessageMutation();
   if (!shownMessage) return null;
 
-  async function confirmDeletion({ id }: Message) {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion({ id }: Message) {
+    const confirmation = {
       title: t('chats.deletion.title'),
       message: t('chats.deletion.message'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) await deleteMessage(id).unwrap().catch(showErrorToast);
+    };
+    return runConfirmedAction(confirmation, () => deleteMessage(id).unwrap());
   }
 
   const listMessageActions = (message: Message): (SheetAction | false)[] => [

@@ -2,8 +2,7 @@ import type { Group } from '@eloba/contract/groups';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { usePreference } from '@/hooks/common/use-preference';
-import { requestConfirmation } from '@/lib/confirmation';
-import { showErrorToast } from '@/lib/toast';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { useLeaveGroupMutation } from '@/store/api/groups-api';
 
 export function LeaveButton({ group }: { group: Group }) {
@@ -11,16 +10,16 @@ export function LeaveButton({ group }: { group: Group }) {
   const name = group.names[usePreference('language')];
   const [leaveGroup, { isLoading }] = useLeaveGroupMutation();
 
-  async function confirmLeave() {
-    const isConfirmed = await requestConfirmation({
+  function confirmLeave() {
+    const confirmation = {
       title: t('groups.leaveTitle', { name }),
       message: t(
         group.membership?.role === 'admin' ? 'groups.leaveAsAdmin' : 'groups.leaveMessage',
       ),
       confirmLabel: t('groups.leave'),
       isDestructive: true,
-    });
-    if (isConfirmed) await leaveGroup(group.id).unwrap().catch(showErrorToast);
+    };
+    return runConfirmedAction(confirmation, () => leaveGroup(group.id).unwrap());
   }
 
   return (

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { usePreference } from '@/hooks/common/use-preference';
-import { requestConfirmation } from '@/lib/confirmation';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { listMissingDetails } from '@/lib/missions/directory';
 import { showErrorToast } from '@/lib/toast';
 import { useDeleteMissionMutation, useUpdateMissionMutation } from '@/store/api/missions-api';
@@ -21,14 +21,14 @@ export function MissionAdminCard({ mission }: { mission: Mission }) {
   const [deleteMission] = useDeleteMissionMutation();
   const missingNames = listMissingDetails(mission).map((name) => t(`missions.fields.${name}`));
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion() {
+    const confirmation = {
       title: t('missions.admin.deleteTitle', { city: mission.cityNames[language] }),
       message: t('missions.admin.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) await deleteMission(mission.id).unwrap().catch(showErrorToast);
+    };
+    return runConfirmedAction(confirmation, () => deleteMission(mission.id).unwrap());
   }
 
   return (

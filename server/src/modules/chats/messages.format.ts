@@ -1,16 +1,14 @@
 import { type Message, toDeletedMessage } from '@eloba/contract/messages';
 import type { ServerContext } from '../../platform/context';
 import { buildMediaUrl, toVisualMedia } from '../media/media.urls';
-import { toUserSummary } from '../people/people.summary';
+import { toUserSummary, type UserSummaryRow } from '../people/people.summary';
 import type { MessageRow } from './chats.tables';
-
-type SenderRow = Parameters<typeof toUserSummary>[1];
 
 /** `sender` is null when the reader may not see the sender, which also hides the content. */
 export function toMessage(
   context: ServerContext,
   row: MessageRow,
-  sender: SenderRow | null,
+  sender: UserSummaryRow | null,
   readBy: string[] = [],
 ): Message {
   const { id, threadId, seq, details } = row;
