@@ -6,13 +6,14 @@ import { Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 import { useSelection } from '@/hooks/chats/use-selection';
 import { useThread } from '@/hooks/chats/use-thread';
-import { navigateBack } from '@/lib/navigation';
+import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { showErrorToast } from '@/lib/toast';
 import { useAddThreadMembersMutation } from '@/store/api/chats-api';
 import { ContactPicker } from './contact-picker';
 
 export function AddMembersScreen() {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const { id: threadId } = useLocalSearchParams<{ id: string }>();
   const query = useThread(threadId);
   const selection = useSelection<UserSummary>();
@@ -28,7 +29,7 @@ export function AddMembersScreen() {
           isDisabled={memberIds.length === 0}
           isLoading={isLoading}
           onPress={() =>
-            addMembers({ threadId, memberIds }).unwrap().then(navigateBack, showErrorToast)
+            addMembers({ threadId, memberIds }).unwrap().then(screenRouter.goBack, showErrorToast)
           }
         />
       }

@@ -1,5 +1,5 @@
 import type { Thread, ThreadMember } from '@eloba/contract/chats';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/common/paged-list';
@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useThread } from '@/hooks/chats/use-thread';
 import { useAccount } from '@/hooks/common/use-account';
+import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showErrorToast } from '@/lib/toast';
 import {
@@ -63,6 +64,7 @@ function MemberList({ thread }: { thread: Thread }) {
 
 export function GroupInfoScreen() {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const { id: threadId } = useLocalSearchParams<{ id: string }>();
   const account = useAccount();
   const query = useThread(threadId);
@@ -77,7 +79,7 @@ export function GroupInfoScreen() {
     });
     if (!isConfirmed) return;
     await removeMember({ threadId, userId: account.id }).unwrap();
-    router.dismissTo('/chats');
+    screenRouter.dismissTo('/chats');
   }
 
   return (

@@ -1,18 +1,19 @@
 import type { UserSummary } from '@eloba/contract/people';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useSelection } from '@/hooks/chats/use-selection';
+import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { useCreateThreadMutation } from '@/store/api/chats-api';
 import { ContactPicker } from './contact-picker';
 import { GroupForm } from './group-form';
 
 export function NewGroupScreen() {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const selection = useSelection<UserSummary>();
   const [clientId] = useState(randomUUID);
   const [isNaming, setIsNaming] = useState(false);
@@ -39,7 +40,7 @@ export function NewGroupScreen() {
           onSave={(details) =>
             createThread({ kind: 'group', memberIds, clientId, ...details }).unwrap()
           }
-          onSaved={({ id }) => router.replace(`/chats/${id}`)}
+          onSaved={({ id }) => screenRouter.replace(`/chats/${id}`)}
         />
       </Sheet>
     </Screen>

@@ -1,19 +1,19 @@
 import type { HelpRequest } from '@eloba/contract/help';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
 import { SubmitButton } from '@/components/form/submit-button';
 import { useDraftForm } from '@/hooks/common/use-draft-form';
+import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { buildRequestInput, toFormValues } from '@/lib/help/form-values';
-import { navigateBack } from '@/lib/navigation';
 import { helpFormSchema } from '@/schema/help-request.schema';
 import { useGetHelpRequestQuery, useUpdateHelpRequestMutation } from '@/store/api/help-api';
 import { RequestFields } from './request-fields';
 
 function RequestEditor({ request }: { request: HelpRequest }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const screenRouter = useScreenRouter();
   const [updateRequest] = useUpdateHelpRequestMutation();
   const { control, ...formState } = useDraftForm({
     schema: helpFormSchema,
@@ -21,10 +21,7 @@ function RequestEditor({ request }: { request: HelpRequest }) {
     draft: { key: `help/${request.id}` },
     onSubmit: async (values) =>
       updateRequest({ id: request.id, ...(await buildRequestInput(values, request)) }).unwrap(),
-    onSuccess() {
-      // The member can leave the editor during a slow request.
-      if (navigation.isFocused()) navigateBack();
-    },
+    onSuccess: screenRouter.goBack,
   });
 
   const footer = <SubmitButton label={t('common.save')} formState={formState} />;

@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { router, useNavigation } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/screen';
@@ -7,6 +6,7 @@ import { SubmitButton } from '@/components/form/submit-button';
 import { EmergencyCallCard } from '@/components/missions/emergency-call-card';
 import { useAccount } from '@/hooks/common/use-account';
 import { useDraftForm } from '@/hooks/common/use-draft-form';
+import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { buildRequestInput } from '@/lib/help/form-values';
 import { helpFormSchema, type HelpFormValues } from '@/schema/help-request.schema';
 import { useAppDispatch } from '@/store/hooks';
@@ -26,7 +26,7 @@ const DEFAULT_VALUES = {
 export function NewRequestScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const screenRouter = useScreenRouter();
   const homeCity = useAccount().homeCity ?? undefined;
   const { control, ...formState } = useDraftForm({
     schema: helpFormSchema,
@@ -46,9 +46,8 @@ export function NewRequestScreen() {
 
   async function sendRequest(unsent: UnsentHelpRequest): Promise<void> {
     const request = await dispatch(sendUnsentRequest(unsent));
-    if (!navigation.isFocused()) return;
-    if (request) router.replace(`/help/${request.id}`);
-    else router.dismissTo('/help');
+    if (request) screenRouter.replace(`/help/${request.id}`);
+    else screenRouter.dismissTo('/help');
   }
 
   return (

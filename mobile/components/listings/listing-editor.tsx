@@ -1,5 +1,4 @@
 import type { Listing, ListingKind } from '@eloba/contract/listings';
-import { router, useNavigation } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -9,10 +8,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { PillSwitch } from '@/components/ui/pill-switch';
 import { useDraftForm } from '@/hooks/common/use-draft-form';
+import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { useSubmitListing } from '@/hooks/listings/use-submit-listing';
 import { runConfirmedAction } from '@/lib/confirmation';
 import { showSubmittedToast } from '@/lib/listings/listing-status';
-import { navigateBack } from '@/lib/navigation';
 import { getServices } from '@/lib/services';
 import { deleteLocalFile } from '@/lib/upload/local-files';
 import { listingFormSchema, type ListingFormValues } from '@/schema/listing.schema';
@@ -28,7 +27,7 @@ interface ListingEditorProps {
 
 export function ListingEditor({ initialValues, listing }: ListingEditorProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const screenRouter = useScreenRouter();
   const { submitListing, uploadProgress } = useSubmitListing(listing?.id);
   const { form, control, submit, submitError, isSubmitting, deleteDraft } = useDraftForm({
     schema: listingFormSchema,
@@ -54,10 +53,8 @@ export function ListingEditor({ initialValues, listing }: ListingEditorProps) {
   function leaveEditor(savedListing: Listing): void {
     deleteLocalPhotos();
     showSubmittedToast(savedListing);
-    // The member can leave the editor during a slow upload.
-    if (!navigation.isFocused()) return;
-    if (listing) navigateBack();
-    else router.replace(`/listings/${savedListing.id}`);
+    if (listing) screenRouter.goBack();
+    else screenRouter.replace(`/listings/${savedListing.id}`);
   }
 
   function confirmDiscard() {
@@ -69,7 +66,7 @@ export function ListingEditor({ initialValues, listing }: ListingEditorProps) {
     return runConfirmedAction(confirmation, async () => {
       await deleteDraft();
       deleteLocalPhotos();
-      navigateBack();
+      screenRouter.goBack();
     });
   }
 

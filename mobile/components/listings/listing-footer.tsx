@@ -1,18 +1,17 @@
 import type { Listing } from '@eloba/contract/listings';
-import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useOpenChat } from '@/hooks/chats/use-open-chat';
-import { navigateBack } from '@/lib/navigation';
+import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { ApplyForm } from './apply-form';
 import { PosterActionSheet, PosterButtons } from './poster-actions';
 
 /** The main action of a listing page: manage it, write to its poster, or apply. */
 export function ListingFooter({ listing, isOwn }: { listing: Listing; isOwn: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const screenRouter = useScreenRouter();
   const { openChat, isOpening } = useOpenChat(listing.posterId, { listingId: listing.id });
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = () => setIsOpen(true);
@@ -26,7 +25,7 @@ export function ListingFooter({ listing, isOwn }: { listing: Listing; isOwn: boo
           listing={listing}
           isOpen={isOpen}
           onClose={closeSheet}
-          onDeleted={() => navigation.isFocused() && navigateBack()}
+          onDeleted={screenRouter.goBack}
         />
       </>
     );

@@ -3,16 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportSheet, type ReportSheetTarget } from '@/components/moderation/report-sheet';
 import { MenuButton } from '@/components/ui/menu-button';
+import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { useBlockUser } from '@/hooks/people/use-block-user';
-import { navigateBack } from '@/lib/navigation';
 
 export function ProfileMenu({ user }: { user: UserSummary }) {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const { blockUser } = useBlockUser();
   const [reportTarget, setReportTarget] = useState<ReportSheetTarget | null>(null);
 
   async function blockAndLeave() {
-    if (await blockUser(user)) navigateBack();
+    if (await blockUser(user)) screenRouter.goBack();
   }
 
   return (

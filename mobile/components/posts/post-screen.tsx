@@ -8,7 +8,7 @@ import { getVisibleData } from '@/components/common/query-view';
 import { BackButton } from '@/components/ui/header';
 import { EmptyState } from '@/components/ui/states';
 import { usePagedItems } from '@/hooks/common/use-paged-items';
-import { navigateBack } from '@/lib/navigation';
+import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { useGetPostQuery, useListPostsInfiniteQuery } from '@/store/api/posts-api';
 import { PagerPlaceholder, PagerScreen } from './pager-screen';
 import { PostPager } from './post-pager';
@@ -20,6 +20,7 @@ const filterSchema = postListQuerySchema
 /** Shows one post. Opened from a grid, it pages through that grid's posts. */
 export function PostScreen() {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const { id, sheet, ...params } = useLocalSearchParams<{ id: string; sheet?: string }>();
   const listQuery = useListPostsInfiniteQuery(filterSchema.safeParse(params).data ?? skipToken, {
     refetchOnMountOrArgChange: false,
@@ -48,7 +49,7 @@ export function PostScreen() {
           initialSheet={sheet === 'comments' ? { name: sheet, postId: id } : undefined}
           onRefresh={query.refetch}
           onEndReached={isListed && listQuery.hasNextPage ? listQuery.fetchNextPage : undefined}
-          onPostDeleted={posts.length === 1 ? navigateBack : undefined}
+          onPostDeleted={posts.length === 1 ? screenRouter.goBack : undefined}
         />
       ) : (
         <PagerPlaceholder
@@ -58,7 +59,7 @@ export function PostScreen() {
               <EmptyState
                 icon="images-outline"
                 title={t('posts.empty.noPosts')}
-                action={{ label: t('common.close'), onPress: navigateBack }}
+                action={{ label: t('common.close'), onPress: screenRouter.goBack }}
               />
             )
           }

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ReportSheet, type ReportSheetTarget } from '@/components/moderation/report-sheet';
 import { MenuButton } from '@/components/ui/menu-button';
 import { useAccount } from '@/hooks/common/use-account';
+import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { useSoundActions } from '@/hooks/sounds/use-sound-actions';
-import { navigateBack } from '@/lib/navigation';
 
 export function SoundMenu({ sound }: { sound: Sound }) {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const account = useAccount();
   const { withdrawSound } = useSoundActions(sound);
   const [reportTarget, setReportTarget] = useState<ReportSheetTarget | null>(null);
@@ -17,7 +18,7 @@ export function SoundMenu({ sound }: { sound: Sound }) {
   const canWithdraw = ownerId ? ownerId === account.id : account.role === 'moderator';
 
   async function withdrawAndLeave() {
-    if (await withdrawSound()) navigateBack();
+    if (await withdrawSound()) screenRouter.goBack();
   }
 
   return (

@@ -1,13 +1,14 @@
 import type { CommunityEvent } from '@eloba/contract/events';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/lib/confirmation';
-import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { useCancelEventMutation, useDeleteEventMutation } from '@/store/api/events-api';
+import { useScreenRouter } from '../common/use-screen-router';
 
 /** Each action asks for confirmation first, and rejects when its request fails. */
 export function useEventActions(event: CommunityEvent) {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const [cancelEvent] = useCancelEventMutation();
   const [deleteEvent] = useDeleteEventMutation();
 
@@ -31,7 +32,7 @@ export function useEventActions(event: CommunityEvent) {
     if (!isConfirmed) return;
     await deleteEvent(event.id).unwrap();
     showToast(t('events.deleted'));
-    navigateBack();
+    screenRouter.goBack();
   }
 
   return { confirmCancel, confirmDelete };

@@ -1,11 +1,9 @@
 import type { CommunityEvent } from '@eloba/contract/events';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { CodedError, toAppError } from '@/lib/api/app-error';
 import { requestConfirmation } from '@/lib/confirmation';
-import { navigateBack } from '@/lib/navigation';
 import { deleteLocalFile } from '@/lib/upload/local-files';
 import { saveWithPhoto } from '@/lib/upload/save-with-photo';
 import {
@@ -15,6 +13,7 @@ import {
   toEventFormValues,
 } from '@/schema/event.schema';
 import { useCreateEventMutation, useUpdateEventMutation } from '@/store/api/events-api';
+import { useScreenRouter } from '../common/use-screen-router';
 
 function throwFormError(cause: unknown): never {
   const { code, fields } = toAppError(cause);
@@ -24,6 +23,7 @@ function throwFormError(cause: unknown): never {
 /** The form that edits `event`, or creates one in `groupId`. Its draft is kept until it is saved. */
 export function useEventForm(groupId: string, event?: CommunityEvent) {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const [createEvent] = useCreateEventMutation();
   const [updateEvent] = useUpdateEventMutation();
   const [defaultValues] = useState(() => toEventFormValues(event));
@@ -32,7 +32,7 @@ export function useEventForm(groupId: string, event?: CommunityEvent) {
     defaultValues,
     draft: { key: `event/${event?.id ?? groupId}` },
     onSubmit: saveEvent,
-    onSuccess: ({ id }) => (event ? navigateBack() : router.replace(`/events/${id}`)),
+    onSuccess: ({ id }) => (event ? screenRouter.goBack() : screenRouter.replace(`/events/${id}`)),
   });
 
   function saveEvent({ cover, clientId, ...fields }: EventFormOutput): Promise<CommunityEvent> {
@@ -53,7 +53,7 @@ export function useEventForm(groupId: string, event?: CommunityEvent) {
     const cover = form.getValues('cover');
     await deleteDraft();
     if (cover && typeof cover !== 'string') await deleteLocalFile(cover);
-    navigateBack();
+    screenRouter.goBack();
   }
 
   return { ...formState, isDirty: form.formState.isDirty, discardDraft };

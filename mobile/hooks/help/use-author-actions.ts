@@ -1,17 +1,16 @@
-import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { runConfirmedAction } from '@/lib/confirmation';
-import { navigateBack } from '@/lib/navigation';
 import { showErrorToast, showToast } from '@/lib/toast';
 import {
   useDeleteHelpRequestMutation,
   useRenewHelpRequestMutation,
   useResolveHelpRequestMutation,
 } from '@/store/api/help-api';
+import { useScreenRouter } from '../common/use-screen-router';
 
 export function useAuthorActions(requestId: string) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const screenRouter = useScreenRouter();
   const [sendRenewal, { isLoading: isRenewing }] = useRenewHelpRequestMutation();
   const [sendResolution, { isLoading: isResolving }] = useResolveHelpRequestMutation();
   const [sendDeletion, { isLoading: isDeleting }] = useDeleteHelpRequestMutation();
@@ -40,7 +39,7 @@ export function useAuthorActions(requestId: string) {
     };
     return runConfirmedAction(confirmation, async () => {
       await sendDeletion(requestId).unwrap();
-      if (navigation.isFocused()) navigateBack();
+      screenRouter.goBack();
     });
   }
 

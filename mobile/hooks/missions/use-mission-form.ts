@@ -2,10 +2,10 @@ import type { Mission } from '@eloba/contract/missions';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { useDraftForm } from '@/hooks/common/use-draft-form';
-import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { missionFormSchema } from '@/schema/mission.schema';
 import { useCreateMissionMutation, useUpdateMissionMutation } from '@/store/api/missions-api';
+import { useScreenRouter } from '../common/use-screen-router';
 
 function buildDefaultValues(mission: Mission | undefined) {
   if (!mission)
@@ -23,6 +23,7 @@ function buildDefaultValues(mission: Mission | undefined) {
 /** The form that edits `mission`, or creates an entry when there is none. */
 export function useMissionForm(mission: Mission | undefined) {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const [createMission] = useCreateMissionMutation();
   const [updateMission] = useUpdateMissionMutation();
   return useDraftForm({
@@ -33,7 +34,7 @@ export function useMissionForm(mission: Mission | undefined) {
       (mission ? updateMission({ ...input, id: mission.id }) : createMission(input)).unwrap(),
     onSuccess() {
       showToast(t('common.saved'));
-      navigateBack();
+      screenRouter.goBack();
     },
   });
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/common/use-account';
 import { useDraftForm } from '@/hooks/common/use-draft-form';
-import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { deleteLocalFile } from '@/lib/upload/local-files';
 import { saveWithPhoto } from '@/lib/upload/save-with-photo';
@@ -9,9 +8,11 @@ import { profileFormSchema, toProfileFormValues } from '@/schema/profile.schema'
 import { useUpdateAccountMutation } from '@/store/api/account-api';
 import { useAppDispatch } from '@/store/hooks';
 import { refetchOpenQueries } from '@/store/thunks/queries';
+import { useScreenRouter } from '../common/use-screen-router';
 
 export function useProfileForm() {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const dispatch = useAppDispatch();
   const savedValues = toProfileFormValues(useAccount());
   const [updateAccount] = useUpdateAccountMutation();
@@ -32,7 +33,7 @@ export function useProfileForm() {
       // The name, photo and city appear in every area.
       dispatch(refetchOpenQueries());
       showToast(t('people.edit.saved'));
-      navigateBack();
+      screenRouter.goBack();
     },
   });
 

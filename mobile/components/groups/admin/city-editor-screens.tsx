@@ -1,7 +1,7 @@
 import type { City } from '@eloba/contract/cities';
 import { LANGUAGES } from '@eloba/contract/common';
 import { randomUUID } from 'expo-crypto';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/common/query-screen';
@@ -10,7 +10,7 @@ import { CountryField } from '@/components/form/country-field';
 import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
 import { useDraftForm } from '@/hooks/common/use-draft-form';
-import { navigateBack } from '@/lib/navigation';
+import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { cityFormSchema, toCityFormValues } from '@/schema/city.schema';
 import {
   useCreateCityMutation,
@@ -20,6 +20,7 @@ import {
 
 function CityForm({ title, city }: { title: string; city?: City }) {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const [createCity] = useCreateCityMutation();
   const [updateCity] = useUpdateCityMutation();
   const [clientId] = useState(() => randomUUID());
@@ -29,7 +30,8 @@ function CityForm({ title, city }: { title: string; city?: City }) {
     draft: { key: `city/${city?.id ?? 'new'}` },
     onSubmit: (input) =>
       (city ? updateCity({ ...input, id: city.id }) : createCity({ ...input, clientId })).unwrap(),
-    onSuccess: ({ id }) => (city ? navigateBack() : router.replace(`/admin/cities/${id}`)),
+    onSuccess: ({ id }) =>
+      city ? screenRouter.goBack() : screenRouter.replace(`/admin/cities/${id}`),
   });
 
   return (
