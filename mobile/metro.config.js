@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withUniwindConfig } = require('uniwind/metro');
+const { createMetroConfig } = require('./create-metro-config');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
-  cssEntryFile: './global.css',
-  dtsFile: './types/uniwind-types.d.ts',
-});
+module.exports = createMetroConfig(__dirname);

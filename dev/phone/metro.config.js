@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withUniwindConfig } = require('uniwind/metro');
+const { createMetroConfig } = require('../../mobile/create-metro-config');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
-  cssEntryFile: '../../mobile/global.css',
-  dtsFile: '../../mobile/types/uniwind-types.d.ts',
-});
+module.exports = createMetroConfig(__dirname);
