@@ -1,6 +1,7 @@
 import { typingEvent } from '@eloba/contract/chats';
 import { messageNewEvent } from '@eloba/contract/messages';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { httpClient } from '@/lib/api/http-client';
 import { renderApp, settleApp } from './app-harness';
 import { SAMPLE_ID, SAMPLE_RESPONSES } from './sample-responses';
 
@@ -76,4 +77,17 @@ it('renders the thread for a new message', async () => {
   const message = { ...firstMessage, seq: 2, clientId: 'second' };
   const listCount = await countRenderedLists(() => socket.emit(messageNewEvent.name, message));
   expect(listCount).toBeGreaterThan(0);
+});
+
+it('refetches the overview but not the cities on a return to Communities', async () => {
+  await openScreen('/communities');
+  fireEvent.press(screen.getByLabelText('More'));
+  await settleApp();
+  const sendRequest = jest.spyOn(httpClient, 'request');
+  fireEvent.press(screen.getByLabelText('Communities'));
+  await settleApp();
+  expect(sendRequest.mock.calls).toMatchObject([
+    [{ url: '/groups', params: { joined: true } }],
+    [{ url: '/events' }],
+  ]);
 });

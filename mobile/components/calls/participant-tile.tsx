@@ -7,6 +7,9 @@ import { Text } from '@/components/ui/text';
 import type { LinkState } from '@/lib/calls/call-state';
 import { getServices } from '@/lib/services';
 
+// Larger labels would cover the video.
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 export interface ParticipantTileProps extends LinkState {
   user: UserSummary;
   label: string;
@@ -35,7 +38,7 @@ export function ParticipantTile(props: ParticipantTileProps) {
       )}
       {statusLabel && (
         <View className="rounded-full bg-black/70 px-2.5 py-1">
-          <Text variant="caption" tone="onMedia">
+          <Text variant="caption" tone="onMedia" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {statusLabel}
           </Text>
         </View>
@@ -43,7 +46,13 @@ export function ParticipantTile(props: ParticipantTileProps) {
       <View className="absolute inset-x-2 bottom-2 flex-row">
         <View className="shrink flex-row items-center gap-1 rounded-full bg-black/70 px-2.5 py-1">
           {isMuted && <Icon name="mic-off" size={14} tone="warning" />}
-          <Text variant="caption" tone="onMedia" numberOfLines={1} className="shrink">
+          <Text
+            variant="caption"
+            tone="onMedia"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            numberOfLines={1}
+            className="shrink"
+          >
             {label}
           </Text>
         </View>

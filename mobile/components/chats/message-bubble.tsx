@@ -64,7 +64,7 @@ export function MessageBubble(props: MessageBubbleProps) {
       accessible={false}
       onPress={message.type === 'text' ? selectMessage : undefined}
       onLongPress={selectMessage}
-      className={`min-h-11 rounded-row p-1 ${isLargeText ? 'max-w-[88%]' : 'max-w-[78%]'} ${colors}`}
+      className={`min-h-11 shrink rounded-row p-1 ${isLargeText ? 'max-w-[88%]' : 'max-w-[78%]'} ${colors}`}
     >
       {senderName !== undefined && (
         <Text variant="caption" tone="accent" numberOfLines={1} className="px-2 py-0.5 font-bold">

@@ -20,7 +20,12 @@ const SCROLL_ANCHOR = { startRenderingFromBottom: true, autoscrollToBottomThresh
 const NEAR_END_VIEWPORT_COUNT = 1.5;
 
 const getItemKey = ({ id }: MessageItem) => id;
-const getItemType = ({ message }: MessageItem) => message.type;
+// A row is recycled only for the same type and side, so that it keeps its styles and children.
+const getItemType = ({ message, isOwn }: MessageItem) => `${message.type}:${isOwn}`;
+
+function EndSpacer() {
+  return <View className="h-2" />;
+}
 
 function includesMessage(item: MessageItem, seq: number): boolean {
   return listItemMessages(item).some((message) => isStoredMessage(message) && message.seq === seq);
@@ -50,6 +55,19 @@ export function MessageList({ thread, onSelectMessage }: MessageListProps) {
     const item = list?.props.data?.find((candidate) => includesMessage(candidate, seq));
     if (item) list?.scrollToItem({ item, viewPosition: 0.5, animated: true });
   }, []);
+
+  const renderItem = useCallback(
+    ({ item }: { item: MessageItem }) => (
+      <MessageRow
+        {...item}
+        showsSender={thread.kind !== 'direct' && !item.isOwn}
+        readSeq={item.isOwn ? thread.othersReadSeq : 0}
+        onSelect={onSelectMessage}
+        onShowMessage={scrollToMessage}
+      />
+    ),
+    [thread.kind, thread.othersReadSeq, onSelectMessage, scrollToMessage],
+  );
 
   function trackEndDistance(remainingHeight: number, viewportHeight: number) {
     setEndDistance(remainingHeight > NEAR_END_VIEWPORT_COUNT * viewportHeight ? 'far' : 'near');
@@ -116,16 +134,8 @@ export function MessageList({ thread, onSelectMessage }: MessageListProps) {
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
         ListHeaderComponent={hasOlderMessages ? olderMessagesButton : null}
-        ListFooterComponent={<View className="h-2" />}
-        renderItem={({ item }) => (
-          <MessageRow
-            {...item}
-            showsSender={thread.kind !== 'direct' && !item.isOwn}
-            readSeq={item.isOwn ? thread.othersReadSeq : 0}
-            onSelect={onSelectMessage}
-            onShowMessage={scrollToMessage}
-          />
-        )}
+        ListFooterComponent={EndSpacer}
+        renderItem={renderItem}
       />
       {endDistance === 'far' && (
         <View className="absolute bottom-2 right-3">

@@ -2,22 +2,15 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { COLLAPSED_LINE_COUNT, isLongText } from '@/lib/chats/long-text';
 import { splitLinks } from '@/lib/chats/split-links';
 import { openLink } from '@/lib/open-link';
 import { showErrorToast } from '@/lib/toast';
-
-const COLLAPSED_LINE_COUNT = 12;
-// Longer than the collapsed lines on any phone, so expanding always shows more.
-const MIN_COLLAPSED_LENGTH = 600;
 
 interface MessageTextProps {
   text: string;
   isOwn: boolean;
   onLongPress(): void;
-}
-
-function isLongText(text: string): boolean {
-  return text.length >= MIN_COLLAPSED_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT;
 }
 
 export function MessageText({ text, isOwn, onLongPress }: MessageTextProps) {

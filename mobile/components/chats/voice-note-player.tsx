@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useLocalFileUri } from '@/hooks/common/use-local-file-uri';
 import { useAudioClip } from '@/hooks/sounds/use-audio-clip';
 import { type ChatMessage, isStoredMessage } from '@/lib/chats/message-items';
@@ -13,6 +14,7 @@ type PlayerProps = Partial<VoiceNote> & { isOwn: boolean };
 
 function Player({ url, durationSec = 0, waveform, isOwn }: PlayerProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { isPlaying, isLoading, positionSec, togglePlayback, playFrom } = useAudioClip(url);
   const elapsedText = positionSec > 0 ? `${formatDuration(positionSec)} / ` : '';
 
@@ -36,7 +38,7 @@ function Player({ url, durationSec = 0, waveform, isOwn }: PlayerProps) {
       </View>
       <Text
         tone={isOwn ? 'onAccent' : 'muted'}
-        className="-mb-[17px] ml-12 font-medium text-[11px] leading-[17px]"
+        className={`ml-12 font-medium text-[11px] leading-[17px] ${isLargeText ? '' : '-mb-[17px]'}`}
       >
         {isLoading ? t('common.loading') : elapsedText + formatDuration(durationSec)}
       </Text>

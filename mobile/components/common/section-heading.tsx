@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 export function SectionHeading({ title, action }: { title: string; action?: ButtonProps }) {
   return (
     <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2">
-      <Text role="heading" variant="rowTitle" className="max-w-full font-bold">
+      <Text role="heading" variant="rowTitle" className="max-w-full py-2 font-bold">
         {title}
       </Text>
       {action && (

@@ -21,10 +21,8 @@ export function CityList({ renderCity, header, onRefresh }: CityListProps) {
   const query = useListGroupsInfiniteQuery({ q: searchText });
 
   const refetch: typeof query.refetch = (options) => {
-    // Started first, because an invalidation by `onRefresh` would refetch every loaded page.
-    const request = query.refetch(options);
     onRefresh?.();
-    return request;
+    return query.refetch(options);
   };
 
   return (

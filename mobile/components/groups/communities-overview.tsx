@@ -8,6 +8,7 @@ import { EventCard } from '@/components/events/event-card';
 import type { ButtonProps } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { type PagedQuery, usePagedItems } from '@/hooks/common/use-paged-items';
 import { usePreference } from '@/hooks/common/use-preference';
 import { useLiveEventList } from '@/hooks/events/use-live-events';
@@ -65,6 +66,7 @@ function JoinedGroupCard({ group }: { group: Group }) {
 /** The member's groups and upcoming events, above the list of all cities. */
 export function CommunitiesOverview() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const groupsQuery = useListGroupsInfiniteQuery({ joined: true });
   const eventsQuery = useLiveEventList({ mine: false });
   return (
@@ -78,7 +80,9 @@ export function CommunitiesOverview() {
         title={t('events.upcoming')}
         action={{ label: t('groups.seeAll'), onPress: () => router.push('/events') }}
         query={eventsQuery}
-        renderItem={(event) => <EventCard event={event} className="w-[268px]" />}
+        renderItem={(event) => (
+          <EventCard event={event} className={isLargeText ? 'w-[330px]' : 'w-[268px]'} />
+        )}
       />
       <SectionHeading title={t('groups.nearestCities')} />
     </>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/screen';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { useRefreshOnReturn } from '@/hooks/common/use-refresh-on-return';
-import { groupsApi } from '@/store/api/groups-api';
+import { refetchJoinedGroupsAndEvents } from '@/store/api/groups-api';
 import { useAppDispatch } from '@/store/hooks';
 import { CityList } from './city-list';
 import { CommunitiesOverview } from './communities-overview';
@@ -11,8 +11,8 @@ import { GroupCard } from './group-card';
 export function CommunitiesScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const refreshLists = () => dispatch(groupsApi.util.invalidateTags(['Group', 'Event']));
-  useRefreshOnReturn(refreshLists);
+  const refreshOverview = () => dispatch(refetchJoinedGroupsAndEvents());
+  useRefreshOnReturn(refreshOverview);
 
   return (
     <Screen
@@ -23,7 +23,7 @@ export function CommunitiesScreen() {
       <CityList
         header={<CommunitiesOverview />}
         renderCity={(group) => <GroupCard group={group} />}
-        onRefresh={refreshLists}
+        onRefresh={refreshOverview}
       />
     </Screen>
   );

@@ -20,11 +20,13 @@ export function GroupHeader({ group }: { group: Group }) {
     <>
       <Cover image={group.cover} seed={group.name} className="aspect-[2] w-full rounded-b-[32px]" />
       <View className="gap-2.5 px-gutter pb-2">
-        <View className="-mt-12 flex-row items-end justify-between">
+        <View className="-mt-12 flex-row items-start justify-between">
           <View className="rounded-full bg-background p-1">
             <GroupAvatar city={group} size={96} />
           </View>
-          {group.membership ? <LeaveButton group={group} /> : <JoinButton group={group} />}
+          <View className="mt-15">
+            {group.membership ? <LeaveButton group={group} /> : <JoinButton group={group} />}
+          </View>
         </View>
         <Text role="heading" variant="display">
           {group.names[language]}

@@ -23,6 +23,7 @@ interface MemberFilter {
 }
 
 const MEMBERSHIP_TAGS = ['Group', 'GroupMember', 'Event', 'Post', 'ThreadList'] as const;
+const JOINED_GROUPS_TAG = { type: 'Group', id: 'JOINED' } as const;
 
 export const groupsApi = baseApi
   .enhanceEndpoints({ addTagTypes: MEMBERSHIP_TAGS })
@@ -34,7 +35,7 @@ export const groupsApi = baseApi
           url: '/groups',
           params: { ...queryArg, cursor: pageParam },
         }),
-        providesTags: ['Group'],
+        providesTags: (_result, _error, { joined }) => [joined ? JOINED_GROUPS_TAG : 'Group'],
       }),
       getGroup: build.query<Group, string>({
         query: (groupId) => ({ url: `/groups/${groupId}` }),
@@ -85,6 +86,11 @@ export const groupsApi = baseApi
       }),
     }),
   });
+
+/** Leaves the list of all cities alone, which would refetch every page that it has loaded. */
+export function refetchJoinedGroupsAndEvents() {
+  return groupsApi.util.invalidateTags([JOINED_GROUPS_TAG, 'Event']);
+}
 
 const { joinGroup, leaveGroup, setMembershipHidden } = groupsApi.endpoints;
 const isMembershipChange = isAnyOf(
