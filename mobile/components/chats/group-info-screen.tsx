@@ -11,8 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useThread } from '@/hooks/chats/use-thread';
 import { useAccount } from '@/hooks/common/use-account';
 import { useScreenRouter } from '@/hooks/common/use-screen-router';
-import { requestConfirmation } from '@/lib/confirmation';
-import { showErrorToast } from '@/lib/toast';
+import { runConfirmedAction } from '@/lib/confirmation';
 import {
   useListThreadMembersInfiniteQuery,
   useRemoveThreadMemberMutation,
@@ -70,16 +69,17 @@ export function GroupInfoScreen() {
   const query = useThread(threadId);
   const [removeMember, { isLoading }] = useRemoveThreadMemberMutation();
 
-  async function leaveGroup() {
-    const isConfirmed = await requestConfirmation({
+  function confirmLeave() {
+    const confirmation = {
       title: t('chats.group.leaveTitle'),
       message: t('chats.group.leaveMessage'),
       confirmLabel: t('chats.group.leaveAction'),
       isDestructive: true,
+    };
+    return runConfirmedAction(confirmation, async () => {
+      await removeMember({ threadId, userId: account.id }).unwrap();
+      screenRouter.dismissTo('/chats');
     });
-    if (!isConfirmed) return;
-    await removeMember({ threadId, userId: account.id }).unwrap();
-    screenRouter.dismissTo('/chats');
   }
 
   return (
@@ -91,7 +91,7 @@ export function GroupInfoScreen() {
             label={t('chats.group.leave')}
             variant="dangerOutline"
             isLoading={isLoading}
-            onPress={() => leaveGroup().catch(showErrorToast)}
+            onPress={confirmLeave}
           />
         )
       }

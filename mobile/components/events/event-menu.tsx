@@ -8,7 +8,6 @@ import { useAccount } from '@/hooks/common/use-account';
 import { useEventActions } from '@/hooks/events/use-event-actions';
 import { useIsGroupAdmin } from '@/hooks/groups/use-is-group-admin';
 import { getEventPhase } from '@/lib/events/event-time';
-import { showErrorToast } from '@/lib/toast';
 import { useGetGroupQuery } from '@/store/api/groups-api';
 
 export function EventMenu({ event }: { event: CommunityEvent }) {
@@ -35,7 +34,7 @@ export function EventMenu({ event }: { event: CommunityEvent }) {
             label: t('events.cancel'),
             icon: 'close-circle-outline',
             isDestructive: true,
-            onPress: () => confirmCancel().catch(showErrorToast),
+            onPress: confirmCancel,
           },
           !isOrganizer && {
             label: t('common.report'),
@@ -46,7 +45,7 @@ export function EventMenu({ event }: { event: CommunityEvent }) {
             label: t('events.delete'),
             icon: 'trash-outline',
             isDestructive: true,
-            onPress: () => confirmDelete().catch(showErrorToast),
+            onPress: confirmDelete,
           },
         ]}
       />

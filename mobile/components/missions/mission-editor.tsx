@@ -1,6 +1,5 @@
 import { COORD_PRECISIONS, type Mission, MISSION_TYPES } from '@eloba/contract/missions';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { Screen } from '@/components/common/screen';
 import { ChoiceField } from '@/components/form/choice-field';
 import { CountryField } from '@/components/form/country-field';
@@ -9,10 +8,8 @@ import { SwitchField } from '@/components/form/switch-field';
 import { TextField } from '@/components/form/text-field';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
+import { DEGREES_KEYBOARD } from '@/constants/keyboards';
 import { useMissionForm } from '@/hooks/missions/use-mission-form';
-
-// The numeric keypads of iOS have no minus sign.
-const DEGREES_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 const DETAIL_FIELDS = [
   { name: 'cityAz' },

@@ -9,6 +9,7 @@ import { Screen } from '@/components/common/screen';
 import { CountryField } from '@/components/form/country-field';
 import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
+import { DEGREES_KEYBOARD } from '@/constants/keyboards';
 import { useDraftForm } from '@/hooks/common/use-draft-form';
 import { useScreenRouter } from '@/hooks/common/use-screen-router';
 import { cityFormSchema, toCityFormValues } from '@/schema/city.schema';
@@ -57,7 +58,7 @@ function CityForm({ title, city }: { title: string; city?: City }) {
           name={name}
           label={t(`groups.admin.${name}`)}
           hint={t(`groups.admin.${name}Hint`)}
-          keyboardType="numbers-and-punctuation"
+          keyboardType={DEGREES_KEYBOARD}
         />
       ))}
       <TextField

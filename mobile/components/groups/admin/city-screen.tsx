@@ -11,9 +11,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { usePreference } from '@/hooks/common/use-preference';
-import { requestConfirmation } from '@/lib/confirmation';
+import { runConfirmedAction } from '@/lib/confirmation';
 import { formatMemberCount } from '@/lib/groups/format-member-count';
-import { showErrorToast } from '@/lib/toast';
 import {
   useGetGroupQuery,
   useListGroupMembersInfiniteQuery,
@@ -47,17 +46,20 @@ function CityPage({ city }: { city: Group }) {
   const query = useListGroupMembersInfiniteQuery({ groupId: city.id, role: 'admin' });
   const [setGroupAdmin] = useSetGroupAdminMutation();
 
-  async function confirmRoleChange(member: GroupMember, action: 'appoint' | 'dismiss') {
-    const isConfirmed = await requestConfirmation({
+  function confirmRoleChange(member: GroupMember, action: 'appoint' | 'dismiss') {
+    const confirmation = {
       title: member.displayName,
       message: t(`groups.admin.${action}Message`),
       confirmLabel: t(`groups.admin.${action}`),
       isDestructive: action === 'dismiss',
-    });
-    if (!isConfirmed) return;
-    await setGroupAdmin({ groupId: city.id, userId: member.id, isAdmin: action === 'appoint' })
-      .unwrap()
-      .catch(showErrorToast);
+    };
+    return runConfirmedAction(confirmation, () =>
+      setGroupAdmin({
+        groupId: city.id,
+        userId: member.id,
+        isAdmin: action === 'appoint',
+      }).unwrap(),
+    );
   }
 
   return (
