@@ -39,19 +39,7 @@ function getPixelAspectRatio({ kind, filePath }) {
 /** Returns the original's picture as a viewer shows it, or undefined when sharp cannot decode it. */
 function readReferencePicture({ kind, filePath }) {
   if (kind === 'photo') return filePath.endsWith('.heic') ? undefined : readFileSync(filePath);
-  const options = [
-    '-frames:v',
-    '1',
-    '-s',
-    '64x64',
-    '-pix_fmt',
-    'rgb24',
-    '-c:v',
-    'png',
-    '-f',
-    'image2pipe',
-    '-',
-  ];
+  const options = '-frames:v 1 -s 64x64 -pix_fmt rgb24 -c:v png -f image2pipe -'.split(' ');
   return spawnSync('ffmpeg', ['-i', filePath, ...options]).stdout;
 }
 
@@ -134,8 +122,9 @@ for (const sample of readSamples()) {
       await pickFiles(page, sample.kind === 'video' ? 'Video' : 'Photos', sample.filePath);
       await publishDraft(page);
       // A device that cannot decode a photo uploads it unchanged.
-      if (sample.kind === 'photo')
+      if (sample.kind === 'photo') {
         await publishPost(server, member, { files: [readFileSync(sample.filePath)] });
+      }
 
       const { items: posts } = await member.get('/feed/following');
       expect(posts).toHaveLength(sample.kind === 'photo' ? 2 : 1);

@@ -6,8 +6,9 @@ import { createHttpApp } from '@eloba/server/platform/http/app';
 import { handleShutdownSignals, runEntry } from '@eloba/server/platform/process';
 import { startWorker } from '@eloba/server/platform/queue/runner';
 import { isFfmpegInstalled } from '@eloba/server/platform/transcoder/ffmpeg';
+import { REPOSITORY_ROOT } from '../paths';
 import { loadSamples } from '../samples/load-samples';
-import { openDevContext, REPOSITORY_ROOT } from '../server/dev-context';
+import { openDevContext } from '../server/dev-context';
 import { acceptMediaTokenInQuery } from '../server/media-token';
 import { assertPortIsFree, getLanAddress } from './network';
 

@@ -21,7 +21,7 @@ module.exports = {
   ios: {
     ...config.ios,
     bundleIdentifier: 'app.eloba.dev',
-    // The development servers speak plain HTTP. Android allows that in every debug build.
+    // The development servers use plain HTTP. Android allows that in every debug build.
     infoPlist: {
       ...config.ios.infoPlist,
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },

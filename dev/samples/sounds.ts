@@ -1,12 +1,12 @@
-import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { findOrCreateAccount } from '@eloba/server/modules/people/people.account';
 import { createSound } from '@eloba/server/modules/sounds/sounds.service';
 import type { ServerContext } from '@eloba/server/platform/context';
+import { runInWorkDirectory } from '@eloba/server/platform/temporary-files';
 import { computeWaveform } from '@eloba/server/platform/transcoder/audio';
 import { isFfmpegInstalled } from '@eloba/server/platform/transcoder/ffmpeg';
-import { MEDIA_FILES, type TranscodeResult } from '@eloba/server/platform/transcoder/output';
+import { MEDIA_FILES } from '@eloba/server/platform/transcoder/output';
 import { transcodeFile } from '@eloba/server/platform/transcoder/transcode-file';
 import { storeProcessedAudio } from '@eloba/server/test/sounds';
 import { TEST_ACCOUNTS } from '../server/test-accounts';
@@ -43,27 +43,23 @@ const TUNES: (Tune & { title: string; artist: string })[] = [
 ];
 
 /** Stores `samples` as processed audio. Without ffmpeg it stays WAV, which a browser detects. */
-async function storeAudio(context: ServerContext, ownerId: string, samples: Int16Array) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'eloba-tune-'));
-  const wavPath = path.join(directory, 'tune.wav');
-  const audioPath = path.join(directory, MEDIA_FILES.audio.name);
-  await writeFile(wavPath, encodeWav(samples));
+function storeAudio(context: ServerContext, ownerId: string, samples: Int16Array) {
+  return runInWorkDirectory(async (directory) => {
+    const wavPath = path.join(directory, 'tune.wav');
+    const audioPath = path.join(directory, MEDIA_FILES.audio.name);
+    await writeFile(wavPath, encodeWav(samples));
 
-  let result: TranscodeResult;
-  if (isFfmpegInstalled()) {
-    result = await transcodeFile(wavPath, directory);
-  } else {
+    if (isFfmpegInstalled()) {
+      const result = await transcodeFile(wavPath, directory);
+      return storeProcessedAudio(context, ownerId, audioPath, result);
+    }
     await rename(wavPath, audioPath);
-    result = {
+    return storeProcessedAudio(context, ownerId, audioPath, {
       kind: 'audio',
       durationSec: samples.length / SAMPLE_RATE,
       waveform: computeWaveform(samples),
-    };
-  }
-
-  const key = await storeProcessedAudio(context, ownerId, audioPath, result);
-  await rm(directory, { recursive: true });
-  return key;
+    });
+  });
 }
 
 /** Adds the tunes as licensed music. One that a moderator has withdrawn stays withdrawn. */

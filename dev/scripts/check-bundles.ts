@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { REPOSITORY_ROOT } from '../server/dev-context';
+import { REPOSITORY_ROOT } from '../paths';
 import { isNonProductSource, listBundleSources } from './bundle-sources';
 
 // Written by `npm run export -w mobile` and `npm run build -w server`.

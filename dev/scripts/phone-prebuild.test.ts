@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { REPOSITORY_ROOT } from '../server/dev-context';
+import { REPOSITORY_ROOT } from '../paths';
 
 const PREBUILD_INPUTS = [
   'package.json',
@@ -144,7 +144,7 @@ describe('the release prebuild', () => {
     expect(prompts).toContain(word);
   });
 
-  test('lets a call go on in the background on iOS', () => {
+  test('enables background audio for calls on iOS', () => {
     expect(readInfoPlist()).toContain(
       'UIBackgroundModes</key><array><string>audio</string></array>',
     );
@@ -173,7 +173,7 @@ describe('the release prebuild', () => {
 });
 
 describe('build settings', () => {
-  test('the app is told when there is no Google Maps key', async () => {
+  test('hasGoogleMapsKey is false without a Google Maps key', async () => {
     expect((await introspectConfig('mobile')).extra.hasGoogleMapsKey).toBe(false);
   });
 

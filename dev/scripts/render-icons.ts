@@ -1,4 +1,4 @@
-// Renders the app's icons from the buta mark. Run: npx tsx dev/scripts/render-icons.ts
+// Renders the app's icons from the buta mark.
 import path from 'node:path';
 import sharp from 'sharp';
 import { BUTA_PATH } from '../../mobile/constants/brand';

@@ -1,10 +1,11 @@
+import { isFfmpegInstalled } from '@eloba/server/platform/transcoder/ffmpeg';
 import {
   createChatRequest,
   createDirectThread,
   createGroupThread,
   sendMessage,
 } from '@eloba/server/test/chats';
-import { renderWithFfmpeg, skipsFfmpegTests } from '@eloba/server/test/media-files';
+import { renderWithFfmpeg } from '@eloba/server/test/media-files';
 import type { TestMember } from '@eloba/server/test/members';
 import { uploadProcessedMedia } from '@eloba/server/test/uploads';
 import { type ArtworkScene, renderArtwork } from './artwork';
@@ -13,8 +14,8 @@ import type { SeedContext } from './seed-context';
 // A hum whose volume rises and falls, so that the waveform looks like speech.
 const VOICE_OPTIONS = '-f lavfi -i aevalsrc=sin(1200*t)*sin(2.3*t)*sin(0.9*t+1) -t 9';
 
-async function sendLines(threadId: string, lines: [TestMember, string][]) {
-  for (const [member, text] of lines) await sendMessage(member, threadId, text);
+async function sendMessages(threadId: string, messages: [TestMember, string][]) {
+  for (const [member, text] of messages) await sendMessage(member, threadId, text);
 }
 
 async function sendPhoto(
@@ -29,7 +30,7 @@ async function sendPhoto(
 }
 
 async function seedCityChat({ members: { aysel, gunel, tural, narmin, rashad } }: SeedContext) {
-  await sendLines(String(aysel.account.homeCityId), [
+  await sendMessages(String(aysel.account.homeCityId), [
     [tural, 'Salam, həmyerlilər! Berlində yaxşı çay və quru meyvə haradan alırsınız?'],
     [gunel, 'Maybachufer bazarına bax, çərşənbə axşamı və cümə günləri açıq olur.'],
     [narmin, 'Буду в Берлине в конце месяца. Посоветуйте, где поесть кутабы?'],
@@ -44,7 +45,7 @@ async function seedGroupChat(seed: SeedContext) {
   await aysel.patch(`/threads/${threadId}`, {
     photoKey: await uploadProcessedMedia(seed, aysel, photo),
   });
-  await sendLines(threadId, [
+  await sendMessages(threadId, [
     [aysel, 'Bu il Novruzu bizdə qeyd edirik. Kim nə gətirir?'],
     [leyla, 'Şəkərbura və paxlava məndən!'],
     [rashad, 'Mən də nar tapmışam, Göyçay narından seçilmir'],
@@ -59,7 +60,7 @@ async function seedFriendChat(seed: SeedContext) {
   await sendMessage(rashad, threadId, 'Salam! Bakıdan qayıtmısan?');
   await sendPhoto(seed, aysel, threadId, 'baku');
   await sendMessage(aysel, threadId, 'Hə, dünən gəldim. Artıq darıxıram', { replyToSeq: 1 });
-  if (!skipsFfmpegTests) {
+  if (isFfmpegInstalled()) {
     const key = await uploadProcessedMedia(
       seed,
       rashad,
@@ -73,11 +74,11 @@ async function seedFriendChat(seed: SeedContext) {
 export async function seedChats(seed: SeedContext): Promise<void> {
   const { aysel, leyla, gunel, elnur, narmin, farid } = seed.members;
   await seedCityChat(seed);
-  await sendLines(await createDirectThread(elnur, narmin), [
+  await sendMessages(await createDirectThread(elnur, narmin), [
     [elnur, 'Нармин, салам! Через что ты переводила деньги в Гянджу?'],
     [narmin, 'Каждый раз сравниваю в разделе «Деньги», комиссии меняются.'],
   ]);
-  await sendLines(await createDirectThread(aysel, gunel), [
+  await sendMessages(await createDirectThread(aysel, gunel), [
     [gunel, 'Qeydiyyat üçün vaxt tapa bildin?'],
     [aysel, 'Tapdım, gələn həftəyə. Çox sağ ol!'],
   ]);

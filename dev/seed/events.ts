@@ -2,9 +2,7 @@ import { DAY_MS } from '@eloba/contract/durations';
 import type { CreateEventInput } from '@eloba/contract/events';
 import { uploadProcessedMedia } from '@eloba/server/test/uploads';
 import { type ArtworkScene, renderArtwork } from './artwork';
-import type { SeedContext } from './seed-context';
-
-type MemberName = keyof SeedContext['members'];
+import type { MemberName, SeedContext } from './seed-context';
 
 interface SeedEvent extends Pick<
   CreateEventInput,

@@ -3,10 +3,10 @@ import { approveListing, createListing, rejectListing } from '@eloba/server/test
 import { uploadProcessedMedia } from '@eloba/server/test/uploads';
 import { renderArtwork } from './artwork';
 import { LISTING_SCENES } from './listing-scenes';
-import type { SeedContext } from './seed-context';
+import type { MemberName, SeedContext } from './seed-context';
 
 interface SeedListing extends Partial<CreateListingInput> {
-  poster: keyof SeedContext['members'];
+  poster: MemberName;
   scenes?: Parameters<typeof renderArtwork>[0][];
 }
 
@@ -158,8 +158,9 @@ export async function seedListings(seed: SeedContext): Promise<void> {
   const { moderator, aysel, tural, leyla } = seed.members;
   const postJob = (job: SeedListing) => postSeedListing(seed, { ...job, kind: 'job' });
 
-  for (const listing of CLASSIFIEDS)
+  for (const listing of CLASSIFIEDS) {
     await postSeedListing(seed, { ...listing, kind: 'classified' });
+  }
   for (const listing of HOUSING) {
     const { id, allowsRegistration } = await postSeedListing(seed, listing);
     if (allowsRegistration) await aysel.put(`/listings/${id}/save`);

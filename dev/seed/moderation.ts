@@ -7,7 +7,7 @@ import type { SeedContext } from './seed-context';
 /** Leaves work in every tab of the Moderation Queue. */
 export async function seedModeration(seed: SeedContext): Promise<void> {
   const { moderator, rashad, leyla, gunel, tural, narmin } = seed.members;
-  const createStranger = (displayName: string) =>
+  const createExtraMember = (displayName: string) =>
     createMember(seed.context, seed.url, { displayName });
 
   await createJob(rashad, {
@@ -19,7 +19,7 @@ export async function seedModeration(seed: SeedContext): Promise<void> {
     pricePeriod: 'hour',
   });
 
-  const agent = await createStranger('Quick Start Agency');
+  const agent = await createExtraMember('Quick Start Agency');
   await createJob(agent, {
     category: 'construction',
     title: 'Разнорабочие на стройку',
@@ -60,7 +60,7 @@ export async function seedModeration(seed: SeedContext): Promise<void> {
   });
   await createReport(rashad, 'listing', painting.id, { reason: 'I think this is already sold.' });
 
-  const spammer = await createStranger('Crypto Bonus 24');
+  const spammer = await createExtraMember('Crypto Bonus 24');
   await moderator.put(`/moderation/users/${spammer.id}/ban`, {
     reason: 'Sent the same investment offer to many members.',
   });

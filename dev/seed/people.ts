@@ -1,9 +1,7 @@
 import { createPdf, uploadCv } from '@eloba/server/test/people';
 import { uploadProcessedMedia } from '@eloba/server/test/uploads';
 import { type ArtworkScene, renderArtwork } from './artwork';
-import type { SeedContext } from './seed-context';
-
-type MemberName = keyof SeedContext['members'];
+import type { MemberName, SeedContext } from './seed-context';
 
 interface SeedProfile {
   name: MemberName;

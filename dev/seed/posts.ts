@@ -2,9 +2,7 @@ import { isFfmpegInstalled } from '@eloba/server/platform/transcoder/ffmpeg';
 import { publishPost } from '@eloba/server/test/posts';
 import { type ArtworkScene, renderArtwork } from './artwork';
 import { renderArtworkVideo } from './artwork-video';
-import type { SeedContext } from './seed-context';
-
-type MemberName = keyof SeedContext['members'];
+import type { MemberName, SeedContext } from './seed-context';
 
 interface SeedPost {
   author: MemberName;
@@ -119,7 +117,8 @@ export async function seedPosts(seed: SeedContext): Promise<void> {
     });
     const otherMembers = Object.values(members).filter((member) => member !== author);
     for (const member of otherMembers.slice(-post.likeCount)) await member.put(`/posts/${id}/like`);
-    for (const [name, text] of post.comments ?? [])
+    for (const [name, text] of post.comments ?? []) {
       await members[name].post(`/posts/${id}/comments`, { text });
+    }
   }
 }

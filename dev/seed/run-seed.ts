@@ -7,7 +7,7 @@ import { runOnce } from 'graphile-worker';
 import { loadSamples } from '../samples/load-samples';
 import { openDevContext } from '../server/dev-context';
 import { seedCommunity } from './seed-community';
-import { createSeedContext } from './seed-context';
+import { createSeedContext, SEED_MEMBERS } from './seed-context';
 
 runEntry(async () => {
   const port = await findFreePort();
@@ -17,9 +17,9 @@ runEntry(async () => {
     PORT: String(port),
     PUBLIC_URL: url,
   });
-  const { rowCount } = await context.pool.query(
-    `select from users where auth_subject = 'gunel@example.com'`,
-  );
+  const { rowCount } = await context.pool.query('select from users where auth_subject = $1', [
+    SEED_MEMBERS.gunel.address,
+  ]);
   if (rowCount) throw new StartupError('The development database is already seeded.');
 
   await loadSamples(context);

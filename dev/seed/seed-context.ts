@@ -2,7 +2,7 @@ import { createMember, type MemberOptions, type TestMember } from '@eloba/server
 import type { TestServer } from '@eloba/server/test/test-server';
 import { TEST_ACCOUNTS } from '../server/test-accounts';
 
-const SEED_MEMBERS = {
+export const SEED_MEMBERS = {
   ...TEST_ACCOUNTS,
   gunel: { address: 'gunel@example.com', displayName: 'Günel Kərimli', city: 'Berlin' },
   tural: { address: 'tural@example.com', displayName: 'Tural Məmmədov', city: 'Berlin' },
@@ -11,11 +11,13 @@ const SEED_MEMBERS = {
   narmin: { address: 'narmin@example.com', displayName: 'Нармин Гасанова', city: 'Moscow' },
 } satisfies Record<string, MemberOptions>;
 
+export type MemberName = keyof typeof SEED_MEMBERS;
+
 type SeedServer = Pick<TestServer, 'context' | 'url' | 'runQueuedJobs'>;
 
 /** Seeds write through the API, as the signed-in `members`. */
 export interface SeedContext extends SeedServer {
-  members: Record<keyof typeof SEED_MEMBERS, TestMember>;
+  members: Record<MemberName, TestMember>;
 }
 
 export async function createSeedContext(server: SeedServer): Promise<SeedContext> {

@@ -7,9 +7,8 @@ import { StartupError } from '@eloba/server/platform/errors';
 import { createLogger } from '@eloba/server/platform/logger';
 import { getDatabaseUrl, runAdminQuery } from '@eloba/server/test/databases';
 import { TEST_SETTINGS } from '@eloba/server/test/test-services';
+import { REPOSITORY_ROOT } from '../paths';
 import { createCodeInbox } from './code-inbox';
-
-export const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
 
 /** The database that DATABASE_URL names, or `eloba_dev` when it names only a server. */
 function getDatabaseName(): string {

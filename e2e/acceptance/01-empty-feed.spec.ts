@@ -8,12 +8,12 @@ test('a new account sees the empty-state prompt and no posts until it joins a gr
   openApp,
   server,
 }) => {
-  const neighbour = await createGroupMember(server, { city: 'Berlin' });
-  await publishPost(server, neighbour, {
+  const author = await createGroupMember(server, { city: 'Berlin' });
+  await publishPost(server, author, {
     caption: 'Welcome to Berlin',
-    groupId: neighbour.groupId,
+    groupId: author.groupId,
   });
-  await publishPost(server, neighbour, { caption: 'A public post' });
+  await publishPost(server, author, { caption: 'A public post' });
 
   const page = await openApp(null);
   await signIn(page, server, 'nargiz@example.com');

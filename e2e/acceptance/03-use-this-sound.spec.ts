@@ -3,7 +3,7 @@ import { publishPost } from '@eloba/server/test/posts';
 import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
-test('the disc leads to the Composer with its sound set', async ({ server, openApp }) => {
+test('the disc opens the Composer with its sound selected', async ({ server, openApp }) => {
   await loadSampleSounds(server.context);
   const member = await server.createMember();
   const [sound] = (await member.get('/sounds')).items;

@@ -2,7 +2,7 @@ import { loadSampleSounds } from '@eloba/dev/samples/sounds';
 import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
-test('a removed sound comes back when it is saved again', async ({ server, openApp }) => {
+test('a removed sound is listed when it is saved again', async ({ server, openApp }) => {
   const member = await server.createMember();
   await loadSampleSounds(server.context);
   const [{ id, title }] = (await member.get('/sounds')).items;

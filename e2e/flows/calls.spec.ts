@@ -36,7 +36,7 @@ test('two browsers exchange audio and video, then release their devices', async 
   await expect(getMessageLog(caller).getByText('Video call')).toBeVisible();
 });
 
-test('three browsers exchange audio and video, and two go on', async ({ openApp, server }) => {
+test('three browsers exchange audio and video, and two continue', async ({ openApp, server }) => {
   const pages = await openCallDevices({ openApp, server }, 3);
   await connectCall(pages, 'Video call');
   for (const page of pages) {

@@ -211,7 +211,7 @@ test.describe('with audio and video', () => {
     await expect.poll(() => listPlayers(page)).toMatchObject([{ type: 'video', isAudible: true }]);
   });
 
-  test('100 swiped videos keep at most three players alive', async ({ openApp, server }) => {
+  test('100 swiped videos mount at most three players', async ({ openApp, server }) => {
     test.slow();
     const member = await server.createMember();
     await publishPost(server, member, {

@@ -7,7 +7,7 @@ import { publishPost } from '@eloba/server/test/posts';
 import type { TestServer } from '@eloba/server/test/test-server';
 import { uploadProcessedMedia } from '@eloba/server/test/uploads';
 import type { Locator, Page } from '@playwright/test';
-import { expectText, submitDialog, tapButton, tapTab } from '../support/controls';
+import { expectText, getButton, submitDialog, tapButton, tapTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const VIDEO_REPORT_COUNT = 4;
@@ -35,8 +35,7 @@ async function seedQueue(server: TestServer) {
   await createReport(recipient, 'message', voiceNote.id, { category: 'harassment', reason: '' });
 }
 
-const tapFirstButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).first().tap();
+const tapFirstButton = (page: Page, name: string) => getButton(page, name).first().tap();
 
 async function submitReason(page: Page, action: string, reason: string) {
   await page.getByLabel('Reason').fill(reason);
@@ -58,7 +57,7 @@ async function startPlayback(button: Locator) {
   await expect.poll(() => player.evaluate(({ element }) => element.currentTime)).toBeGreaterThan(0);
 }
 
-test.skip(skipsFfmpegTests);
+test.skip(skipsFfmpegTests, 'Needs ffmpeg.');
 
 test('a moderator clears the queue', async ({ openApp, server }) => {
   await seedQueue(server);
@@ -97,7 +96,7 @@ test('a moderator clears the queue', async ({ openApp, server }) => {
     await expectText(page, 'No open reports');
   });
 
-  await test.step('lifts the ban, and finds every reason in the log', async () => {
+  await test.step('unbans the member, and finds every reason in the log', async () => {
     await tapTab(page, 'Bans');
     await tapButton(page, 'Unban');
     await submitDialog(page, 'Unban');

@@ -27,7 +27,7 @@ test('an organiser runs a full meetup', async ({ openApp, server }) => {
     await expect(getDeliveryIcons(page, 'Sent')).toBeVisible();
   });
 
-  await test.step('the seats run out and a guest joins the waitlist', async () => {
+  await test.step('the event reaches capacity and a guest joins the waitlist', async () => {
     const [event] = (await organizer.get('/events?mine=true')).items;
     await createAttendee(server, event, { displayName: 'Tural' });
     await createAttendee(server, event, { displayName: 'Rəşad' });
@@ -47,7 +47,7 @@ test('an organiser runs a full meetup', async ({ openApp, server }) => {
     await tapButton(page, 'Back');
   });
 
-  await test.step('moves to a larger venue, which seats the guest', async () => {
+  await test.step('raises the capacity, which promotes the guest', async () => {
     await tapButton(page, 'More actions');
     await tapButton(page, 'Edit event');
     await page.getByLabel('Venue').fill('Library hall');
@@ -59,7 +59,7 @@ test('an organiser runs a full meetup', async ({ openApp, server }) => {
     await tapButton(guestPage, 'Back');
   });
 
-  await test.step('calls it off, and the notification opens the event', async () => {
+  await test.step('cancels it, and the notification opens the event', async () => {
     await tapButton(page, 'More actions');
     await tapButton(page, 'Call off event');
     await expectText(page, 'Call off this event?');

@@ -9,7 +9,7 @@ import { expect, test } from '../support/tour';
 const SLOW_NETWORK = { latency: 400, downloadThroughput: 50_000, uploadThroughput: 50_000 };
 
 test.use({ language: 'ru' });
-test.skip(skipsFfmpegTests);
+test.skip(skipsFfmpegTests, 'Needs ffmpeg.');
 
 test('a worker on a slow, dropping connection compares transfers and sends voice notes', async ({
   openApp,

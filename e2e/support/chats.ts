@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getButton } from './controls';
 
 export const getMessageInput = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 export const getMessageLog = (page: Page) => page.getByRole('log');
@@ -10,5 +11,5 @@ export function getDeliveryIcons(page: Page, status: string | RegExp) {
 
 export async function sendText(page: Page, text: string): Promise<void> {
   await getMessageInput(page).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).tap();
+  await getButton(page, 'Send').tap();
 }

@@ -26,8 +26,12 @@ export async function pickDateTime(page: Page, label: string, value: string): Pr
   await tapButton(page, /^OK$/);
 }
 
+export function getBanner(page: Page): Locator {
+  return page.getByRole('region', { name: 'New notification' });
+}
+
 export function openBanner(page: Page, name: string): Promise<void> {
-  return page.getByRole('region', { name: 'New notification' }).getByRole('button', { name }).tap();
+  return getBanner(page).getByRole('button', { name }).tap();
 }
 
 /** Ignores covered screens, which stay mounted. */

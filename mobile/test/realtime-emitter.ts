@@ -38,7 +38,7 @@ export function createRealtimeEmitter(handleEvent: (name: string, payload: unkno
     connectRealtime,
     connect,
     disconnect: () => void (state = 'disconnected'),
-    /** Drops all traffic while the app still believes that it is connected. */
+    /** Drops all traffic while `isConnected` still returns true. */
     failSilently: () => void (state = 'halfOpen'),
     /** Delivers a server event, which is lost unless the socket is connected. */
     emit(name: string, payload: unknown): void {

@@ -11,8 +11,6 @@ type Fault = ErrorCode | 'disconnect' | 'lostResponse' | 'stall';
 interface UploadServerOptions {
   /** How long a complete upload stays `processing`. With 0 it settles before the last reply. */
   processingDelayMs?: number;
-  /** Stands for the `media:updated` event. */
-  onSettled?(status: MediaStatus): void;
   /** Answers the routes outside `/media`. */
   handleOtherRequest?(request: Request): Reply;
 }
@@ -31,7 +29,6 @@ export function installUploadServer(options: UploadServerOptions = {}) {
   function settleUpload(upload: MediaStatus): void {
     upload.failureCode = server.failureCode;
     upload.status = server.failureCode ? 'failed' : 'ready';
-    options.onSettled?.(upload);
   }
 
   function handleRequest(request: Request): Reply {

@@ -15,6 +15,13 @@ export function waitForEvent<Payload>(
   });
 }
 
+/** Resolves with the acknowledgement of `eventName`, or rejects with its error's `code`. */
+export async function emitRequest(socket: Socket, eventName: string, payload: object) {
+  const reply = await socket.emitWithAck(eventName, payload);
+  if (reply.error) throw Object.assign(new Error(reply.error.message), reply.error);
+  return reply;
+}
+
 /**
  * Calls the API over real HTTP and sockets. `request` returns any response; the verb methods
  * return the body, and reject with `{status, code, fields}` on an error response.

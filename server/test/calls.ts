@@ -1,19 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { CallAdmission, CallEnd, CallMode } from '@eloba/contract/calls';
-import { waitForEvent } from './api-client';
+import { emitRequest, waitForEvent } from './api-client';
 import { connectDevice, createDirectThread, createGroupThread, listMessages } from './chats';
 import type { TestMember } from './members';
 import type { TestServer } from './test-server';
 
-/** Connects a device that speaks the call protocol, without media. A refusal rejects. */
+/** Connects a device that uses the call signalling events, without media. */
 export async function connectCallDevice(member: TestMember, clientId: string = randomUUID()) {
   const device = await connectDevice(member);
-
-  async function emitEvent(eventName: string, payload: object) {
-    const reply = await device.socket.emitWithAck(eventName, { clientId, ...payload });
-    if (reply.error) throw Object.assign(new Error(reply.error.message), reply.error);
-    return reply;
-  }
+  const emitEvent = (eventName: string, payload: object) =>
+    emitRequest(device.socket, eventName, { clientId, ...payload });
 
   return {
     ...device,

@@ -4,12 +4,12 @@ import type { Message, SendMessageInput } from '@eloba/contract/messages';
 import { sql } from 'drizzle-orm';
 import type { Socket } from 'socket.io-client';
 import type { ServerContext } from '../src/platform/context';
+import { emitRequest } from './api-client';
 import type { MemberOptions, TestMember } from './members';
 import type { TestServer } from './test-server';
 
 type MessageFields = Partial<SendMessageInput>;
 
-/** Emits `message:send`. Returns the stored message, or rejects with the refusal's `code`. */
 async function emitMessage(
   socket: Socket,
   threadId: string,
@@ -17,9 +17,7 @@ async function emitMessage(
   fields: MessageFields = {},
 ): Promise<Message> {
   const input = { clientId: randomUUID(), threadId, type: 'text', body, ...fields };
-  const { message, error } = await socket.emitWithAck('message:send', input);
-  if (error) throw Object.assign(new Error(error.message), error);
-  return message;
+  return (await emitRequest(socket, 'message:send', input)).message;
 }
 
 /** Connects one device of `member`, which records every event that it receives. */
@@ -40,12 +38,10 @@ export async function connectDevice(member: TestMember) {
   };
 }
 
-export type ChatDevice = Awaited<ReturnType<typeof connectDevice>>;
-
 export async function connectNewMember(
   server: Pick<TestServer, 'createMember'>,
   options?: MemberOptions,
-): Promise<ChatDevice> {
+) {
   return connectDevice(await server.createMember(options));
 }
 

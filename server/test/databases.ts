@@ -7,7 +7,7 @@ import pg from 'pg';
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 
 /** The PostgreSQL server at DATABASE_URL; by default the local one, as the system user. */
-export function getDatabaseServerUrl(): string {
+function getDatabaseServerUrl(): string {
   if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   const query = existsSync(DEBIAN_SOCKET_DIRECTORY) ? `?host=${DEBIAN_SOCKET_DIRECTORY}` : '';
   return `postgres://${encodeURIComponent(userInfo().username)}@localhost/postgres${query}`;

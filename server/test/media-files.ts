@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import sharp from 'sharp';
+import { runInWorkDirectory } from '../src/platform/temporary-files';
 import { isFfmpegInstalled } from '../src/platform/transcoder/ffmpeg';
 
 /** Tests that need ffmpeg are skipped without it, except in CI, where they must run. */
@@ -16,20 +16,13 @@ export function createPhoto({ width = 400, height = 300, color = '#166534' } = {
 }
 
 /** Runs ffmpeg with space-separated `options` and returns the file that it writes. */
-export async function renderWithFfmpeg(options: string, extension: string): Promise<Buffer> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'eloba-fixture-'));
-  try {
+export function renderWithFfmpeg(options: string, extension: string): Promise<Buffer> {
+  return runInWorkDirectory(async (directory) => {
     const outputPath = path.join(directory, `output.${extension}`);
-    await promisify(execFile)('ffmpeg', [
-      '-v',
-      'error',
-      ...options.trim().split(/\s+/),
-      outputPath,
-    ]);
-    return await readFile(outputPath);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+    const args = ['-v', 'error', ...options.trim().split(/\s+/), outputPath];
+    await promisify(execFile)('ffmpeg', args);
+    return readFile(outputPath);
+  });
 }
 
 export function createVideo({

@@ -5,7 +5,7 @@ import { createPhoto } from './media-files';
 import type { TestServer } from './test-server';
 import { uploadProcessedMedia } from './uploads';
 
-export interface PostOptions extends Omit<CreatePostInput, 'mediaKeys'> {
+interface PostOptions extends Omit<CreatePostInput, 'mediaKeys'> {
   /** The photos or the video. The default is one small photo. */
   files?: Uint8Array[];
 }

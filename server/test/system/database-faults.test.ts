@@ -9,21 +9,24 @@ import { createDeployment, waitForLivePost, waitUntil } from './deployment';
 import { startDatabaseOutage, startPausedTranscode, terminateConnections } from './faults';
 import { startTraffic } from './traffic';
 
-it.skipIf(skipsFfmpegTests)('keeps writes across cut connections (needs ffmpeg)', async () => {
-  const deployment = await createDeployment({ SOCKET_ADAPTER: 'postgres' });
-  const [api] = await deployment.startApiAndWorker();
-  const traffic = await startTraffic(deployment);
+it.skipIf(skipsFfmpegTests)(
+  'keeps writes across terminated connections (needs ffmpeg)',
+  async () => {
+    const deployment = await createDeployment({ SOCKET_ADAPTER: 'postgres' });
+    const [api] = await deployment.startApiAndWorker();
+    const traffic = await startTraffic(deployment);
 
-  for (let cutCount = 0; cutCount < 3; cutCount++) {
-    await terminateConnections(deployment);
-    await traffic.waitForWrites();
-  }
+    for (let roundIndex = 0; roundIndex < 3; roundIndex++) {
+      await terminateConnections(deployment);
+      await traffic.waitForWrites();
+    }
 
-  await traffic.stopAndVerify();
-  // A connection that leaked from a pool would block the shutdown.
-  await stopProcess(api);
-  expect(api.exitCode).toBe(0);
-});
+    await traffic.stopAndVerify();
+    // A connection that leaked from a pool would block the shutdown.
+    await stopProcess(api);
+    expect(api.exitCode).toBe(0);
+  },
+);
 
 it('is healthy but not ready during an outage', async () => {
   const deployment = await createDeployment();

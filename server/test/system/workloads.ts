@@ -6,6 +6,7 @@ import { createEvent } from '../events';
 import { listAllIds } from '../lists';
 import { createPhoto } from '../media-files';
 import type { TestMember } from '../members';
+import { createMembers } from '../people';
 import { createUpload, sendChunk, sendTusRequest } from '../uploads';
 import { type Deployment, waitForLivePost } from './deployment';
 
@@ -14,7 +15,7 @@ const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 const RETRYABLE_CODES = [undefined, 'internal_error', 'service_unavailable', 'conflict'];
 const EVENT_CAPACITY = 2;
 
-export interface Workload {
+interface Workload {
   /** Resolves when the server has acknowledged one more write. */
   sendWrite(): Promise<void>;
   /** Asserts that the server holds each acknowledged write exactly once. */
@@ -60,7 +61,7 @@ export async function createChatWorkload(deployment: Deployment): Promise<Worklo
 
 export async function createRsvpWorkload(deployment: Deployment): Promise<Workload> {
   const { path } = await createEvent(deployment, { capacity: EVENT_CAPACITY });
-  const members = await Promise.all(Array.from({ length: 4 }, () => deployment.createMember()));
+  const members = await createMembers(deployment, 4);
   let absentIndex = 0;
   return {
     async sendWrite() {
