@@ -1,0 +1,3 @@
+import { exportApp } from './app-export';
+
+exportApp();
