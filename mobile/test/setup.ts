@@ -18,15 +18,18 @@ jest.mock('react-native-worklets', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  makeMutable: jest.requireActual('react-native-reanimated').makeMutable,
-  useDerivedValue: jest.requireActual('react-native-reanimated').useDerivedValue,
-  useSharedValue: jest.requireActual('react-native-reanimated').useSharedValue,
-  useReducedMotion: () => false,
-}));
-// The mock runs animated styles during render, which the strict logger would report.
-jest.requireActual('react-native-reanimated').configureReanimatedLogger({ strict: false });
+jest.mock('react-native-reanimated', () => {
+  const actual = jest.requireActual('react-native-reanimated');
+  // The mock runs animated styles during render, which the strict logger would report.
+  actual.configureReanimatedLogger({ strict: false });
+  return {
+    ...jest.requireActual('react-native-reanimated/mock'),
+    makeMutable: actual.makeMutable,
+    useDerivedValue: actual.useDerivedValue,
+    useSharedValue: actual.useSharedValue,
+    useReducedMotion: () => false,
+  };
+});
 jest.mock('uniwind', () => ({
   ...jest.requireActual('uniwind'),
   useCSSVariable: (name) => (Array.isArray(name) ? name.map(() => '#000000') : '#000000'),
