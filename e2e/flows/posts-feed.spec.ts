@@ -23,6 +23,14 @@ test('a slow drag past the midpoint snaps to the next post', async ({ openApp, s
   await expect(getActivePost(page).filter({ hasText: 'Second' })).toBeInViewport({ ratio: 1 });
 });
 
+test('a flick advances one post when motion is reduced', async ({ openApp, server }) => {
+  const { page } = await openFeed({ openApp, server }, ['First', 'Second', 'Third']);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+  await expect(getActivePost(page)).toContainText('First');
+  await swipeToPost(page, 'Second');
+});
+
 test('a swipe past the last post reports the end of the feed', async ({ openApp, server }) => {
   const { page } = await openFeed({ openApp, server }, ['First']);
   await swipeScreen(page, { y: -280 });

@@ -1,5 +1,11 @@
 import { useCallback } from 'react';
-import { clamp, Easing, type SharedValue, withTiming } from 'react-native-reanimated';
+import {
+  clamp,
+  Easing,
+  type SharedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import type { CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -29,19 +35,30 @@ interface PagerGestureOptions {
  */
 export function usePagerGesture(options: PagerGestureOptions) {
   const { offset, targetIndex, pageHeight, pageCount, onPull } = options;
+  // With reduced motion, the carousel has already snapped `offset` when `onEnd` runs.
+  const dragOffset = useSharedValue(0);
   return useCallback(
     (gesture: CarouselPanGesture) => {
-      gesture.activeOffsetY([-10, 10]).onEnd(({ velocityY }) => {
+      const recordDragOffset = () => {
+        'worklet';
+        dragOffset.set(offset.get());
+      };
+      gesture.activeOffsetY([-10, 10]).onStart(recordDragOffset).onUpdate(recordDragOffset);
+      gesture.onEnd(({ velocityY }) => {
         'worklet';
         const lastPageOffset = -(pageCount - 1) * pageHeight;
-        if (offset.get() > PULL_DISTANCE) scheduleOnRN(onPull, 'start');
-        if (offset.get() < lastPageOffset - PULL_DISTANCE) scheduleOnRN(onPull, 'end');
+        if (dragOffset.get() > PULL_DISTANCE) scheduleOnRN(onPull, 'start');
+        if (dragOffset.get() < lastPageOffset - PULL_DISTANCE) scheduleOnRN(onPull, 'end');
         const flickBias = Math.abs(velocityY) < MIN_FLICK_VELOCITY ? 0 : -Math.sign(velocityY) / 2;
-        const index = clamp(Math.round(-offset.get() / pageHeight + flickBias), 0, pageCount - 1);
+        const index = clamp(
+          Math.round(-dragOffset.get() / pageHeight + flickBias),
+          0,
+          pageCount - 1,
+        );
         targetIndex.set(index);
         offset.set(withTiming(-index * pageHeight, SNAP_ANIMATION));
       });
     },
-    [offset, targetIndex, pageHeight, pageCount, onPull],
+    [offset, dragOffset, targetIndex, pageHeight, pageCount, onPull],
   );
 }
