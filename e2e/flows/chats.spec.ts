@@ -6,12 +6,9 @@ import {
 } from '@eloba/server/test/chats';
 import { createListing } from '@eloba/server/test/listings';
 import type { TestServer } from '@eloba/server/test/test-server';
-import type { Page } from '@playwright/test';
 import { getDeliveryIcons, getMessageInput, getMessageLog, sendText } from '../support/chats';
+import { tapExactButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-
-const tapButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().tap();
 
 async function createFriends(server: TestServer) {
   const aysel = await server.createMember({ displayName: 'Aysel' });
@@ -29,28 +26,28 @@ test('a request is accepted, and typing, receipts, replies and deletions are liv
   const recipientPage = await openApp(rashad, '/chats');
 
   await senderPage.getByLabel('Search chats').fill('Rashad');
-  await tapButton(senderPage, /Rəşad/);
+  await tapExactButton(senderPage, /Rəşad/);
   await sendText(senderPage, 'Salam, bax: https://example.com');
   await expect(recipientPage.getByRole('tab', { name: 'Chats, unread: 1' })).toBeVisible();
-  await tapButton(recipientPage, /Aysel \d\d:\d\d Salam/);
+  await tapExactButton(recipientPage, /Aysel \d\d:\d\d Salam/);
   await expect(recipientPage.getByRole('link', { name: 'https://example.com' })).toBeVisible();
   await expect(getDeliveryIcons(senderPage, 'Sent')).toBeVisible();
 
-  await tapButton(recipientPage, 'Accept');
+  await tapExactButton(recipientPage, 'Accept');
   await expect(getDeliveryIcons(senderPage, 'Read')).toBeVisible();
   await getMessageLog(recipientPage)
     .getByText(/^\d\d:\d\d$/)
     .tap();
-  await tapButton(recipientPage, 'Reply');
+  await tapExactButton(recipientPage, 'Reply');
   await getMessageInput(recipientPage).fill('Sağ ol');
   await expect(senderPage.getByText('typing…').last()).toBeVisible();
-  await tapButton(recipientPage, 'Send');
+  await tapExactButton(recipientPage, 'Send');
   await expect(getMessageLog(senderPage).getByText('Salam, bax')).toHaveCount(2);
 
   await getDeliveryIcons(senderPage, 'Read').tap();
-  await tapButton(senderPage, 'Delete');
+  await tapExactButton(senderPage, 'Delete');
   await senderPage.getByText('Delete this message?').waitFor();
-  await tapButton(senderPage, 'Delete');
+  await tapExactButton(senderPage, 'Delete');
   await expect(getMessageLog(recipientPage).getByText('No longer available')).toBeVisible();
   await expect(getMessageLog(recipientPage).getByText('Salam, bax')).toHaveCount(0);
 });
@@ -73,17 +70,17 @@ test('a group is created, and a removed member loses it at once', async ({ serve
   const adminPage = await openApp(aysel, '/chats/new-group');
   const memberPage = await openApp(rashad, '/chats');
   await adminPage.getByRole('checkbox', { name: 'Rəşad' }).tap();
-  await tapButton(adminPage, 'Continue (1)');
+  await tapExactButton(adminPage, 'Continue (1)');
   await adminPage.getByLabel('Group name').fill('Futbol');
-  await tapButton(adminPage, 'Create group');
-  await tapButton(memberPage, /Futbol/);
+  await tapExactButton(adminPage, 'Create group');
+  await tapExactButton(memberPage, /Futbol/);
   await sendText(adminPage, 'Sabah oynayırıq');
   await expect(getMessageLog(memberPage).getByText('Sabah oynayırıq')).toBeVisible();
 
-  await tapButton(adminPage, /Futbol/);
-  await tapButton(adminPage, 'More actions: Rəşad');
-  await tapButton(adminPage, 'Remove from group');
-  await tapButton(adminPage, 'Remove');
+  await tapExactButton(adminPage, /Futbol/);
+  await tapExactButton(adminPage, 'More actions: Rəşad');
+  await tapExactButton(adminPage, 'Remove from group');
+  await tapExactButton(adminPage, 'Remove');
   await expect(memberPage.getByText('You are not in this chat.')).toBeVisible();
   await expect(memberPage.getByText('Sabah oynayırıq')).toHaveCount(0);
 });
@@ -121,10 +118,10 @@ test('a thread of 10,000 messages opens at its end, pages back and scrolls to a 
   expect(await log.getByText(/^Message \d+$/).count()).toBeLessThan(60);
 
   await sendMessage(rashad, threadId, 'Newest', { replyToSeq: 9950 });
-  await tapButton(page, 'Go to newest message');
+  await tapExactButton(page, 'Go to newest message');
   await expect(log.getByText('Newest')).toBeInViewport();
 
-  await tapButton(page, /Message 9950/);
+  await tapExactButton(page, /Message 9950/);
   await expect(log.getByText('Message 9951')).toBeInViewport();
 });
 
@@ -133,15 +130,15 @@ test('a thread opens at its first unread message', async ({ server, openApp }) =
   await insertHistory(server.context, threadId, rashad.id, 40);
   const page = await openApp(aysel, '/chats');
   const log = getMessageLog(page);
-  await tapButton(page, /^Rəşad/);
+  await tapExactButton(page, /^Rəşad/);
   await expect(log.getByText(/^Message 1\b/)).toBeInViewport();
-  await tapButton(page, 'Go to newest message');
+  await tapExactButton(page, 'Go to newest message');
   await expect(log.getByText('Message 40')).toBeInViewport();
 
-  await tapButton(page, 'Back');
+  await tapExactButton(page, 'Back');
   await log.waitFor({ state: 'detached' });
   for (let index = 1; index <= 40; index++) await sendMessage(rashad, threadId, `Unread ${index}.`);
-  await tapButton(page, /Unread 40/);
+  await tapExactButton(page, /Unread 40/);
   await expect(page.getByRole('button', { name: 'Go to newest message' })).toBeVisible();
   await expect(log.getByText('New messages')).toBeInViewport();
   await expect(log.getByText('Unread 1.')).toBeInViewport();

@@ -7,11 +7,8 @@ import { createDirectThread, sendMessage } from '@eloba/server/test/chats';
 import { createListing } from '@eloba/server/test/listings';
 import { publishPost } from '@eloba/server/test/posts';
 import { uploadProcessedMedia } from '@eloba/server/test/uploads';
-import type { Page } from '@playwright/test';
+import { tapExactButton } from '../support/controls';
 import { test } from '../support/tour';
-
-const tapButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().tap();
 
 test('chats of an active member', async ({ server, openApp, t, captureScreen }) => {
   const seed = await createSeedContext(server);
@@ -19,35 +16,35 @@ test('chats of an active member', async ({ server, openApp, t, captureScreen }) 
   await seedChats(seed);
   const page = await openApp(seed.members.aysel, '/chats');
   const captureSheet = async (buttonName: string | RegExp, name: string) => {
-    await tapButton(page, buttonName);
+    await tapExactButton(page, buttonName);
     await captureScreen(page, name);
-    await tapButton(page, t('common.close'));
+    await tapExactButton(page, t('common.close'));
     await page.getByRole('dialog').waitFor({ state: 'detached' });
   };
 
   await page.getByText('Novruz süfrəsi').waitFor();
   await captureScreen(page, 'chats-01-list');
-  await tapButton(page, /^Rəşad Əliyev/);
+  await tapExactButton(page, /^Rəşad Əliyev/);
   await page.getByRole('log').getByText('Şənbə günü').waitFor();
   await captureScreen(page, 'chats-02-thread');
   await captureSheet(t('chats.openPhoto'), 'chats-03-photo');
   await captureSheet(t('common.moreActions'), 'chats-04-menu');
   await captureSheet(t('chats.attach.title'), 'chats-05-attach');
-  await tapButton(page, t('common.back'));
-  await tapButton(page, /^Fərid/);
+  await tapExactButton(page, t('common.back'));
+  await tapExactButton(page, /^Fərid/);
   await captureScreen(page, 'chats-06-request');
-  await tapButton(page, t('common.back'));
+  await tapExactButton(page, t('common.back'));
 
-  await tapButton(page, /^Novruz/);
+  await tapExactButton(page, /^Novruz/);
   await page.getByRole('log').getByText('Köməyə gələrəm').tap();
   await captureScreen(page, 'chats-07-message-actions');
-  await tapButton(page, t('chats.reply'));
+  await tapExactButton(page, t('chats.reply'));
   await captureScreen(page, 'chats-08-group-reply');
-  await tapButton(page, /^Novruz/);
+  await tapExactButton(page, /^Novruz/);
   await captureScreen(page, 'chats-09-group-info');
   await captureSheet(t('chats.group.details'), 'chats-10-group-form');
   await captureSheet(/: Leyla Hüseynova$/, 'chats-11-member-actions');
-  await tapButton(page, new RegExp(t('chats.group.addMembers')));
+  await tapExactButton(page, new RegExp(t('chats.group.addMembers')));
   await page.getByRole('checkbox').first().waitFor();
   await captureScreen(page, 'chats-19-add-members');
 
@@ -77,20 +74,20 @@ test('chats of a new member', async ({ server, openApp, t, captureScreen }) => {
   await page.getByText(peer.account.displayName).waitFor();
   await captureScreen(page, 'chats-21-search');
   const threadId = await createDirectThread(member, peer);
-  await tapButton(page, t('chats.newChat'));
+  await tapExactButton(page, t('chats.newChat'));
   await captureScreen(page, 'chats-14-new-chat');
-  await tapButton(page, /Məhəmmədəli/);
+  await tapExactButton(page, /Məhəmmədəli/);
   await page.getByText(t('chats.noMessagesHint')).waitFor();
   await captureScreen(page, 'chats-15-empty-thread');
 
   const post = await publishPost(server, peer, { caption: 'İçərişəhərdə axşam gəzintisi' });
   const listing = await createListing(peer);
   await page.goto(`/posts/${post.id}`);
-  await tapButton(page, t('common.share'));
+  await tapExactButton(page, t('common.share'));
   await captureScreen(page, 'chats-16-share');
   await page.getByRole('checkbox', { name: 'Məhəmmədəli' }).tap();
   await captureScreen(page, 'chats-17-share-selected');
-  await tapButton(page, t('chats.share.send', { total: 1 }));
+  await tapExactButton(page, t('chats.share.send', { total: 1 }));
   await page.getByText(t('chats.status.sent')).waitFor();
 
   await page.goto(`/chats/${threadId}`);
@@ -108,7 +105,7 @@ test('chats of a new member', async ({ server, openApp, t, captureScreen }) => {
   await page.getByText(t('chats.call.missed')).waitFor();
   await page.context().setOffline(true);
   await page.getByRole('textbox', { name: t('chats.message') }).fill('Metrodayam: www.example.com');
-  await tapButton(page, t('chats.send'));
-  await tapButton(page, t('chats.voice.record'));
+  await tapExactButton(page, t('chats.send'));
+  await tapExactButton(page, t('chats.voice.record'));
   await captureScreen(page, 'chats-18-cards-offline-recording');
 });

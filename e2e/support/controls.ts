@@ -9,6 +9,10 @@ export function tapButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).last().tap();
 }
 
+export function tapExactButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().tap();
+}
+
 export function tapTab(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('tab', { name }).last().tap();
 }
