@@ -55,7 +55,11 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
             {formatThreadTitle(thread)}
           </Text>
           {isMuted && <Icon name="volume-mute" size={15} tone="muted" />}
-          <Text variant="caption" tone={isUnread ? 'accent' : 'muted'} className="ml-auto pl-2">
+          <Text
+            variant="caption"
+            tone={isUnread ? 'accent' : 'muted'}
+            className="ml-auto shrink-0 pl-2"
+          >
             {message && formatThreadTime(getMessageTime(message))}
           </Text>
         </View>
