@@ -4,6 +4,7 @@ import type { TestServer } from '@eloba/server/test/test-server';
 import { uploadProcessedMedia } from '@eloba/server/test/uploads';
 import { getDeliveryIcons, getMessageLog } from '../support/chats';
 import { expect, test } from '../support/fixtures';
+import { swipeScreen } from '../support/swipe';
 
 async function createThread(server: TestServer) {
   const member = await server.createMember();
@@ -33,6 +34,10 @@ test('queued photos survive a restart, form a mosaic and open full screen', asyn
   await expect(tiles).toHaveCount(5);
   await tiles.last().tap();
   await expect(page.locator('img[src*="image.webp"]')).toHaveJSProperty('naturalWidth', 400);
+  await page.getByRole('button', { name: 'Previous photo' }).tap();
+  await expect(page.getByText('4 / 5')).toBeVisible();
+  await swipeScreen(page, { x: 150 });
+  await expect(page.getByText('3 / 5')).toBeVisible();
 });
 
 test.describe('voice notes', () => {

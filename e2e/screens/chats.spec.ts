@@ -57,6 +57,8 @@ test('chats of an active member', async ({ server, openApp, t, captureScreen }) 
   await page.goto(`/chats/${rashad.account.homeCityId}`);
   await page.getByRole('log').getByText('+1').scrollIntoViewIfNeeded();
   await captureScreen(page, 'chats-20-city-thread');
+  await tapExactButton(page, t('chats.openPhoto'));
+  await captureScreen(page, 'chats-20-photo-viewer');
 
   await page.goto('/chats/new-group');
   await page.getByRole('checkbox', { name: 'Leyla' }).tap();

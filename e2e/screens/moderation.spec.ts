@@ -22,6 +22,7 @@ test('moderation queue', async ({ openApp, server, t, captureScreen }) => {
   await page.getByText('Barista').waitFor({ state: 'hidden' });
   await captureScreen(page, 'moderation-4-scam-signs');
   await captureTab('bans', 'Crypto Bonus 24', '5-bans');
+  await seed.members.moderator.put('/rates', { base: 'USD', rate: 1.7 });
   await captureTab('log', 'Barista', '6-log');
   await captureTab('reports', 'Luxury loft', '7-reports');
   await page.getByText(t('moderation.targets.user'), { exact: true }).scrollIntoViewIfNeeded();

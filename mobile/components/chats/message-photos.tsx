@@ -3,7 +3,7 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ImageViewer } from '@/components/common/image-viewer';
+import { ImageViewer, type ViewedImages } from '@/components/common/image-viewer';
 import { LocalImage } from '@/components/common/local-image';
 import { RemoteImage } from '@/components/ui/image';
 import { Text } from '@/components/ui/text';
@@ -42,14 +42,15 @@ function Thumbnail({ photo }: { photo: ChatMessage }) {
 export function MessagePhotos({ photos, onSelect }: MessagePhotosProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [photos[0]?.clientId]);
-  // The viewer holds its own image, so it stays open when new messages recycle this row.
-  const [viewedImage, setViewedImage] = useState<VisualMedia | null>(null);
+  // The viewer holds its own images, so it stays open when new messages recycle this row.
+  const [viewedImages, setViewedImages] = useState<ViewedImages | null>(null);
   const shownPhotos = isExpanded ? photos : photos.slice(0, COLLAPSED_TILE_COUNT);
   const hiddenCount = photos.length - shownPhotos.length;
 
   function openPhoto(photo: ChatMessage) {
     const image = getStoredImage(photo);
-    if (image) setViewedImage(image);
+    const images = photos.flatMap((message) => getStoredImage(message) ?? []);
+    if (image) setViewedImages({ images, initialIndex: images.indexOf(image) });
     else onSelect(photo);
   }
 
@@ -84,7 +85,7 @@ export function MessagePhotos({ photos, onSelect }: MessagePhotosProps) {
       >
         {shownPhotos.map(renderTile)}
       </View>
-      {viewedImage && <ImageViewer image={viewedImage} onClose={() => setViewedImage(null)} />}
+      {viewedImages && <ImageViewer {...viewedImages} onClose={() => setViewedImages(null)} />}
     </>
   );
 }

@@ -1,73 +1,30 @@
 import type { VisualMedia } from '@eloba/contract/media';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
-import { RemoteImage } from '@/components/ui/image';
+import { Text } from '@/components/ui/text';
+import { ZoomableImage } from './zoomable-image';
 
-const MAX_SCALE = 5;
-const DOUBLE_TAP_SCALE = 2.5;
-
-function clampOffset(offset: number, length: number, scale: number): number {
-  'worklet';
-  const maxOffset = (length * (scale - 1)) / 2;
-  return clamp(offset, -maxOffset, maxOffset);
+export interface ViewedImages {
+  images: VisualMedia[];
+  initialIndex: number;
 }
 
-function ZoomableImage({ image }: { image: VisualMedia }) {
-  const { width, height } = useWindowDimensions();
-  const scale = useSharedValue(1);
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
-
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange }) => {
-      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
-    }),
-    Gesture.Pan().onChange(({ changeX, changeY }) => {
-      offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
-      offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
-    }),
-    Gesture.Tap()
-      .numberOfTaps(2)
-      .onEnd(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE))),
-  );
-  const zoomStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: clampOffset(offsetX.get(), width, scale.get()) },
-      { translateY: clampOffset(offsetY.get(), height, scale.get()) },
-      { scale: scale.get() },
-    ],
-  }));
-
-  return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} className="flex-1 overflow-hidden bg-black">
-        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-          <RemoteImage
-            url={image.url}
-            placeholder={image.placeholder}
-            contentFit="contain"
-            className="flex-1"
-          />
-        </Animated.View>
-      </View>
-    </GestureDetector>
-  );
-}
-
-/** Shows a photo on the whole screen while mounted, with pinch and double-tap zoom. */
-export function ImageViewer({ image, onClose }: { image: VisualMedia; onClose(): void }) {
+/** Shows photos on the whole screen, one at a time, while mounted. */
+export function ImageViewer({ images, initialIndex, onClose }: ViewedImages & { onClose(): void }) {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const [index, setIndex] = useState(initialIndex);
+  const image = images[index];
+
+  function moveIndex(step: number) {
+    if (images[index + step]) setIndex(index + step);
+  }
+
   return (
     <Modal
       aria-label={t('chats.types.image')}
@@ -79,10 +36,34 @@ export function ImageViewer({ image, onClose }: { image: VisualMedia; onClose():
       <StatusBar style="light" />
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <ZoomableImage image={image} />
+        {image && <ZoomableImage key={index} image={image} onSwipe={moveIndex} />}
         <View className="absolute right-3 pt-3" style={{ top }}>
           <IconButton icon="close" label={t('common.close')} tone="onMedia" onPress={onClose} />
         </View>
+        {images.length > 1 && (
+          <View
+            className="absolute mb-3 flex-row items-center gap-1 self-center rounded-full bg-black/70"
+            style={{ bottom }}
+          >
+            <IconButton
+              icon="chevron-back"
+              label={t('common.previousPhoto')}
+              tone="onMedia"
+              isDisabled={index === 0}
+              onPress={() => moveIndex(-1)}
+            />
+            <Text aria-live="polite" variant="label" tone="onMedia">
+              {`${index + 1} / ${images.length}`}
+            </Text>
+            <IconButton
+              icon="chevron-forward"
+              label={t('common.nextPhoto')}
+              tone="onMedia"
+              isDisabled={index === images.length - 1}
+              onPress={() => moveIndex(1)}
+            />
+          </View>
+        )}
       </GestureHandlerRootView>
     </Modal>
   );

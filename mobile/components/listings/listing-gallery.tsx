@@ -13,7 +13,7 @@ const MAX_GALLERY_HEIGHT = 320;
 export function ListingGallery({ media }: { media: VisualMedia[] }) {
   const { t } = useTranslation();
   const [currentIndex, setCurrentIndex] = useState(0);
-  const [zoomedImage, setZoomedImage] = useState<VisualMedia | null>(null);
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const width = useWindowDimensions().width - 2 * GUTTER;
   const pageSize = { width, height: Math.min(width * 0.8, MAX_GALLERY_HEIGHT) };
   if (media.length === 0) return null;
@@ -39,7 +39,7 @@ export function ListingGallery({ media }: { media: VisualMedia[] }) {
               })}
               style={pageSize}
               className="overflow-hidden active:opacity-90"
-              onPress={() => setZoomedImage(image)}
+              onPress={() => setViewedIndex(index)}
             >
               {/* Only neighbouring photos load, to save data. */}
               {Math.abs(index - currentIndex) <= 1 && (
@@ -68,7 +68,13 @@ export function ListingGallery({ media }: { media: VisualMedia[] }) {
           ))}
         </View>
       )}
-      {zoomedImage && <ImageViewer image={zoomedImage} onClose={() => setZoomedImage(null)} />}
+      {viewedIndex !== null && (
+        <ImageViewer
+          images={media}
+          initialIndex={viewedIndex}
+          onClose={() => setViewedIndex(null)}
+        />
+      )}
     </View>
   );
 }
