@@ -29,8 +29,6 @@ const viewerId = sql`request.viewer_id`;
 
 const isLiveBeforeCursor = sql`status = 'live'
   and (created_at, id) < (request.cursor_time, request.cursor_id)`;
-// A block deletes the follow, so only a ban can hide a followee.
-const isFolloweeVisible = sql`(select not banned from ${users} where ${users.id} = author_id)`;
 const isAuthorVisible = sql`(
   select ${buildVisibleUserFilter(viewerId)} from ${users} where ${users.id} = author_id)`;
 const followeeIds = sql`select followee_id from ${follows} where follower_id = ${viewerId}`;
@@ -65,12 +63,12 @@ function selectPageIds(rowCount: number): SQL {
         select * from ${newestPublicPosts} as post
         where ${isAuthorFollowed}
         order by created_at desc, id desc offset 0) as post
-      where ${isFolloweeVisible} ${limitToNewest(rowCount)}),
+      where ${isAuthorVisible} ${limitToNewest(rowCount)}),
     active_followee as (
       select followee_id from (
         select * from (${followeeIds}) as followee, lateral ${selectNewestPosts(isByFollowee, 1)} as post
         order by created_at desc, id desc offset 0) as post
-      where ${isFolloweeVisible} ${limitToNewest(rowCount)})
+      where ${isAuthorVisible} ${limitToNewest(rowCount)})
     select id from (
       select * from scanned where ${isScanSufficient}
       union all
