@@ -7,6 +7,7 @@ export default defineConfig({
     // Each file holds up to a dozen connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
     // Importing the server takes longer than most files' tests, so a worker imports it only once.
+    // `vi.mock` therefore has no reliable effect.
     isolate: false,
     // The system tests start several processes each, which is slow on a loaded machine.
     testTimeout: 150_000,

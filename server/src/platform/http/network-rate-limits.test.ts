@@ -1,21 +1,19 @@
 import { MINUTE_MS } from '@eloba/contract/durations';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { useTestServer } from '../../../test/use-test-server';
-import type * as rateLimitModule from '../rate-limit';
+import { FILES_PER_NETWORK } from '../../modules/media/files.routes';
+import { REQUESTS_PER_NETWORK } from './network-rate-limits';
 
-const MAX_REQUESTS = vi.hoisted(() => 3);
+const MAX_REQUESTS = 3;
 const FILE_PATH = `/files/${'a'.repeat(32)}/image.webp`;
 const CLIENT_ADDRESS = '203.0.113.1';
 
 // The real limits would take thousands of requests to reach.
-vi.mock('../rate-limit', async (importOriginal) => {
-  const original = await importOriginal<typeof rateLimitModule>();
-  return {
-    ...original,
-    createBatchedRateLimiter: (context, limit) =>
-      original.createBatchedRateLimiter(context, { ...limit, max: MAX_REQUESTS }),
-  };
-});
+for (const limit of [REQUESTS_PER_NETWORK, FILES_PER_NETWORK]) {
+  const originalMax = limit.max;
+  beforeAll(() => void (limit.max = MAX_REQUESTS));
+  afterAll(() => void (limit.max = originalMax));
+}
 
 const server = useTestServer({ settings: { TRUSTED_PROXIES: '127.0.0.1' } });
 
