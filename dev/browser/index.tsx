@@ -13,9 +13,10 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 // Browser tests start a server per test and store its address before the app loads.
 const apiUrl = sessionStorage.getItem('api-url') ?? process.env.EXPO_PUBLIC_API_URL ?? '';
 
-enableScopedThemes();
 enableCameraRecording();
 fixMediaQuirks();
 mountDevPanel(apiUrl);
 enableFontScale();
 mountApp(createBrowserServices(apiUrl));
+// The development server adds global.css to the page only when `mountApp` is first used.
+enableScopedThemes();
