@@ -21,6 +21,7 @@ export function registerChatEvents(gateway: SocketGateway, context: ServerContex
       const { message, audienceIds } = await writeMessage(viewer.id, input);
       // The sending socket gets the message in its acknowledgement.
       gateway.emitToUsers(audienceIds, messageNewEvent, message, socket);
+      // `sendPush` checks `context.push` too, but only after its query and texts are built.
       if (context.push && audienceIds.length > 1) {
         pushMessage(context, viewer.id, message).catch(logPushFailure);
       }
