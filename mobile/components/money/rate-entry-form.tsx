@@ -38,11 +38,9 @@ export function RateEntryForm({ currency, snapshot, onSaved }: RateEntryFormProp
     schema: rateEntryFormSchema,
     defaultValues: { base: currency, rate: '', sourceName: '' },
     draft: { key: `rates/${currency}` },
-    async onSubmit(values) {
-      if (!(await confirmChange(values.rate))) return;
-      await enterRate(values).unwrap();
-      onSaved();
-    },
+    confirmSubmit: ({ rate }) => confirmChange(rate),
+    onSubmit: (values) => enterRate(values).unwrap(),
+    onSuccess: onSaved,
   });
 
   return (

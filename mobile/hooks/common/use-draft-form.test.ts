@@ -9,12 +9,17 @@ jest.mock('./use-account', () => ({ useAccount: () => ({ id: 'member' }) }));
 
 const schema = z.object({ text: z.string(), clientId: z.string() });
 
-async function renderForm({ clientId = 'first', onSubmit = async () => {} } = {}) {
+async function renderForm({
+  clientId = 'first',
+  onSubmit = async () => {},
+  isConfirmed = true,
+} = {}) {
   const { result } = renderHook(() =>
     useDraftForm({
       schema,
       defaultValues: { text: '', clientId },
       draft: { key: 'note' },
+      confirmSubmit: async () => isConfirmed,
       onSubmit,
     }),
   );
@@ -35,6 +40,14 @@ it('restores the text and clientId of a failed submission', async () => {
 
   const { values } = await renderForm({ clientId: 'second' });
   expect(values).toEqual({ text: 'Salam', clientId: 'first' });
+});
+
+it('keeps the draft when the confirmation is declined', async () => {
+  const form = await renderForm({ isConfirmed: false });
+  await form.typeText('Salam');
+  await form.submitForm();
+
+  expect((await renderForm()).values.text).toBe('Salam');
 });
 
 it('deletes the draft after a successful submission', async () => {

@@ -9,6 +9,8 @@ interface DraftFormOptions<Input, Output, Result> {
   schema: z.ZodType<Output, Input>;
   defaultValues: NoInfer<DefaultValues<Input>>;
   draft: NoInfer<StorageRecord<Input>>;
+  /** Runs before `onSubmit`. False cancels the submission and keeps the draft. */
+  confirmSubmit?(values: Output): Promise<boolean>;
   /** A rejection keeps the draft. */
   onSubmit(values: Output): Promise<Result>;
   /** Runs after `onSubmit` has resolved and the draft is deleted. */
@@ -20,10 +22,12 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
   schema,
   defaultValues,
   draft,
+  confirmSubmit,
   onSubmit,
   onSuccess,
 }: DraftFormOptions<Input, Output, Result>) {
   const zodForm = useZodForm(schema, defaultValues, async (values): Promise<void> => {
+    if (confirmSubmit && !(await confirmSubmit(values))) return;
     const result = await onSubmit(values);
     // A storage failure must not present a completed write as failed.
     await deleteDraft().catch(getServices().reportError);
